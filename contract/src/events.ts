@@ -1,0 +1,44 @@
+import type { Call } from './calls';
+import type { Conversation, MessagePreview } from './conversations';
+import type { ErrorReply } from './errors';
+import type { Message } from './messages';
+import type { Availability } from './users';
+import type { Membership } from './workspaces';
+
+/** The small lists of a workspace, which a client fetches again whole when told that one changed. */
+export type WorkspaceList =
+  'labels' | 'quickReplies' | 'templates' | 'teammates' | 'teams' | 'channels' | 'numbers';
+
+/** Facts rather than sentences: the phone words the notification in its own language. */
+export type PushNotice = { workspaceId: string } & (
+  | { kind: 'message'; conversationId: string; from: string; message: MessagePreview }
+  | { kind: 'call' | 'missed_call'; callId: string; from: string | null }
+);
+
+/** Events can be dropped or reordered, so a row comes whole and the client keeps the higher `rev`. */
+export interface ServerEvents {
+  'message:new': (message: Message) => void;
+  /** Any later change to a message: its status, or its attachment arriving. */
+  'message:status': (message: Message) => void;
+  'conversation:update': (conversation: Conversation) => void;
+  /** The person may no longer see it, as of this `rev`. */
+  'conversation:removed': (removed: Pick<Conversation, 'id' | 'workspaceId' | 'rev'>) => void;
+  'call:incoming': (call: Call) => void;
+  'call:update': (call: Call) => void;
+  'contacts:changed': (change: { workspaceId: string }) => void;
+  'workspace:changed': (change: { workspaceId: string; list: WorkspaceList }) => void;
+  /** Sent for every workspace of the person's, joined or not: a new unread count, role or teams, or its end. */
+  'membership:update': (membership: Membership) => void;
+  push: (notice: PushNotice) => void;
+}
+
+/** `serverTime` lets the app judge the reply window by the server's clock. */
+export type Acknowledgement = { ok: true; serverTime: string } | ({ ok: false } & ErrorReply);
+type Acknowledge = (result: Acknowledgement) => void;
+
+/** A refused connection's error has an `ErrorCode` as its message. */
+export interface ClientEvents {
+  /** Leaves the workspace that this socket had joined before. */
+  'workspace:join': (request: { workspaceId: string }, acknowledge: Acknowledge) => void;
+  'presence:set': (request: { availability: Availability }, acknowledge?: Acknowledge) => void;
+}
