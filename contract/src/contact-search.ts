@@ -32,6 +32,9 @@ const GAP_IN_NUMBER = /([\d+]) (?=\d)/g;
 /** What is dialled in place of "+" in most of the world, and in North America. */
 const EXIT_CODE = /^(?:00|011)(?=[1-9])/;
 
+/** Shorter fragments turn up in any number or address by chance, so only their place in the name ranks. */
+const TELLING_CHARS = 4;
+
 /** Folded words. An e-mail address stays whole, and so does a number however it is punctuated. */
 export function searchWords(text: string): string[] {
   return foldText(text)
@@ -83,14 +86,15 @@ export function contactQuery(query: string): ContactQuery | null {
     within,
     terms: terms.map((term) => term.map((spelling) => before + spelling + after)),
   });
+  const telling = words.some((word) => word.length >= TELLING_CHARS);
   return {
     match: test('all', '', ''),
     ranks: [
       { within: 'start', terms: [[` ${words.join(' ')}`]] },
       test('name', ' ', ''),
-      test('all', ' ', ' '),
+      ...(telling ? [test('all', ' ', ' ')] : []),
       test('name', '', ''),
-      test('all', ' ', ''),
+      ...(telling ? [test('all', ' ', '')] : []),
     ],
   };
 }
