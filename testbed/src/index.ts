@@ -1,0 +1,15 @@
+export { AdminClient } from './admin-client';
+export { ApiClient, type FilePart } from './api-client';
+export { chromiumLaunch, findChromium } from './chromium';
+export { freePort, repoRoot } from './places';
+export { findPostgres, startPostgres, type Postgres } from './postgres';
+export { ServerProcess, startServer, type ServerSettings } from './server-process';
+export { StaffClient, type Credentials } from './staff-client';
+export {
+  startTestbed,
+  Testbed,
+  type Account,
+  type JoinedChannel,
+  type Member,
+  type TestWorkspace,
+} from './testbed';
