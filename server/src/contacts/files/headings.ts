@@ -1,0 +1,94 @@
+import type { ColumnUse } from '@staff-messaging/contract/contact-import';
+import { foldText } from '@staff-messaging/contract/fold';
+
+/** "E-mail 2 Address", "email_address" and "EmailAddress" are one heading. */
+function headingKey(heading: string): string {
+  return foldText(heading).replace(/[^\p{L}\p{M}]+/gu, '');
+}
+
+function keysOf(list: string): string[] {
+  return list.split(',').map(headingKey);
+}
+
+/** Whole headings, as Google, Outlook, Thunderbird, Chatwoot and people write them. */
+const WHOLE: Partial<Record<ColumnUse, string>> = {
+  name: `name, names, full name, display name, contact, contact name, contact person, customer, customer name,
+    client, client name, person, fn, Anzeigename, vollständiger Name, Kunde, Kontakt, Ansprechpartner, nom,
+    nom complet, nom à afficher, nom et prénom, nombre, nombre completo, nombre en pantalla, nombre mostrado,
+    nombre y apellidos, cliente, contacto, contato, nome, nome completo, nome visualizzato, nome e cognome,
+    nominativo, naam, volledige naam, weergavenaam, nazwa, imię i nazwisko, namn, navn, nimi, név, jméno, ad soyad,
+    adı soyadı, isim, nama, họ và tên, имя, ФИО, отображаемое имя, ім'я, ПІБ, όνομα, ονοματεπώνυμο, الاسم,
+    الاسم الكامل, שם, שם מלא, नाम, ชื่อ, 姓名, 名称, 联系人, 氏名, 名前, 表示名, 이름, 성명`,
+  given_name: `first name, first, given name, forename, fname, Vorname, prénom, primer nombre, primeiro nome,
+    nome próprio, voornaam, imię, förnamn, fornavn, etunimi, utónév, křestní jméno, ad, adı, nama depan,
+    الاسم الأول, שם פרטי, 名, 名字`,
+  middle_name: `middle name, additional name, weitere Vornamen, deuxième prénom, segundo nombre, segundo nome,
+    nome do meio, secondo nome, tussenvoegsel, middelste naam, drugie imię, mellannamn, отчество, ミドル ネーム, 中间名`,
+  family_name: `last name, last, family name, surname, lname, Nachname, Familienname, nom de famille, apellidos,
+    apellido, sobrenome, apelido, último nome, cognome, achternaam, nazwisko, efternamn, etternavn, efternavn,
+    sukunimi, vezetéknév, příjmení, soyad, soyadı, nama belakang, фамилия, прізвище, επώνυμο, اسم العائلة,
+    שם משפחה, นามสกุล, 姓, 姓氏, 성`,
+  phone: `number, no tel, mob, ph, msisdn, sms, contact number, contact no, callback, Rückmeldung, rappel, numéro,
+    número, Nummer, particular, fixe, fijo, ufficio tel, номер`,
+  email: 'mail, correo, mél, почта',
+  company: `company, company name, organization, organization name, organisation, organisation name, org, business,
+    business name, employer, account name, work company, Firma, Firmenname, Unternehmen, société, entreprise,
+    organización, empresa, compañía, organização, società, azienda, organizzazione, bedrijf, organisatie,
+    företag, yritys, cég, společnost, şirket, perusahaan, công ty, организация, компания, компанія, εταιρεία,
+    الشركة, חברה, บริษัท, 公司, 单位, 會社, 会社, 会社名, 勤務先, 회사`,
+  tags: `tags, tag, labels, label, label list, categories, category, groups, group, group membership, Kategorien,
+    Kategorie, Gruppen, catégories, étiquettes, categorías, etiquetas, categorie, etichette, categorieën, kategorier,
+    kategoriler, etiketler, категории, теги, метки, группы, 类别, 類別, 标签, 分類項目, 分類, 범주`,
+  notes: `notes, note, comments, comment, remarks, description, memo, info, Notizen, Notiz, Bemerkungen, Anmerkungen,
+    remarques, commentaires, notas, observaciones, anotações, observações, notities, opmerkingen, notatki, uwagi,
+    anteckningar, notater, notlar, заметки, примечания, комментарий, ملاحظات, הערות, 备注, 附注, 記事, メモ, 備考, 메모`,
+  // What a program fills in for every contact.
+  leave_out: `priority, private, sensitivity, initials, file as, Priorität, privat, Vertraulichkeit, Initialen,
+    priorité, privé, critère de diffusion, initiales, prioridad, privado, confidencialidad, iniciales, prioridade,
+    sensibilidade, iniciais, priorità, privato, riservatezza, iniziali, prioriteit, gevoeligheid, важность,
+    частное, пометка, инициалы, 優先度, プライベート, 秘密度, 优先级, 私有, 敏感度`,
+};
+
+const USE_OF_WHOLE = new Map(
+  Object.entries(WHOLE).flatMap(([use, list]) => keysOf(list).map((key) => [key, use as ColumnUse] as const)),
+);
+
+function anyOf(list: string): RegExp {
+  return new RegExp(keysOf(list).join('|'), 'u');
+}
+
+/** Outlook has some twenty kinds of number in each language, so these go by a word within the heading. */
+const PHONE = anyOf(`phone, telefon, telefoon, telefoni, fone, mobil, movil, cell, celular, handy, portable, gsm,
+  whatsapp, landline, puhelin, komórk, telepon, điện thoại, телефон, мобильн, τηλέφων, κινητό, هاتف, جوال, טלפון,
+  נייד, फ़ोन, फोन, โทร, 电话, 電話, 手机, 手機, 携帯, 전화, 휴대폰`);
+const ABBREVIATED_PHONE = /(?:^|[^a-z])(?:tel|tlf|tfno)(?![a-z])/;
+const EMAIL = anyOf(`email, courriel, messagerie, courrier, correo electrónico, correio, posta elettronica, e-post,
+  sähköposti, mailadres, почт, пошт, بريد, דואל, ईमेल, อีเมล, 邮件, 郵件, 邮箱, メール, 메일`);
+/** Numbers that reach a machine or somebody else, and words that only contain one of the above. */
+const NOT_THEIRS = anyOf(`fax, faks, факс, télécopie, ファックス, 传真, 傳真, 팩스, pager, radiomessagerie, telex, tty,
+  tdd, assistant, assistent, asistente, ayudante, секретар, помощник, phonetic, phonétique, fonétic, cancell, automobil,
+  extension, code, prefix, country, carrier, provider, verified, status, consent, optin, optout, marketing, почтов`);
+/** "E-mail Type" and "E-mail Display Name" stand beside the address, and "Phone 1 - Label" beside the number. */
+const ABOUT_A_VALUE = anyOf(`typ, tipo, тип, label, display name, angezeigter Name, nom complet, nombre, nome,
+  weergavenaam, имя, 種類, 表示名, 类型, 显示名称`);
+
+export interface HeadingReading {
+  use: ColumnUse;
+  /** The whole heading is known, not just a word in it. */
+  exact: boolean;
+}
+
+const LONGEST_HEADING = 80;
+
+export function readHeading(heading: string): HeadingReading | null {
+  if (heading.length > LONGEST_HEADING || heading.includes('@')) return null;
+  const key = headingKey(heading);
+  const use = USE_OF_WHOLE.get(key) ?? USE_OF_WHOLE.get(headingKey(heading.replace(/[([].*/, '')));
+  if (use) return { use, exact: true };
+  if (/ - (?:label|type)$/i.test(heading)) return { use: 'leave_out', exact: false };
+  if (NOT_THEIRS.test(key)) return { use: 'labelled_note', exact: false };
+  const isEmail = EMAIL.test(key);
+  if (!isEmail && !PHONE.test(key) && !ABBREVIATED_PHONE.test(foldText(heading))) return null;
+  if (ABOUT_A_VALUE.test(key)) return { use: 'leave_out', exact: false };
+  return { use: isEmail ? 'email' : 'phone', exact: false };
+}

@@ -1,0 +1,99 @@
+import type { ColumnChoices, ColumnUse, ImportColumn } from '@staff-messaging/contract/contact-import';
+import { LEADING_ROWS } from './entry';
+import { readHeading } from './headings';
+
+export interface TableRow {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+  /** Its quotes did not pair up, so its cells may be split wrongly. */
+  broken?: boolean;
+}
+
+export interface Headings {
+  /** The index of the row of headings; -1 for a table that has none. */
+  at: number;
+  /** How strongly that row looks like headings, for choosing among sheets and separators. */
+  score: number;
+}
+
+const SAMPLE_CELLS = 50;
+const EXAMPLE_CHARS = 60;
+const LIKE_EMAIL = /^[^\s@]{1,64}@[^\s@]+$/;
+const LIKE_PHONE = /^[+(]?(?:[\s().-]{0,3}\d){8,15}$/;
+const LIKE_DATE = /^\d{1,4}[./-]\d{1,2}[./-]\d{1,4}$/;
+
+function isLikePhone(cell: string): boolean {
+  return LIKE_PHONE.test(cell) && !LIKE_DATE.test(cell);
+}
+
+function holdsAddress({ cells }: TableRow): boolean {
+  return cells.some((cell) => LIKE_EMAIL.test(cell) || isLikePhone(cell));
+}
+
+function headingScore({ cells }: TableRow): number {
+  return cells.map(readHeading).reduce((sum, reading) => sum + (reading ? 1 + Number(reading.exact) : 0), 0);
+}
+
+export function filledCells({ cells }: TableRow): number {
+  return cells.filter(Boolean).length;
+}
+
+/** Finds the headings under any title, or in a language that is not known, or finds that there are none. */
+export function findHeadings(rows: readonly TableRow[]): Headings {
+  const top = rows.slice(0, LEADING_ROWS);
+  const widest = Math.max(0, ...top.map(filledCells));
+  const isWide = (row: TableRow): boolean => filledCells(row) >= Math.min(2, widest);
+  const firstEntry = top.findIndex((row) => holdsAddress(row) && filledCells(row) * 2 > widest);
+  const above = firstEntry === -1 ? top : top.slice(0, firstEntry);
+  const scores = above.map((row) => (isWide(row) && !holdsAddress(row) ? headingScore(row) : 0));
+  const score = Math.max(0, ...scores);
+  if (score > 0) return { at: scores.indexOf(score), score };
+  return { at: firstEntry > 0 ? above.findIndex((row) => filledCells(row) === widest) : -1, score };
+}
+
+function guessUse(sample: string[], taken: ReadonlySet<ColumnUse>): ColumnUse {
+  const mostly = (test: (cell: string) => boolean): boolean => sample.filter(test).length * 2 > sample.length;
+  if (!taken.has('email') && mostly((cell) => LIKE_EMAIL.test(cell))) return 'email';
+  if (!taken.has('phone') && mostly(isLikePhone)) return 'phone';
+  const named = taken.has('name') || taken.has('given_name') || taken.has('family_name');
+  return !named && mostly((cell) => /^\p{L}[^\d@]*$/u.test(cell)) ? 'name' : 'labelled_note';
+}
+
+/** "Nom" beside "Prénom" is the family name, and "Nombre" beside "Apellidos" the given one. */
+function nameBeside(uses: ReadonlySet<ColumnUse>): ColumnUse {
+  if (uses.has('given_name') === uses.has('family_name')) return 'name';
+  return uses.has('given_name') ? 'family_name' : 'given_name';
+}
+
+function samplesOf(body: readonly TableRow[]): string[][] {
+  const samples: string[][] = [];
+  for (const { cells } of body) {
+    cells.forEach((cell, index) => {
+      const sample = (samples[index] ??= []);
+      if (cell && sample.length < SAMPLE_CELLS) sample.push(cell);
+    });
+  }
+  return samples;
+}
+
+/** What each column that holds anything is read as: by choice, else by its heading, else by its look. */
+export function columnsOf(
+  headings: readonly string[],
+  body: readonly TableRow[],
+  choices: ColumnChoices,
+): ImportColumn[] {
+  const readings = headings.map(readHeading);
+  const taken = new Set(readings.flatMap((reading) => reading?.use ?? []));
+  const nameUse = nameBeside(taken);
+  Object.values(choices).forEach((use) => taken.add(use));
+  return samplesOf(body).flatMap((sample, index) => {
+    if (sample[0] === undefined) return [];
+    const known = readings[index]?.use;
+    const use = choices[index] ?? (known === 'name' ? nameUse : known) ?? guessUse(sample, taken);
+    taken.add(use);
+    const example = sample[0].slice(0, EXAMPLE_CHARS);
+    const heading = (headings[index] ?? '').slice(0, EXAMPLE_CHARS);
+    return [{ index, heading, example, use, recognised: known !== undefined }];
+  });
+}
