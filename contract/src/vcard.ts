@@ -38,7 +38,15 @@ function folded(line: string): string {
 }
 
 /** One card in version 3.0, which every phone and mail program reads. */
-export function writeCard({ name, phones, faxes = [], emails, company, tags = [], notes }: CardContent): string {
+export function writeCard({
+  name,
+  phones,
+  faxes = [],
+  emails,
+  company,
+  tags = [],
+  notes,
+}: CardContent): string {
   return [
     'BEGIN:VCARD',
     'VERSION:3.0',

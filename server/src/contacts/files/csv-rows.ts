@@ -37,7 +37,7 @@ function rowsSeparatedBy(delimiter: string, bytes: Buffer): TableRow[] {
     if (number > 11 * importLimits.rows) throw new RefusedFile('too_many_rows');
   };
 
-  for (let rest = bytes; rest.length > 0; ) {
+  for (let rest = bytes; rest.length > 0;) {
     let read = 0;
     try {
       parse(rest, {
@@ -68,6 +68,8 @@ function fitOf(rows: TableRow[]): number {
 
 export function csvRows(text: string): TableRow[] {
   const bytes = Buffer.from(text.replace(/\r*\n|\r/g, '\n'));
-  const fits = SEPARATORS.map((separator) => fitOf(rowsSeparatedBy(separator, bytes.subarray(0, SAMPLE_BYTES))));
+  const fits = SEPARATORS.map((separator) =>
+    fitOf(rowsSeparatedBy(separator, bytes.subarray(0, SAMPLE_BYTES))),
+  );
   return rowsSeparatedBy(SEPARATORS[fits.indexOf(Math.max(...fits))] ?? ',', bytes);
 }

@@ -69,7 +69,9 @@ function emailOf(cells: string[], setAside: SetAside): string | null {
     .map(oneLine)
     .filter(Boolean);
   const addresses = typed.flatMap((text) => {
-    const address = emailAddress.safeParse((/<([^<>]+)>/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '')).data;
+    const address = emailAddress.safeParse(
+      (/<([^<>]+)>/.exec(text)?.[1] ?? text).replace(/^mailto:/i, ''),
+    ).data;
     if (address === undefined) setAside(text, 'unreadable_email');
     return address ?? [];
   });

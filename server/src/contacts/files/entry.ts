@@ -24,7 +24,17 @@ export interface FileContent extends Omit<ImportReport, 'rows'> {
 }
 
 export function emptyEntry(row: number): Entry {
-  return { row, name: '', phones: [], emails: [], company: '', tags: [], notes: [], others: [], problems: [] };
+  return {
+    row,
+    name: '',
+    phones: [],
+    emails: [],
+    company: '',
+    tags: [],
+    notes: [],
+    others: [],
+    problems: [],
+  };
 }
 
 export class RefusedFile extends Error {

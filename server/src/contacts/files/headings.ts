@@ -58,14 +58,17 @@ function anyOf(list: string): RegExp {
 }
 
 /** Outlook has some twenty kinds of number in each language, so these go by a word within the heading. */
-const PHONE = anyOf(`phone, telefon, telefoon, telefoni, fone, mobil, movil, cell, celular, handy, portable, gsm,
+const PHONE =
+  anyOf(`phone, telefon, telefoon, telefoni, fone, mobil, movil, cell, celular, handy, portable, gsm,
   whatsapp, landline, puhelin, komórk, telepon, điện thoại, телефон, мобильн, τηλέφων, κινητό, هاتف, جوال, טלפון,
   נייד, फ़ोन, फोन, โทร, 电话, 電話, 手机, 手機, 携帯, 전화, 휴대폰`);
 const ABBREVIATED_PHONE = /(?:^|[^a-z])(?:tel|tlf|tfno)(?![a-z])/;
-const EMAIL = anyOf(`email, courriel, messagerie, courrier, correo electrónico, correio, posta elettronica, e-post,
+const EMAIL =
+  anyOf(`email, courriel, messagerie, courrier, correo electrónico, correio, posta elettronica, e-post,
   sähköposti, mailadres, почт, пошт, بريد, דואל, ईमेल, อีเมล, 邮件, 郵件, 邮箱, メール, 메일`);
 /** Numbers that reach a machine or somebody else, and words that only contain one of the above. */
-const NOT_THEIRS = anyOf(`fax, faks, факс, télécopie, ファックス, 传真, 傳真, 팩스, pager, radiomessagerie, telex, tty,
+const NOT_THEIRS =
+  anyOf(`fax, faks, факс, télécopie, ファックス, 传真, 傳真, 팩스, pager, radiomessagerie, telex, tty,
   tdd, assistant, assistent, asistente, ayudante, секретар, помощник, phonetic, phonétique, fonétic, cancell, automobil,
   extension, code, prefix, country, carrier, provider, verified, status, consent, optin, optout, marketing, почтов`);
 /** "E-mail Type" and "E-mail Display Name" stand beside the address, and "Phone 1 - Label" beside the number. */

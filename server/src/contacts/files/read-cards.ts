@@ -1,6 +1,13 @@
 import iconv from 'iconv-lite';
 import libqp from 'libqp';
-import { emptyEntry, isAutomaticGroup, joinName, refusePastRowLimit, type Entry, type FileContent } from './entry';
+import {
+  emptyEntry,
+  isAutomaticGroup,
+  joinName,
+  refusePastRowLimit,
+  type Entry,
+  type FileContent,
+} from './entry';
 
 interface Property {
   /** Apple ties a number to its label by a shared prefix, such as `item1.`. */

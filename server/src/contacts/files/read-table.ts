@@ -15,7 +15,9 @@ interface Column extends ImportColumn {
 
 function withKind(column: ImportColumn, headings: readonly string[]): Column {
   const stem = column.heading.replace(VALUE_SUFFIX, '');
-  const kindIndex = headings.findIndex((heading) => heading === `${stem} - Label` || heading === `${stem} - Type`);
+  const kindIndex = headings.findIndex(
+    (heading) => heading === `${stem} - Label` || heading === `${stem} - Type`,
+  );
   return { ...column, heading: stem, kindIndex };
 }
 

@@ -42,7 +42,9 @@ function sheetRows(data: unknown[][]): TableRow[] {
 async function filledSheets(bytes: Buffer): Promise<{ name: string; rows: TableRow[] }[]> {
   try {
     const sheets = await readSheets(unpackedCopy(bytes));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: sheetRows(data) })).filter(({ rows }) => rows[0]);
+    return sheets
+      .map(({ sheet, data }) => ({ name: sheet, rows: sheetRows(data) }))
+      .filter(({ rows }) => rows[0]);
   } catch (error) {
     throw error instanceof RefusedFile ? error : new RefusedFile('damaged');
   }

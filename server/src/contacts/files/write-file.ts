@@ -28,6 +28,8 @@ export const fileWriters: Record<ExportFormat, FileWriter> = {
   vcf: {
     opening: '',
     write: (contacts) =>
-      contacts.map((contact) => writeCard({ ...contact, emails: contact.email ? [contact.email] : [] })).join(''),
+      contacts
+        .map((contact) => writeCard({ ...contact, emails: contact.email ? [contact.email] : [] }))
+        .join(''),
   },
 };
