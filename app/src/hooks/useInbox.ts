@@ -1,0 +1,67 @@
+import type { InboxFilter, InboxItem } from '@staff-messaging/contract/conversations';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { failureCode } from '../api/failure';
+import { useWorkspaceSession } from '../auth/contexts';
+import type { InboxList } from '../state/inbox-list';
+import { inboxKey } from '../state/queries';
+import { useBusy } from './useBusy';
+import { useOffline } from './useOffline';
+import { useSettled } from './useSettled';
+
+const SEARCH_DELAY_MS = 200;
+
+export interface InboxView {
+  items: InboxItem[];
+  loading: boolean;
+  /** Set only when there is nothing to show instead. */
+  error: unknown;
+  refreshing: boolean;
+  refresh(): void;
+  loadingMore: boolean;
+  loadMore(): void;
+  /** Offline: these are the cached rows that pass the filter. */
+  fromCache: boolean;
+}
+
+export function useInbox({ tab, channelId, labelId, contactId, status, q: typed }: InboxFilter): InboxView {
+  const { inbox, session } = useWorkspaceSession();
+  const offline = useOffline();
+  const words = typed?.trim() || undefined;
+  const settledWords = useSettled(words, SEARCH_DELAY_MS);
+  const q = words && (offline ? words : (settledWords ?? words));
+  const filter = useMemo(
+    () => ({ tab, channelId, labelId, contactId, status, q }),
+    [tab, channelId, labelId, contactId, status, q],
+  );
+
+  // The whole inbox is always kept, since every other list falls back on it.
+  const everything = useQuery<InboxList>({ queryKey: inboxKey({ tab: 'all' }) }).data;
+  const typing = Boolean(words) && !settledWords;
+  const { data, error, refetch } = useQuery<InboxList>({ queryKey: inboxKey(filter), enabled: !typing });
+
+  // Until the server answers, the phone's own rows are shown, so that a tab or a search responds at once.
+  const items = useMemo(
+    () => data?.items ?? (everything ? inbox.cached(filter) : []),
+    [data, everything, inbox, filter],
+  );
+  const [refreshing, refresh] = useBusy(
+    useCallback(() => Promise.all([session.connection.check(), refetch()]), [session, refetch]),
+  );
+  const [loadingMore, fetchMore] = useBusy(useCallback(() => inbox.loadMore(filter), [inbox, filter]));
+  const hasMore = Boolean(data?.more) && !offline;
+  const loadMore = useCallback(() => (hasMore ? fetchMore() : undefined), [hasMore, fetchMore]);
+
+  const nothingToShow = !data && items.length === 0;
+  const fromCache = Boolean(everything) && (offline || failureCode(error) === 'offline');
+  return {
+    items,
+    refreshing,
+    refresh,
+    loadingMore,
+    loadMore,
+    fromCache,
+    loading: nothingToShow && !error && !fromCache,
+    error: nothingToShow && !fromCache ? error : null,
+  };
+}

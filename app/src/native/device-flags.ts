@@ -1,0 +1,25 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DeviceFlag } from '../lib/device';
+import { bestEffort } from '../lib/lifetime';
+
+const asFlag = (store: StoreApi<boolean>): DeviceFlag => ({ get: store.getState, subscribe: store.subscribe });
+
+export function watchForeground(): DeviceFlag {
+  const store = createStore<boolean>(() => AppState.currentState !== 'background');
+  AppState.addEventListener('change', (state) => store.setState(state !== 'background'));
+  return asFlag(store);
+}
+
+export function watchNetwork(): DeviceFlag {
+  const store = createStore<boolean>(() => true);
+  // Not `isInternetReachable`: the company's server may be on a network with no way out.
+  const take = ({ isConnected }: NetworkState): void => store.setState(isConnected !== false);
+  const read = (): void => bestEffort(getNetworkStateAsync().then(take));
+  addNetworkStateListener(take);
+  // A suspended app hears of no changes.
+  AppState.addEventListener('change', read);
+  read();
+  return asFlag(store);
+}
