@@ -9,7 +9,9 @@ export function useTextDraft(conversationId: string): [text: string, setText: (t
   const setText = useCallback(
     (body: string): void =>
       bestEffort(
-        body ? drafts.save({ workspaceId, conversationId, kind: 'text', body }) : drafts.discard(conversationId, 'text'),
+        body
+          ? drafts.save({ workspaceId, conversationId, kind: 'text', body })
+          : drafts.discard(conversationId, 'text'),
       ),
     [drafts, workspaceId, conversationId],
   );

@@ -27,14 +27,20 @@ export function useThread(conversationId: string): ThreadView {
   const { threads, session, queryClient } = useWorkspaceSession();
   const user = useCurrentUser();
   const { gone } = useConversation(conversationId);
-  const { data, error, refetch } = useQuery<Message[]>({ queryKey: threadKey(conversationId), enabled: !gone });
+  const { data, error, refetch } = useQuery<Message[]>({
+    queryKey: threadKey(conversationId),
+    enabled: !gone,
+  });
   const pending = useStore(
     session.outbox.store,
     useShallow((items) => items.filter((item) => item.conversationId === conversationId)),
   );
   // react-query tells its observers a tick late, by when the outbox has let go of a sent message.
   const messages = queryClient.getQueryData<Message[]>(threadKey(conversationId)) ?? data;
-  const rows = useMemo(() => threadRows(gone ? [] : (messages ?? []), pending, user), [gone, messages, pending, user]);
+  const rows = useMemo(
+    () => threadRows(gone ? [] : (messages ?? []), pending, user),
+    [gone, messages, pending, user],
+  );
 
   const hasOlder = (messages?.[0]?.seq ?? 1) > 1;
   const [loadingOlder, fetchOlder] = useBusy(

@@ -21,6 +21,8 @@ export interface LocalFile {
   path: string;
   mime: string;
   fileName: string;
+  /** For one part of a voice note. */
+  durationMs?: number;
 }
 
 /** A browser's `FormData` takes a `File`; React Native's takes a reference and reads it while sending. */

@@ -9,7 +9,10 @@ export function parseStored<Value>(text: string | null | undefined): Value | nul
   }
 }
 
-export async function readStored<Value>(store: Pick<KeyValueStore, 'get'>, key: string): Promise<Value | null> {
+export async function readStored<Value>(
+  store: Pick<KeyValueStore, 'get'>,
+  key: string,
+): Promise<Value | null> {
   return parseStored<Value>(await store.get(key));
 }
 

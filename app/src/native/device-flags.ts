@@ -4,7 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceFlag } from '../lib/device';
 import { bestEffort } from '../lib/lifetime';
 
-const asFlag = (store: StoreApi<boolean>): DeviceFlag => ({ get: store.getState, subscribe: store.subscribe });
+const asFlag = (store: StoreApi<boolean>): DeviceFlag => ({
+  get: store.getState,
+  subscribe: store.subscribe,
+});
 
 export function watchForeground(): DeviceFlag {
   const store = createStore<boolean>(() => AppState.currentState !== 'background');

@@ -44,7 +44,10 @@ export function createInbox({ http, queryClient, workspaceId, userId, onRemoved 
   function cachedRows(): Map<string, Conversation> {
     const opened = queryClient.getQueriesData<Conversation | null>({ queryKey: ['conversation'] });
     const rows = new Map<string, Conversation>();
-    for (const row of [...lists().flatMap(([, list]) => list?.items ?? []), ...opened.map(([, one]) => one)]) {
+    for (const row of [
+      ...lists().flatMap(([, list]) => list?.items ?? []),
+      ...opened.map(([, one]) => one),
+    ]) {
       if (row && row.rev >= (rows.get(row.id)?.rev ?? 0)) rows.set(row.id, row);
     }
     return rows;

@@ -49,7 +49,8 @@ export function createMediaCache(
     uri(conversationId, attachment) {
       const path = pathOf(conversationId, attachment);
       const uri =
-        underWay.get(path) ?? fetchOnce(conversationId, attachment.id, path).finally(() => underWay.delete(path));
+        underWay.get(path) ??
+        fetchOnce(conversationId, attachment.id, path).finally(() => underWay.delete(path));
       underWay.set(path, uri);
       return uri;
     },

@@ -52,7 +52,11 @@ export function contentOf(outgoing: Outgoing): Pick<OutboxItem, 'body' | 'templa
   if (outgoing.type === 'media') {
     return { body: outgoing.media.caption || null, template: null, media: outgoing.media };
   }
-  return { body: outgoing.body, template: outgoing.type === 'template' ? outgoing.template : null, media: null };
+  return {
+    body: outgoing.body,
+    template: outgoing.type === 'template' ? outgoing.template : null,
+    media: null,
+  };
 }
 
 export function draftKindOf(outgoing: Outgoing): DraftKind | undefined {

@@ -70,7 +70,11 @@ export async function loadOutbox(parts: OutboxParts): Promise<Outbox> {
     await Promise.all((media?.files ?? []).map(({ path }) => own.files.remove(path)));
   }
 
-  async function upload(item: OutboxItem, media: OutgoingMedia, transfer: AbortSignal): Promise<string | null> {
+  async function upload(
+    item: OutboxItem,
+    media: OutgoingMedia,
+    transfer: AbortSignal,
+  ): Promise<string | null> {
     const { clientId, workspaceId } = item;
     const sizes = await Promise.all(media.files.map(({ path }) => own.files.size(path)));
     if (sizes.includes(null)) return null;

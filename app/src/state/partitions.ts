@@ -39,7 +39,8 @@ export function openPartition({ storage, files }: Device, folder: string, signal
       get: (key) => storage.get(full(key)),
       getMany: (keys) => storage.getMany(keys.map(full)),
       set: (key, value) => whileOpen(() => storage.set(full(key), value)),
-      setMany: (entries) => whileOpen(() => storage.setMany(entries.map(([key, value]) => [full(key), value]))),
+      setMany: (entries) =>
+        whileOpen(() => storage.setMany(entries.map(([key, value]) => [full(key), value]))),
       remove: (keys) => whileOpen(() => storage.remove(keys.map(full))),
       keys: async (prefix) => (await storage.keys(full(prefix))).map((key) => key.slice(folder.length + 1)),
     },

@@ -37,7 +37,8 @@ export function createLocalPushGateway({ device, http, live, pushHandle, locale 
       // Until the answer comes, the server may hold either.
       told = undefined;
       const { platform } = device.label;
-      if (workspaceId) await putPushRegistration(http, { workspaceId, platform, pushHandle, locale: locale() });
+      if (workspaceId)
+        await putPushRegistration(http, { workspaceId, platform, pushHandle, locale: locale() });
       else await deletePushRegistration(http);
       told = workspaceId;
     });

@@ -21,8 +21,7 @@ export type Ending = Rejection | 'signedOut' | 'deleted';
  * anything is wiped, so that a kill midway means wiping again at the next start.
  */
 type SignInRecord =
-  | { ending: null; signInId: string; user: User }
-  | { ending: Ending; userId: string; email: string | null };
+  { ending: null; signInId: string; user: User } | { ending: Ending; userId: string; email: string | null };
 
 export type SignInState =
   | { phase: 'starting' }
@@ -47,6 +46,7 @@ export function createSignIn(device: Device, connection: Connection, signal: Abo
   const { storage, tabs, label } = device;
   const store = createStore<SignInState>(() => ({ phase: 'starting' }));
   let lifetime = new AbortController();
+  let untilWiped = new AbortController();
   let deleting: Promise<unknown> = Promise.resolve();
 
   const readRecord = (): Promise<SignInRecord | null> => readStored(storage, RECORD);
@@ -55,9 +55,12 @@ export function createSignIn(device: Device, connection: Connection, signal: Abo
   const reportSignOuts = (): void => bestEffort(reportRetiredTokens(device, connection.http));
 
   async function tidyUp(record: SignInRecord | null): Promise<void> {
-    const ending = record?.ending;
-    if (ending && ending !== 'expired') await wipeFolder(device, ALL_CACHES);
-    if (ending === 'signedOut' || ending === 'deleted') await wipeFolder(device, ownFolder(record.userId));
+    if (!record?.ending || record.ending === 'expired') return;
+    await wipeFolder(device, ALL_CACHES);
+    if (record.ending === 'revoked') return;
+    untilWiped.abort();
+    untilWiped = new AbortController();
+    await wipeFolder(device, ownFolder(record.userId));
   }
 
   /** Call it holding the lock. */
@@ -76,10 +79,13 @@ export function createSignIn(device: Device, connection: Connection, signal: Abo
     } else {
       const { signInId, user } = record;
       // Deleting an account revokes its sign-ins, and that news may come before the reply.
-      const onRejected = (rejection: Rejection): void => bestEffort(deleting.then(() => end(signInId, rejection)));
+      const onRejected = (rejection: Rejection): void =>
+        bestEffort(deleting.then(() => end(signInId, rejection)));
       const parts = { device, connection, signInId, user, resume, onRejected, signal: lifetime.signal };
-      const session = await openUserSession(parts);
-      session.user.subscribe((changed) => bestEffort(rewrite(signInId, () => ({ ...record, user: changed }))));
+      const session = await openUserSession({ ...parts, wiped: untilWiped.signal });
+      session.user.subscribe((changed) =>
+        bestEffort(rewrite(signInId, () => ({ ...record, user: changed }))),
+      );
       show({ phase: 'signedIn', signInId, session });
     }
     reportSignOuts();

@@ -15,7 +15,13 @@ const STORED_MESSAGES = 60;
 const MAX_VALUE_CHARS = 600_000;
 
 /** The kinds of query that outlive the app, and how many of each: the most recently fetched stay. */
-const ALLOWED: Record<string, number | undefined> = { inbox: 4, list: 7, conversation: 60, thread: 60, kept: 50 };
+const ALLOWED: Record<string, number | undefined> = {
+  inbox: 4,
+  list: 7,
+  conversation: 60,
+  thread: 60,
+  kept: 50,
+};
 
 interface StoredQuery {
   queryKey: QueryKey;
@@ -65,7 +71,9 @@ export async function mirrorQueries(
       const stored: StoredQuery = { queryKey: query.queryKey, data: trimmed(query), usedAt: lastUse(query) };
       const text = JSON.stringify(stored);
       usedAt.set(key, stored.usedAt);
-      bestEffort(stored.data && text.length <= MAX_VALUE_CHARS ? storage.set(key, text) : storage.remove([key]));
+      bestEffort(
+        stored.data && text.length <= MAX_VALUE_CHARS ? storage.set(key, text) : storage.remove([key]),
+      );
     }
     changed.clear();
   }

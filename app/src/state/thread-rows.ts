@@ -21,7 +21,10 @@ export interface ThreadRow extends Pick<
 // A row is made once for each version of its source, so that a bubble renders only when it changed.
 const rows = new WeakMap<Message | OutboxItem, ThreadRow>();
 
-function once<Source extends Message | OutboxItem>(source: Source, make: (source: Source) => ThreadRow): ThreadRow {
+function once<Source extends Message | OutboxItem>(
+  source: Source,
+  make: (source: Source) => ThreadRow,
+): ThreadRow {
   const row = rows.get(source) ?? make(source);
   rows.set(source, row);
   return row;

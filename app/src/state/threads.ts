@@ -59,8 +59,13 @@ export function createThreads({ http, queryClient, onHidden }: ThreadParts): Thr
     const fetched: Message[] = [];
     const oldestSeq = (): number | undefined => fetched.at(-1)?.seq ?? beforeSeq;
     const [, meanwhile] = await journal.during(async () => {
-      for (let wanted; (wanted = stillWanted(oldestSeq(), fetched.length)) > 0; ) {
-        const page = await listMessages(http, conversationId, Math.min(wanted, limits.pageItems), oldestSeq());
+      for (let wanted; (wanted = stillWanted(oldestSeq(), fetched.length)) > 0;) {
+        const page = await listMessages(
+          http,
+          conversationId,
+          Math.min(wanted, limits.pageItems),
+          oldestSeq(),
+        );
         fetched.push(...page.items);
         if (!page.nextCursor) break;
       }

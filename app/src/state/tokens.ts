@@ -78,7 +78,9 @@ export function createTokens(
       return (accessToken ??= (await read()).accessToken);
     },
     renew: (refused) =>
-      (renewing ??= device.tabs.exclusively('refresh', () => rotate(refused)).finally(() => (renewing = null))),
+      (renewing ??= device.tabs
+        .exclusively('refresh', () => rotate(refused))
+        .finally(() => (renewing = null))),
   };
 }
 

@@ -28,6 +28,8 @@ interface SessionParts {
   /** Opens the last workspace without asking, as after an expired sign-in. */
   resume: boolean;
   signal: AbortSignal;
+  /** Outlasts an expiry or a revocation, so that a recording which that interrupts can still be saved. */
+  wiped: AbortSignal;
   onRejected(rejection: Rejection): void;
 }
 
@@ -40,7 +42,9 @@ async function showSent(session: UserSession, message: Message, { media }: Outbo
   const file = media?.kind === 'voice' ? undefined : media?.files[0];
   const { attachment, conversationId } = message;
   if (file && attachment) {
-    const seeded = session.files.uri(file.path).then((uri) => workspace.media.seed(conversationId, attachment, uri));
+    const seeded = session.files
+      .uri(file.path)
+      .then((uri) => workspace.media.seed(conversationId, attachment, uri));
     await seeded.catch(() => undefined);
   }
   workspace.threads.accept(message);
@@ -50,7 +54,7 @@ async function showSent(session: UserSession, message: Message, { media }: Outbo
 export async function openUserSession(parts: SessionParts): Promise<UserSession> {
   const { device, connection, signInId, signal } = parts;
   const userId = parts.user.id;
-  const own = openPartition(device, ownFolder(userId), signal);
+  const own = openPartition(device, ownFolder(userId), parts.wiped);
   const tokens = createTokens(device, connection.http, signInId, signal, parts.onRejected);
   const http = authorisedHttp(connection.http, tokens);
   const user = createStore<User>(() => parts.user);
@@ -58,7 +62,8 @@ export async function openUserSession(parts: SessionParts): Promise<UserSession>
   const live = createLive(device, connection, tokens, clock, signal);
 
   const inTurn = takingTurns();
-  const takeUser = (ask: () => Promise<User>): Promise<void> => inTurn(async () => user.setState(await ask()));
+  const takeUser = (ask: () => Promise<User>): Promise<void> =>
+    inTurn(async () => user.setState(await ask()));
 
   const base: Omit<UserSession, 'workspaces' | 'outbox'> = {
     ...own,
@@ -72,7 +77,13 @@ export async function openUserSession(parts: SessionParts): Promise<UserSession>
     drafts,
     signal,
     changeProfile: (change) => takeUser(() => patchMe(http, change)),
-    push: createLocalPushGateway({ device, http, live, pushHandle: signInId, locale: () => user.getState().locale }),
+    push: createLocalPushGateway({
+      device,
+      http,
+      live,
+      pushHandle: signInId,
+      locale: () => user.getState().locale,
+    }),
   };
   const [workspaces, outbox] = await Promise.all([
     loadWorkspaces(base, signInId, () => session),

@@ -53,7 +53,9 @@ async function catchUp({ queryClient, inbox, membership }: WorkspaceSession): Pr
   await queryClient.refetchQueries({ predicate: (query) => query.isActive() || isPlainTab(query.queryKey) });
   if (may(membership().role, 'seeAllConversations')) return;
   // A conversation may have been taken from a partner while they were away.
-  const opened = ['thread', 'conversation'].flatMap((kind) => queryClient.getQueriesData({ queryKey: [kind] }));
+  const opened = ['thread', 'conversation'].flatMap((kind) =>
+    queryClient.getQueriesData({ queryKey: [kind] }),
+  );
   const ids = new Set(opened.filter(([, data]) => data).map(([key]: [QueryKey, unknown]) => String(key[1])));
   for (const id of ids) await inbox.fetchOne(id);
 }

@@ -84,7 +84,8 @@ export async function loadWorkspaces(
       memberships.sort((one, other) => one.workspace.name.localeCompare(other.workspace.name));
       for (const before of store.getState().memberships ?? []) {
         const { workspaceId } = before;
-        if (accessOf(before) === accessOf(memberships.find((now) => now.workspaceId === workspaceId))) continue;
+        if (accessOf(before) === accessOf(memberships.find((now) => now.workspaceId === workspaceId)))
+          continue;
         wiping.add(workspaceId);
         opened.get(workspaceId)?.close();
         opened.delete(workspaceId);
