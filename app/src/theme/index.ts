@@ -1,0 +1,4 @@
+export * from './appearance';
+export * from './metrics';
+export * from './palette';
+export * from './tints';

@@ -1,0 +1,27 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { fontFamily, typeScale, usePalette } from '../theme';
+import { startAlignment } from './Txt';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  /** Draws another input, such as a masked one, with the props that the plain one would get. */
+  renderInput?: (props: TextInputProps & { ref?: Ref<TextInput> }) => ReactElement;
+}
+
+/** A text input in the app's type and colours, with no frame. Whatever holds it shows the focus. */
+export function Input({ renderInput, style, ...rest }: InputProps): ReactElement {
+  const palette = usePalette();
+  const props: TextInputProps = {
+    placeholderTextColor: palette.inkFaint,
+    cursorColor: palette.accent,
+    keyboardAppearance: palette.dark ? 'dark' : 'light',
+    ...rest,
+    style: [styles.input, { color: palette.ink }, !rest.value && { textAlign: startAlignment() }, style],
+  };
+  return renderInput ? renderInput(props) : <TextInput {...props} />;
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily, fontSize: typeScale.input.fontSize, minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+});

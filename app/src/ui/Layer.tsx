@@ -1,0 +1,54 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
+import { usePalette } from '../theme';
+import { Column } from './Column';
+import { ToastHost } from './Toast';
+
+export const LAYER_MS = 200;
+
+interface LayerProps {
+  label: string;
+  /** False while it fades out. */
+  open: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** What sheets and dialogs stand on: a scrim over the whole app, with room kept for the keyboard. */
+export function Layer({ label, open, onClose, children }: LayerProps): ReactElement {
+  const { scrim } = usePalette();
+  const shade = useSharedValue(0);
+  useEffect(() => shade.set(withTiming(open ? 1 : 0, { duration: LAYER_MS })), [open, shade]);
+  const fading = useAnimatedStyle(() => ({ opacity: shade.get() }));
+
+  const content = (
+    <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fading]} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.passing}>
+        <Column style={styles.passing}>
+          {children}
+          {open && <ToastHost />}
+        </Column>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+
+  // iOS refuses to present anything, a picker included, while a Modal is leaving. An overlay has no such limit.
+  if (Platform.OS === 'ios') {
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>;
+  }
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      {content}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  passing: { flex: 1, pointerEvents: 'box-none' },
+});

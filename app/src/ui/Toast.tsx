@@ -1,0 +1,83 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toaster, { type ToastConfig } from 'react-native-toast-message';
+import { radius, shadow, space, themedStyles } from '../theme';
+import { Button } from './Button';
+import { IconDisc } from './Icon';
+import { Txt } from './Txt';
+
+const kinds = {
+  success: { glyph: Check, tone: 'good', wash: 'goodWash' },
+  error: { glyph: CircleAlert, tone: 'danger', wash: 'dangerWash' },
+  info: { glyph: Info, tone: 'accent', wash: 'accentWash' },
+} as const;
+
+interface ToastContent {
+  title: string;
+  body?: string;
+  kind?: keyof typeof kinds;
+  action?: { label: string; onPress: () => void };
+}
+
+export function toast(content: ToastContent): void {
+  const visibilityTime = content.action ? 8000 : content.kind === 'error' ? 5000 : 2600;
+  AccessibilityInfo.announceForAccessibility([content.title, content.body].join(' '));
+  // A sheet has its own host. Waiting lets one that is closing hand over to the screen's.
+  setTimeout(() => Toaster.show({ type: 'card', props: content, visibilityTime }), 50);
+}
+
+const config: ToastConfig = { card: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
+
+export function ToastHost(): ReactElement {
+  return <Toaster config={config} type="card" topOffset={useSafeAreaInsets().top + space.sm} />;
+}
+
+function ToastCard({ title, body, kind = 'success', action }: ToastContent): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.card}>
+      <IconDisc {...kinds[kind]} size={28} />
+      <View style={styles.words}>
+        <Txt variant="control" weight={700}>
+          {title}
+        </Txt>
+        {body ? (
+          <Txt variant="caption" tone="inkSoft">
+            {body}
+          </Txt>
+        ) : null}
+      </View>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          onPress={() => {
+            Toaster.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    width: '92%',
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: radius.toast,
+    borderColor: palette.edge,
+    backgroundColor: palette.panel,
+    boxShadow: shadow.raised,
+  },
+  words: { flex: 1, paddingVertical: 10 },
+}));
