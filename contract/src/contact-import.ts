@@ -36,6 +36,20 @@ function readColumnChoices(written: string): ColumnChoices {
   return Object.fromEntries(pairs.map((pair) => pair.split(':'))) as ColumnChoices;
 }
 
+/** Offered for a text file whose letters come out wrong: a short file does not tell its encoding for sure. */
+// prettier-ignore
+export const textEncoding = z.enum([
+  'utf-8', 'utf-16', 'windows-1252', 'windows-1250', 'windows-1251', 'windows-1253', 'windows-1254', 'windows-1255',
+  'windows-1256', 'windows-1257', 'windows-874', 'macintosh', 'shift_jis', 'gb18030', 'big5', 'euc-kr',
+]);
+export type TextEncoding = z.infer<typeof textEncoding>;
+
+/** What the person decided about a file after seeing its preview. */
+export interface ReadingChoices {
+  columns: ColumnChoices;
+  encoding?: TextEncoding;
+}
+
 /** `POST /contacts/import`, with the multipart field `file`. */
 export const importQuery = workspaceQuery.extend({
   dryRun: z.stringbool().default(false),
@@ -45,6 +59,7 @@ export const importQuery = workspaceQuery.extend({
     .regex(new RegExp(`^(?:${CHOICE}(?:,${CHOICE})*)?$`))
     .transform(readColumnChoices)
     .default({}),
+  encoding: textEncoding.optional(),
   /** Any id. With it, the caller is sent `contacts:importing` events that carry it. */
   progressId: id.optional(),
 });

@@ -34,8 +34,11 @@ function accepted(e164: string, parsed: PhoneNumber | undefined, extension: stri
 
 function readInternational(digits: string, extension: string | null): PhoneReading {
   const parsed = parsePhoneNumberFromString(`+${digits}`);
-  // The library drops a trunk prefix typed after the country code; trust that only where the rest fits.
-  return accepted(parsed?.isPossible() ? parsed.number : `+${digits}`, parsed, extension);
+  if (parsed === undefined || parsed.number === `+${digits}`) return accepted(`+${digits}`, parsed, extension);
+  // The library drops a trunk prefix typed after the country code. Trust that only where the rest fits and
+  // reads back as itself, or saving a contact again would change its number.
+  const trusted = parsed.isPossible() && parsePhoneNumberFromString(parsed.number)?.number === parsed.number;
+  return accepted(trusted ? parsed.number : `+${digits}`, parsed, extension);
 }
 
 function readNational(digits: string, country: string, extension: string | null): PhoneReading {

@@ -22,7 +22,7 @@ const NEEDS_QUOTES = /[,;|":*]/;
 
 export function writeTags(tags: readonly string[]): string {
   return tags
-    .map((tag) => (NEEDS_QUOTES.test(tag) || isAutomaticGroup(tag) ? `"${tag.replaceAll('"', '""')}"` : tag))
+    .map((tag) => (NEEDS_QUOTES.test(tag) ? `"${tag.replaceAll('"', '""')}"` : tag))
     .join('; ');
 }
 

@@ -65,7 +65,7 @@ function phonesOf(cells: string[], country: string, setAside: SetAside): string[
 
 function emailOf(cells: string[], setAside: SetAside): string | null {
   const typed = cells
-    .flatMap((cell) => cell.split(/:::|[;|\n]|(?<=@\S{1,255})(?:,|\s(?=\S{1,64}@))/))
+    .flatMap((cell) => cell.split(/:::|[;\n]|(?<=@\S{1,255})(?:[,|]|\s(?=\S{1,64}@))/))
     .map(oneLine)
     .filter(Boolean);
   const addresses = typed.flatMap((text) => {

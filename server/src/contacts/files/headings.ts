@@ -68,9 +68,11 @@ const EMAIL =
   sähköposti, mailadres, почт, пошт, بريد, דואל, ईमेल, อีเมล, 邮件, 郵件, 邮箱, メール, 메일`);
 /** Numbers that reach a machine or somebody else, and words that only contain one of the above. */
 const NOT_THEIRS =
-  anyOf(`fax, faks, факс, télécopie, ファックス, 传真, 傳真, 팩스, pager, radiomessagerie, telex, tty,
-  tdd, assistant, assistent, asistente, ayudante, секретар, помощник, phonetic, phonétique, fonétic, cancell, automobil,
-  extension, code, prefix, country, carrier, provider, verified, status, consent, optin, optout, marketing, почтов`);
+  anyOf(`fax, faks, факс, télécopie, ファックス, 传真, 傳真, 팩스, pager, radiomessagerie, telex,
+  assistant, assistent, asistente, ayudante, секретар, помощник, phonetic, phonétique, fonétic, cancell, automobil,
+  почтов`);
+const NOT_AN_ADDRESS =
+  /(?:^|[^a-z])(?:tty|extension|code|prefix|country|carrier|provider|verified|status|consent|opt.?(?:in|out)|marketing)(?![a-z])/i;
 /** "E-mail Type" and "E-mail Display Name" stand beside the address, and "Phone 1 - Label" beside the number. */
 const ABOUT_A_VALUE = anyOf(`typ, tipo, тип, label, display name, angezeigter Name, nom complet, nombre, nome,
   weergavenaam, имя, 種類, 表示名, 类型, 显示名称`);
@@ -82,14 +84,16 @@ export interface HeadingReading {
 }
 
 const LONGEST_HEADING = 80;
+/** An address, or several cells that were split by the wrong separator. */
+const NOT_ONE_HEADING = /@|[;|\t]|,\S|,.*,/;
 
 export function readHeading(heading: string): HeadingReading | null {
-  if (heading.length > LONGEST_HEADING || heading.includes('@')) return null;
+  if (heading.length > LONGEST_HEADING || NOT_ONE_HEADING.test(heading)) return null;
   const key = headingKey(heading);
   const use = USE_OF_WHOLE.get(key) ?? USE_OF_WHOLE.get(headingKey(heading.replace(/[([].*/, '')));
   if (use) return { use, exact: true };
   if (/ - (?:label|type)$/i.test(heading)) return { use: 'leave_out', exact: false };
-  if (NOT_THEIRS.test(key)) return { use: 'labelled_note', exact: false };
+  if (NOT_THEIRS.test(key) || NOT_AN_ADDRESS.test(heading)) return { use: 'labelled_note', exact: false };
   const isEmail = EMAIL.test(key);
   if (!isEmail && !PHONE.test(key) && !ABBREVIATED_PHONE.test(foldText(heading))) return null;
   if (ABOUT_A_VALUE.test(key)) return { use: 'leave_out', exact: false };

@@ -6,6 +6,8 @@ import { columnsOf, findHeadings, type TableRow } from './table-layout';
 /** What programs write in place of an empty cell; the dates and "Unspecified" are Outlook's. */
 const NO_VALUE =
   /^(?:0+[./-]0+[./-]0+|-|n\/a|#n\/a|null|\\N|unspecified|keine angabe|non spécifié|sin especificar|não especificado)$/i;
+/** A line drawn across a table, or the fence around one that was pasted from a chat. */
+const RULE = /^(?:```\w*|[-=_:]{3,})?$/;
 const VALUE_SUFFIX = / - value$/i;
 
 interface Column extends ImportColumn {
@@ -52,7 +54,7 @@ export function readTable(rows: readonly TableRow[], choices: ColumnChoices): Om
   // Files that were joined end to end repeat their headings.
   const repeatsHeadings = ({ cells }: TableRow): boolean =>
     headings.length > 1 && headings.every((heading, index) => heading === cells[index]);
-  const body = rows.slice(at + 1).filter((row) => !repeatsHeadings(row));
+  const body = rows.slice(at + 1).filter((row) => !repeatsHeadings(row) && !row.cells.every((cell) => RULE.test(cell)));
   refusePastRowLimit(body.length);
   const columns = columnsOf(headings, body, choices);
   const withKinds = columns.map((column) => withKind(column, headings));
