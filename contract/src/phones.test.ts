@@ -38,7 +38,12 @@ describe('readPhone', () => {
 
   it('keeps an extension apart from the number', () => {
     for (const typed of ['020 7946 0100 ext. 12', '020 7946 0100 x12', 'tel:+442079460100;ext=12']) {
-      expect(readPhone(typed, 'GB')).toEqual({ ok: true, e164: '+442079460100', unusual: false, extension: '12' });
+      expect(readPhone(typed, 'GB')).toEqual({
+        ok: true,
+        e164: '+442079460100',
+        unusual: false,
+        extension: '12',
+      });
     }
   });
 

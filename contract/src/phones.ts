@@ -34,7 +34,8 @@ function accepted(e164: string, parsed: PhoneNumber | undefined, extension: stri
 
 function readInternational(digits: string, extension: string | null): PhoneReading {
   const parsed = parsePhoneNumberFromString(`+${digits}`);
-  if (parsed === undefined || parsed.number === `+${digits}`) return accepted(`+${digits}`, parsed, extension);
+  if (parsed === undefined || parsed.number === `+${digits}`)
+    return accepted(`+${digits}`, parsed, extension);
   // The library drops a trunk prefix typed after the country code. Trust that only where the rest fits and
   // reads back as itself, or saving a contact again would change its number.
   const trusted = parsed.isPossible() && parsePhoneNumberFromString(parsed.number)?.number === parsed.number;

@@ -21,9 +21,7 @@ const TAG = /\s*(?:"((?:[^"]|"")*)"\s*|(.*?))(?::::|[,;|\n]|$)/gy;
 const NEEDS_QUOTES = /[,;|":*]/;
 
 export function writeTags(tags: readonly string[]): string {
-  return tags
-    .map((tag) => (NEEDS_QUOTES.test(tag) ? `"${tag.replaceAll('"', '""')}"` : tag))
-    .join('; ');
+  return tags.map((tag) => (NEEDS_QUOTES.test(tag) ? `"${tag.replaceAll('"', '""')}"` : tag)).join('; ');
 }
 
 export function readTags(cell: string): string[] {

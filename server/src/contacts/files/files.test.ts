@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { ReadingChoices } from '@staff-messaging/contract/contact-import';
 import { contactFieldsIn } from '@staff-messaging/contract/contacts';
 import fc from 'fast-check';
@@ -17,7 +18,13 @@ async function read(file: string | Buffer, choices: Partial<ReadingChoices> = {}
 
 const card = (...lines: string[]) => ['BEGIN:VCARD', ...lines, 'END:VCARD', ''].join('\r\n');
 const MOBILE = '+447700900301';
-const ines = { name: 'Inès Roy', phones: [MOBILE], email: 'ines@example.com', company: 'Roy Tiles', problems: [] };
+const ines = {
+  name: 'Inès Roy',
+  phones: [MOBILE],
+  email: 'ines@example.com',
+  company: 'Roy Tiles',
+  problems: [],
+};
 
 describe('vCard', () => {
   it("decodes Android's quoted-printable across lines and skips its picture", async () => {
@@ -34,16 +41,29 @@ describe('vCard', () => {
       'NOTE;CHARSET=ISO-8859-1;QUOTED-PRINTABLE:Caf=E9=0D=0Aupstairs',
     );
     expect(await read(file)).toMatchObject([
-      { name: 'Inès Roy', phones: [MOBILE, '+442079460300'], notes: 'Café\nupstairs\nFAX: 020 7946 0302', problems: [] },
+      {
+        name: 'Inès Roy',
+        phones: [MOBILE, '+442079460300'],
+        notes: 'Café\nupstairs\nFAX: 020 7946 0302',
+        problems: [],
+      },
     ]);
     expect((await readContactFile(Buffer.from(file), { columns: {} })).leftOut.pictures).toBe(1);
   });
 
   it('puts four of five e-mail addresses, and an extension, in the notes', async () => {
     const emails = [1, 2, 3, 4, 5].map((n) => `EMAIL${n === 3 ? ';PREF=1' : ''}:a${n}@example.com`);
-    const [entry] = await read(card('VERSION:4.0', 'TEL;VALUE=uri;TYPE="work,voice":tel:+442079460300;ext=7', ...emails));
-    expect(entry).toMatchObject({ name: 'a3@example.com', email: 'a3@example.com', phones: ['+442079460300'] });
-    expect(entry?.notes).toBe('+442079460300;ext=7\na1@example.com\na2@example.com\na4@example.com\na5@example.com');
+    const [entry] = await read(
+      card('VERSION:4.0', 'TEL;VALUE=uri;TYPE="work,voice":tel:+442079460300;ext=7', ...emails),
+    );
+    expect(entry).toMatchObject({
+      name: 'a3@example.com',
+      email: 'a3@example.com',
+      phones: ['+442079460300'],
+    });
+    expect(entry?.notes).toBe(
+      '+442079460300;ext=7\na1@example.com\na2@example.com\na4@example.com\na5@example.com',
+    );
   });
 
   it('reads on past a stray line and a card that never ends', async () => {
@@ -82,7 +102,12 @@ describe('tables', () => {
     ['\t', '\r\n', 'utf-16'],
     ['|', '\n', 'utf-8'],
   ])('reads a titled table with separator %j, line end %j, in %s', async (separator, end, encoding) => {
-    const rows = [['Phone list, spring'], [], [' NAME ', 'Mobile', 'E-Mail', 'Company', 'Notes'], ['', '', '']];
+    const rows = [
+      ['Phone list, spring'],
+      [],
+      [' NAME ', 'Mobile', 'E-Mail', 'Company', 'Notes'],
+      ['', '', ''],
+    ];
     const entry = ['Inès Roy', '7700900301', 'INES@example.com', 'Roy Tiles', `"one,${end}two"`];
     const file = iconv.encode([...rows, entry].map((cells) => cells.join(separator)).join(end), encoding);
     expect(await read(file)).toMatchObject([{ ...ines, row: 5, notes: 'one,\ntwo' }]);
@@ -97,7 +122,8 @@ Ann,"Tiles, trade ::: * myContacts",Mobile,07700 900301 ::: 07700 900302,Work Fa
   });
 
   it("leaves out Outlook's fillers", async () => {
-    const file = 'Name,E-mail Type,E-mail Display Name,Birthday,Gender,Priority\nAnn,SMTP,Ann (a),0/0/00,Unspecified,Normal';
+    const file =
+      'Name,E-mail Type,E-mail Display Name,Birthday,Gender,Priority\nAnn,SMTP,Ann (a),0/0/00,Unspecified,Normal';
     expect(await read(file)).toMatchObject([{ name: 'Ann', email: null, notes: '', problems: [] }]);
   });
 
@@ -118,7 +144,8 @@ Ann,"Tiles, trade ::: * myContacts",Mobile,07700 900301 ::: 07700 900302,Work Fa
   });
 
   it('lets no stray quote swallow the rows after it', async () => {
-    const file = 'Name,Phone\n"Ann,07700 900301\nBob "Bo" Li,07700 900302\n"Cy",07700 900303\nDi,07700 900304,extra';
+    const file =
+      'Name,Phone\n"Ann,07700 900301\nBob "Bo" Li,07700 900302\n"Cy",07700 900303\nDi,07700 900304,extra';
     expect(await read(file)).toMatchObject([
       { row: 2, name: 'Ann', phones: [MOBILE], problems: ['broken_row'] },
       { row: 3, name: 'Bob "Bo" Li', problems: [] },
@@ -157,8 +184,8 @@ Ann,"Tiles, trade ::: * myContacts",Mobile,07700 900301 ::: 07700 900302,Work Fa
 
 describe('refusals', () => {
   function declaringHugeParts() {
-    const file = workbookOf({ People: [['Name'], ['Ann']] });
-    file.writeUInt32LE(1 << 30, file.indexOf('PK\x01\x02') + 24);
+    const file = workbookOf({ People: [[randomBytes(200_000).toString('hex')]] });
+    file.writeUInt32LE(150_000_000, file.lastIndexOf('PK\x01\x02') + 24);
     return file;
   }
 
@@ -195,7 +222,9 @@ describe('export', () => {
     const { opening, write } = fileWriters[format];
     await fc.assert(
       fc.asyncProperty(fc.array(contacts, { minLength: 1, maxLength: 3 }), async (book) => {
-        expect(await read(opening + write(book))).toMatchObject(book.map((contact) => ({ ...contact, problems: [] })));
+        expect(await read(opening + write(book))).toMatchObject(
+          book.map((contact) => ({ ...contact, problems: [] })),
+        );
       }),
       { seed: 5, numRuns: 300 },
     );

@@ -39,7 +39,8 @@ function* logicalLines(text: string): Generator<string> {
   let encoded = false;
   for (const line of text.split(/\r*\n|\r/)) {
     const last = pieces.at(-1);
-    if (encoded && last?.trimEnd().endsWith('=') && !CARD_END.test(line)) pieces.splice(-1, 1, last.trimEnd().slice(0, -1), line);
+    if (encoded && last?.trimEnd().endsWith('=') && !CARD_END.test(line))
+      pieces.splice(-1, 1, last.trimEnd().slice(0, -1), line);
     else if (last && /^[ \t]/.test(line) && !CARD_START.test(line)) pieces.push(line.slice(1));
     else {
       yield pieces.join('');

@@ -54,7 +54,9 @@ export function readTable(rows: readonly TableRow[], choices: ColumnChoices): Om
   // Files that were joined end to end repeat their headings.
   const repeatsHeadings = ({ cells }: TableRow): boolean =>
     headings.length > 1 && headings.every((heading, index) => heading === cells[index]);
-  const body = rows.slice(at + 1).filter((row) => !repeatsHeadings(row) && !row.cells.every((cell) => RULE.test(cell)));
+  const body = rows
+    .slice(at + 1)
+    .filter((row) => !repeatsHeadings(row) && !row.cells.every((cell) => RULE.test(cell)));
   refusePastRowLimit(body.length);
   const columns = columnsOf(headings, body, choices);
   const withKinds = columns.map((column) => withKind(column, headings));

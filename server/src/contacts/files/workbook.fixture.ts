@@ -10,7 +10,9 @@ function sheetXml(rows: Cell[][]): string {
       : `<c ${at} t="inlineStr"><is><t>${cell}</t></is></c>`;
   };
   const filled = rows.map((cells, row) =>
-    cells.length > 0 ? `<row r="${row + 1}">${cells.map((cell, column) => cellXml(cell, column, row)).join('')}</row>` : '',
+    cells.length > 0
+      ? `<row r="${row + 1}">${cells.map((cell, column) => cellXml(cell, column, row)).join('')}</row>`
+      : '',
   );
   return `<worksheet><sheetData>${filled.join('')}</sheetData></worksheet>`;
 }
@@ -20,11 +22,15 @@ export function workbookOf(sheets: Record<string, Cell[][]>): Buffer {
   const names = Object.keys(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
   const listed = names.map((name, index) => `<sheet name="${name}" r:id="s${index}"/>`);
-  const links = names.map((_, index) => `<Relationship Id="s${index}" Type="${type}" Target="s${index}.xml"/>`);
+  const links = names.map(
+    (_, index) => `<Relationship Id="s${index}" Type="${type}" Target="s${index}.xml"/>`,
+  );
   const parts = {
     'xl/workbook.xml': `<workbook><sheets>${listed.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${links.join('')}</Relationships>`,
     ...Object.fromEntries(Object.values(sheets).map((rows, index) => [`xl/s${index}.xml`, sheetXml(rows)])),
   };
-  return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]))));
+  return Buffer.from(
+    zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]))),
+  );
 }
