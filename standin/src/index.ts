@@ -32,7 +32,7 @@ export interface StandinOptions {
   /** A free one by default. */
   port?: number;
   /** Adds routes, such as the web page's, before it listens. */
-  extend?: (http: FastifyInstance, mail: Journal<Mail>) => void;
+  extend?: (http: FastifyInstance, mail: Journal<Mail>) => Promise<void>;
 }
 
 /** The world outside the company, on loopback: the bridges of any number of channels, and a mailbox. */
@@ -42,7 +42,7 @@ export async function startStandin({ port = 0, extend }: StandinOptions = {}): P
   const mailbox = await openMailbox(HOST);
   const http = Fastify({ forceCloseConnections: true });
   void http.register(async (scope) => serveBridges(scope, bridges));
-  if (extend) void http.register(async (scope) => extend(scope, mailbox.mail));
+  if (extend) void http.register((scope) => extend(scope, mailbox.mail));
 
   async function close(): Promise<void> {
     await Promise.all([http.close(), mailbox.close(), dispatcher.destroy()]);

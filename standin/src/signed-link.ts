@@ -22,24 +22,24 @@ export class SignedLink {
     private readonly dispatcher: Dispatcher,
   ) {}
 
-  /** A string is sent as it is; anything else as JSON. */
-  async post(
-    hook: unknown,
+  headersFor(
+    body: string,
     { secret = this.secret, signedAt = new Date() }: Signing = {},
-  ): Promise<HookReply> {
-    const body = typeof hook === 'string' ? hook : JSON.stringify(hook);
+  ): Record<string, string> {
     const id = `hook_${randomUUID()}`;
-    const reply = await request(this.hookUrl, {
-      method: 'POST',
-      dispatcher: this.dispatcher,
-      body,
-      headers: {
-        'content-type': 'application/json',
-        'webhook-id': id,
-        'webhook-timestamp': String(Math.floor(signedAt.getTime() / 1000)),
-        'webhook-signature': new Webhook(secret).sign(id, signedAt, body),
-      },
-    });
+    return {
+      'content-type': 'application/json',
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(signedAt.getTime() / 1000)),
+      'webhook-signature': new Webhook(secret).sign(id, signedAt, body),
+    };
+  }
+
+  /** A string is sent as it is; anything else as JSON. */
+  async post(hook: unknown, signing?: Signing): Promise<HookReply> {
+    const body = typeof hook === 'string' ? hook : JSON.stringify(hook);
+    const headers = this.headersFor(body, signing);
+    const reply = await request(this.hookUrl, { method: 'POST', dispatcher: this.dispatcher, body, headers });
     return { status: reply.statusCode, body: await reply.body.text() };
   }
 

@@ -1,0 +1,90 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import type { ChannelRow } from '@staff-messaging/contract/channels';
+import { startStandin } from '@staff-messaging/standin';
+import { StandinSite } from '@staff-messaging/standin/site';
+import { ServerProcess, Testbed } from '@staff-messaging/testbed';
+import { populate } from './populate';
+
+/** What the next start needs. It is written last, so a folder without it holds only a half-made demo. */
+interface DemoKeys {
+  password: string;
+  adminToken: string;
+  channels: (ChannelRow & { company: string; secret: string })[];
+}
+
+export interface DemoOptions {
+  folder: string;
+  port: number;
+  standinPort: number;
+  say: (progress: string) => void;
+}
+
+export interface Demo {
+  bed: Testbed;
+  password: string;
+  stop: () => Promise<void>;
+}
+
+function secret(bytes: number): string {
+  return randomBytes(bytes).toString('hex');
+}
+
+export async function startDemo({ folder, port, standinPort, say }: DemoOptions): Promise<Demo> {
+  const keysFile = join(folder, 'keys.json');
+  const isNew = !existsSync(keysFile);
+  if (isNew)
+    for (const part of ['server', 'standin']) rmSync(join(folder, part), { recursive: true, force: true });
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const keys: DemoKeys = isNew
+    ? { password: secret(6), adminToken: secret(16), channels: [] }
+    : (JSON.parse(readFileSync(keysFile, 'utf8')) as DemoKeys);
+
+  const site = new StandinSite(join(folder, 'standin'));
+  const standin = await startStandin({ port: standinPort, extend: site.extend });
+  const server = new ServerProcess({
+    PORT: String(port),
+    DATA_DIR: resolve(folder, 'server'),
+    ADMIN_TOKEN: keys.adminToken,
+    SMTP_URL: standin.smtpUrl,
+    MAIL_FROM: 'Staff Messaging <sign-in@example.com>',
+  });
+
+  async function stop(): Promise<void> {
+    await server.stop();
+    await Promise.all([server.close(), standin.close()]);
+  }
+
+  async function fill(bed: Testbed): Promise<void> {
+    say('Making the demo’s invented companies and customers…');
+    await populate(bed, keys.password, ({ name: company, channels }) => {
+      for (const { bridge, ...channel } of channels.values()) {
+        keys.channels.push({ ...channel, company });
+        site.show({ ...channel, company }, bridge);
+      }
+    });
+    writeFileSync(`${keysFile}.new`, JSON.stringify(keys, null, 2), { mode: 0o600, flush: true });
+    renameSync(`${keysFile}.new`, keysFile);
+  }
+
+  async function rejoin(bed: Testbed): Promise<void> {
+    for (const channel of keys.channels) {
+      const bridge = standin.addBridge(channel.externalId);
+      bridge.join({ serverUrl: server.url, channelId: channel.id, secret: channel.secret });
+      site.show(channel, bridge);
+      // The stand-in's port may have changed. A channel that was removed in the console answers 404.
+      await bed.admin.send('PATCH', `/admin/channels/${channel.id}`, { bridgeUrl: bridge.url });
+    }
+  }
+
+  try {
+    await server.start();
+    const bed = new Testbed(server, standin);
+    await (isNew ? fill(bed) : rejoin(bed));
+    return { bed, password: keys.password, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

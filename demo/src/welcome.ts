@@ -1,0 +1,26 @@
+import { harbour, juniper, staff } from './cast';
+import type { Demo } from './start-demo';
+
+function rolesOf(who: string): string {
+  return [harbour, juniper]
+    .flatMap(({ name, members }) =>
+      members.filter((member) => member.who === who).map(({ role }) => `${role} at ${name}`),
+    )
+    .join(', ');
+}
+
+export function welcome({ bed: { server, standin }, password }: Demo, folder: string): string {
+  const accounts = Object.entries(staff).map(([who, { email }]) => `  ${email.padEnd(19)}${rolesOf(who)}`);
+  return `
+Staff Messaging is running.
+
+  App        ${server.url}/
+  Stand-in   ${standin.url}/   (play a customer; sign-in codes arrive in its mailbox)
+  Console    ${server.url}/console/   (token: ${server.adminToken})
+
+Demo accounts, all invented. Password: ${password}
+
+${accounts.join('\n')}
+
+The data is kept in ${folder}/; delete that folder to start afresh. Ctrl-C stops everything.`;
+}
