@@ -1,7 +1,15 @@
 import { Platform, type TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
-export const radius = { field: 12, option: 14, toast: 16, card: 18, sheet: 24, dialog: 28, round: 999 } as const;
+export const radius = {
+  field: 12,
+  option: 14,
+  toast: 16,
+  card: 18,
+  sheet: 24,
+  dialog: 28,
+  round: 999,
+} as const;
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH = 44;

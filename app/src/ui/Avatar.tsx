@@ -42,7 +42,13 @@ function Initials({ name, size, corner }: Required<AvatarProps> & { corner: numb
   const initials = initialsOf(name);
   const type = { color: tint.text, fontSize: Math.max(9, Math.round(size * 0.35)), lineHeight: size };
   return (
-    <View aria-hidden style={[styles.initials, { width: size, height: size, borderRadius: corner, backgroundColor: tint.fill }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.initials,
+        { width: size, height: size, borderRadius: corner, backgroundColor: tint.fill },
+      ]}
+    >
       {initials === '' ? (
         <Icon glyph={UserRound} size={size / 2} color={tint.text} />
       ) : (

@@ -59,8 +59,21 @@ export function CheckMark({ checked }: { checked: boolean }): ReactElement {
 const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round } as const;
 
 const useStyles = themedStyles((palette) => ({
-  count: { ...centred, minWidth: 20, minHeight: 20, paddingHorizontal: 5, backgroundColor: palette.accentFill },
-  pill: { ...centred, flexShrink: 1, flexDirection: 'row', gap: 5, paddingHorizontal: 10, paddingVertical: 4 },
+  count: {
+    ...centred,
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    backgroundColor: palette.accentFill,
+  },
+  pill: {
+    ...centred,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+  },
   pillText: { flexShrink: 1 },
   mark: { ...centred, width: 24, height: 24, borderWidth: 1.5, borderColor: palette.fieldEdge },
   checked: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },

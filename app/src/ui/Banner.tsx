@@ -43,7 +43,13 @@ export function Banner({ icon, title, body, kind = 'caution', inset, trailing }:
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   inset: { paddingHorizontal: 14, paddingVertical: 10, borderWidth: 1, borderRadius: radius.option },
   words: { flex: 1 },
 });

@@ -55,7 +55,11 @@ export function Button(props: ButtonProps): ReactElement {
         style,
       ]}
     >
-      {busy ? <ActivityIndicator color={palette[text]} /> : icon && <Icon glyph={icon} size={18} tone={text} />}
+      {busy ? (
+        <ActivityIndicator color={palette[text]} />
+      ) : (
+        icon && <Icon glyph={icon} size={18} tone={text} />
+      )}
       <Txt variant={compact ? 'control' : 'name'} tone={text} center style={styles.label}>
         {label}
       </Txt>

@@ -35,7 +35,13 @@ export function Divider(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { borderWidth: 1, borderRadius: radius.card, borderColor: palette.edge, backgroundColor: palette.panel, overflow: 'hidden' },
+  card: {
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: palette.edge,
+    backgroundColor: palette.panel,
+    overflow: 'hidden',
+  },
   padded: { padding: space.lg, gap: space.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   flushHeading: { padding: space.lg, paddingBottom: space.xs },

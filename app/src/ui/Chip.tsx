@@ -22,9 +22,16 @@ export function Chip({ label, color, icon, onRemove, removeLabel }: ChipProps): 
   const palette = usePalette();
   const tint = tintOf(color ?? tintFor(label, palette).dot, palette);
   const chip = (
-    <View style={[styles.chip, onRemove && styles.large, { backgroundColor: tint.fill, borderColor: tint.edge }]}>
+    <View
+      style={[styles.chip, onRemove && styles.large, { backgroundColor: tint.fill, borderColor: tint.edge }]}
+    >
       {icon ? <Icon glyph={icon} size={12} color={tint.text} /> : <Dot color={tint.dot} size={6} />}
-      <Txt variant={onRemove ? 'preview' : 'micro'} weight={600} numberOfLines={1} style={[styles.text, { color: tint.text }]}>
+      <Txt
+        variant={onRemove ? 'preview' : 'micro'}
+        weight={600}
+        numberOfLines={1}
+        style={[styles.text, { color: tint.text }]}
+      >
         {label}
       </Txt>
       {onRemove && <Icon glyph={X} size={14} color={tint.text} />}
@@ -47,7 +54,14 @@ interface FilterChipProps extends Omit<TapProps, 'children' | 'style'> {
   detail?: string;
 }
 
-export function FilterChip({ label, color, icon, trailingIcon, detail, ...tap }: FilterChipProps): ReactElement {
+export function FilterChip({
+  label,
+  color,
+  icon,
+  trailingIcon,
+  detail,
+  ...tap
+}: FilterChipProps): ReactElement {
   const styles = useStyles();
   const tone = tap.selected ? 'onFill' : 'inkSoft';
   return (

@@ -6,7 +6,13 @@ import { COLUMN_WIDTH } from '../theme';
 /** In a browser, holds its content to a phone's width and gives it the language's direction. */
 export function Column({ style, ...rest }: ViewProps): ReactElement {
   const inBrowser = Platform.OS === 'web';
-  return <View {...(inBrowser && { dir: layoutDirection() })} {...rest} style={[styles.fill, inBrowser && styles.narrow, style]} />;
+  return (
+    <View
+      {...(inBrowser && { dir: layoutDirection() })}
+      {...rest}
+      style={[styles.fill, inBrowser && styles.narrow, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

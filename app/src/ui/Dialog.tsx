@@ -31,7 +31,11 @@ export function Dialog(props: DialogProps): ReactElement | null {
   return (
     <Layer label={title} open onClose={onClose}>
       <View style={styles.centre}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
           <View style={styles.icon}>
             <IconDisc glyph={icon} size={56} {...(danger && { tone: 'danger', wash: 'dangerWash' })} />
           </View>
@@ -71,8 +75,19 @@ export function Dialog(props: DialogProps): ReactElement | null {
 }
 
 const useStyles = themedStyles((palette) => ({
-  centre: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xxl, paddingVertical: 56, pointerEvents: 'box-none' },
-  dialog: { flexGrow: 0, borderRadius: radius.dialog, backgroundColor: palette.panel, boxShadow: shadow.raised },
+  centre: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xxl,
+    paddingVertical: 56,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexGrow: 0,
+    borderRadius: radius.dialog,
+    backgroundColor: palette.panel,
+    boxShadow: shadow.raised,
+  },
   content: { padding: space.xxl, gap: space.md },
   icon: { alignItems: 'center' },
   title: { fontSize: 22, lineHeight: 28 },

@@ -52,7 +52,14 @@ function Words({ title, hint }: Pick<EmptyProps, 'title' | 'hint'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, paddingHorizontal: space.xxxl, paddingVertical: 48 },
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xxxl,
+    paddingVertical: 48,
+  },
   error: { margin: space.lg, padding: space.xxl, alignItems: 'center', gap: space.md },
   words: { gap: space.xs, maxWidth: '100%' },
 });

@@ -1,7 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fieldCode } from '@staff-messaging/contract/errors';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues, type Resolver } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+} from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { fieldErrorText } from '../i18n/errors';
@@ -21,7 +27,9 @@ interface FormFieldProps<Typed extends FieldValues, Parsed> extends Omit<TextFie
   errorFor?: (code: string) => string | undefined;
 }
 
-export function FormField<Typed extends FieldValues, Parsed>(props: FormFieldProps<Typed, Parsed>): ReactElement {
+export function FormField<Typed extends FieldValues, Parsed>(
+  props: FormFieldProps<Typed, Parsed>,
+): ReactElement {
   const { control, name, errorFor, ref, onChangeText, onBlur, ...rest } = props;
   const { field, fieldState } = useController({ control, name });
   const input = useRef<TextInput>(null);

@@ -22,15 +22,35 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-export function Header({ title, subtitle, large, onBack, onClose, leading, actions, children }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  large,
+  onBack,
+  onClose,
+  leading,
+  actions,
+  children,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={[styles.bar, large && styles.largeBar]}>
-        {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} tone="ink" mirror onPress={onBack} style={styles.exit} />}
-        {onClose && <IconButton icon={X} label={t('common.close')} tone="ink" onPress={onClose} style={styles.exit} />}
+        {onBack && (
+          <IconButton
+            icon={ArrowLeft}
+            label={t('common.back')}
+            tone="ink"
+            mirror
+            onPress={onBack}
+            style={styles.exit}
+          />
+        )}
+        {onClose && (
+          <IconButton icon={X} label={t('common.close')} tone="ink" onPress={onClose} style={styles.exit} />
+        )}
         {leading}
         <View style={styles.words}>
           {typeof title === 'string' ? (
@@ -55,7 +75,13 @@ export function Header({ title, subtitle, large, onBack, onClose, leading, actio
 
 const useStyles = themedStyles((palette) => ({
   header: { backgroundColor: palette.panel, borderBottomWidth: 1, borderColor: palette.edge },
-  bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  bar: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
   largeBar: { paddingVertical: 10, gap: 10 },
   exit: { marginStart: -space.md, marginEnd: -space.xs },
   words: { flex: 1 },

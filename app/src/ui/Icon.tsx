@@ -15,7 +15,13 @@ interface IconProps {
   mirror?: boolean;
 }
 
-export function Icon({ glyph: Drawing, size = 20, tone = 'inkSoft', color, mirror }: IconProps): ReactElement {
+export function Icon({
+  glyph: Drawing,
+  size = 20,
+  tone = 'inkSoft',
+  color,
+  mirror,
+}: IconProps): ReactElement {
   const palette = usePalette();
   return (
     <View aria-hidden style={mirror && isRightToLeft() ? styles.mirrored : undefined}>
@@ -32,7 +38,13 @@ interface IconDiscProps {
   square?: boolean;
 }
 
-export function IconDisc({ glyph, size = 40, tone = 'accent', wash = 'accentWash', square }: IconDiscProps): ReactElement {
+export function IconDisc({
+  glyph,
+  size = 40,
+  tone = 'accent',
+  wash = 'accentWash',
+  square,
+}: IconDiscProps): ReactElement {
   const palette = usePalette();
   const borderRadius = square ? radius.field : radius.round;
   return (

@@ -21,7 +21,13 @@ export function IconButton(props: IconButtonProps): ReactElement {
     <Tap
       aria-label={label}
       {...rest}
-      style={[styles.plain, styles[variant], rest.selected && styles.selected, rest.disabled && styles.disabled, style]}
+      style={[
+        styles.plain,
+        styles[variant],
+        rest.selected && styles.selected,
+        rest.disabled && styles.disabled,
+        style,
+      ]}
     >
       <Icon glyph={icon} tone={rest.selected ? 'accent' : tone} mirror={mirror} />
     </Tap>
@@ -29,7 +35,13 @@ export function IconButton(props: IconButtonProps): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  plain: { width: TOUCH, height: TOUCH, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  plain: {
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   outline: { borderWidth: 1, borderColor: palette.edge, backgroundColor: palette.panel },
   filled: { backgroundColor: palette.accentFill },
   danger: { backgroundColor: palette.dangerWash },

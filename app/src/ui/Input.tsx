@@ -23,5 +23,12 @@ export function Input({ renderInput, style, ...rest }: InputProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily, fontSize: typeScale.input.fontSize, minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    fontFamily,
+    fontSize: typeScale.input.fontSize,
+    minWidth: 0,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

@@ -27,7 +27,12 @@ export function Layer({ label, open, onClose, children }: LayerProps): ReactElem
 
   const content = (
     <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fading]} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <Animated.View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fading]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.passing}>
         <Column style={styles.passing}>
           {children}
@@ -42,7 +47,13 @@ export function Layer({ label, open, onClose, children }: LayerProps): ReactElem
     return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>;
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       {content}
     </Modal>
   );

@@ -66,7 +66,13 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <Tap role="switch" checked={value} disabled={disabled} onPress={() => onChange(!value)} style={[styles.row, disabled && styles.disabled]}>
+    <Tap
+      role="switch"
+      checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, disabled && styles.disabled]}
+    >
       <RowBody {...content} />
       <View aria-hidden style={styles.picture} {...{ inert: true }}>
         <Switch
@@ -88,7 +94,13 @@ interface OptionRowProps extends Omit<RowContent, 'danger'> {
   onPress: () => void;
 }
 
-export function OptionRow({ selected, multiple, disabled, onPress, ...content }: OptionRowProps): ReactElement {
+export function OptionRow({
+  selected,
+  multiple,
+  disabled,
+  onPress,
+  ...content
+}: OptionRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Tap
@@ -105,10 +117,23 @@ export function OptionRow({ selected, multiple, disabled, onPress, ...content }:
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 10 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
   words: { flex: 1, gap: 1 },
   picture: { pointerEvents: 'none' },
-  option: { minHeight: 52, paddingHorizontal: space.md, borderWidth: 1, borderRadius: radius.option, borderColor: palette.edge },
+  option: {
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.option,
+    borderColor: palette.edge,
+  },
   selected: { borderColor: palette.accent, backgroundColor: palette.accentWash },
   disabled: { opacity: 0.5 },
 }));

@@ -17,7 +17,12 @@ export function Screen({ header, insetBottom, tone = 'canvas', children }: Scree
   const { top, bottom } = useSafeAreaInsets();
   const backgroundColor = usePalette()[tone];
   return (
-    <View style={[styles.fill, { backgroundColor, paddingTop: header ? 0 : top, paddingBottom: insetBottom ? bottom : 0 }]}>
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor, paddingTop: header ? 0 : top, paddingBottom: insetBottom ? bottom : 0 },
+      ]}
+    >
       {header}
       {children}
     </View>

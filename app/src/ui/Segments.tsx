@@ -13,15 +13,31 @@ interface SegmentsProps<Value> {
 }
 
 /** One choice among a few. It scrolls when a language's words or large text don't fit. */
-export function Segments<Value extends string>({ options, value, onChange, label }: SegmentsProps<Value>): ReactElement {
+export function Segments<Value extends string>({
+  options,
+  value,
+  onChange,
+  label,
+}: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+      >
         {options.map((option) => {
           const selected = option.value === value;
           return (
-            <Tap key={option.value} role="tab" selected={selected} onPress={() => onChange(option.value)} style={styles.target}>
+            <Tap
+              key={option.value}
+              role="tab"
+              selected={selected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
               <View style={[styles.segment, selected && styles.selected]}>
                 <Txt variant="preview" weight={selected ? 700 : 600} tone={selected ? 'ink' : 'inkSoft'}>
                   {option.label}
@@ -39,6 +55,12 @@ const useStyles = themedStyles((palette) => ({
   track: { borderRadius: radius.round, backgroundColor: palette.well, overflow: 'hidden' },
   row: { flexGrow: 1 },
   target: { flexGrow: 1, minHeight: TOUCH, padding: 3 },
-  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md, borderRadius: radius.round },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+  },
   selected: { backgroundColor: palette.panel, boxShadow: shadow.soft },
 }));

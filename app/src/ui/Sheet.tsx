@@ -1,6 +1,14 @@
 import Drawer, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -98,8 +106,19 @@ function Handle(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  panel: { backgroundColor: palette.panel, borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
-  grip: { width: 40, height: 4, marginTop: space.sm, alignSelf: 'center', borderRadius: 2, backgroundColor: palette.disabledFill },
+  panel: {
+    backgroundColor: palette.panel,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+  },
+  grip: {
+    width: 40,
+    height: 4,
+    marginTop: space.sm,
+    alignSelf: 'center',
+    borderRadius: 2,
+    backgroundColor: palette.disabledFill,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', paddingStart: space.xl, paddingEnd: space.sm },
   title: { flex: 1 },
   content: { paddingHorizontal: space.xl, paddingTop: space.xs, gap: space.sm },

@@ -1,7 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { radius, space, usePalette } from '../theme';
 
 interface SkeletonProps {
@@ -34,7 +40,11 @@ interface BoneProps {
 
 export function Bone({ width = '100%', height = 12, round, style }: BoneProps): ReactElement {
   const backgroundColor = usePalette().disabledFill;
-  return <View style={[{ width, height, backgroundColor, borderRadius: round ? radius.round : radius.card }, style]} />;
+  return (
+    <View
+      style={[{ width, height, backgroundColor, borderRadius: round ? radius.round : radius.card }, style]}
+    />
+  );
 }
 
 export function RowsSkeleton({ rows = 7 }: { rows?: number }): ReactElement {
@@ -55,6 +65,12 @@ export function RowsSkeleton({ rows = 7 }: { rows?: number }): ReactElement {
 
 const styles = StyleSheet.create({
   rows: { flexShrink: 1, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 14 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+  },
   lines: { flex: 1, gap: 10 },
 });

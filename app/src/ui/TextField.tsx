@@ -103,7 +103,10 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.fieldEdge,
     backgroundColor: palette.panel,
   },
-  focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}, 0 0 0 4px ${palette.accent}29` },
+  focused: {
+    borderColor: palette.accent,
+    boxShadow: `0 0 0 1px ${palette.accent}, 0 0 0 4px ${palette.accent}29`,
+  },
   invalid: { borderColor: palette.danger, boxShadow: `0 0 0 1px ${palette.danger}` },
   input: { flex: 1, minHeight: 48 },
   multiline: { minHeight: 96, paddingVertical: 13, textAlignVertical: 'top' },

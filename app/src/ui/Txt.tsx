@@ -22,14 +22,26 @@ export function startAlignment(direction: Direction = layoutDirection()): TextSt
 }
 
 /** Text in the app's type. Inside another `Txt` it inherits whatever it does not set. */
-export function Txt({ variant, tone, weight, center, tabular, direction, style, ...rest }: TxtProps): ReactElement {
+export function Txt({
+  variant,
+  tone,
+  weight,
+  center,
+  tabular,
+  direction,
+  style,
+  ...rest
+}: TxtProps): ReactElement {
   const palette = usePalette();
   const nested = useContext(InsideText);
   const text = (
     <Text
       {...rest}
       style={[
-        !nested && [styles.base, { color: palette.ink, textAlign: center ? 'center' : startAlignment(direction) }],
+        !nested && [
+          styles.base,
+          { color: palette.ink, textAlign: center ? 'center' : startAlignment(direction) },
+        ],
         variant && scale[variant],
         tone && { color: palette[tone] },
         weight && { fontWeight: weight },

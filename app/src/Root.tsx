@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStoredAppearance } from './hooks/useStoredAppearance';
+import './i18n';
+import { Navigation } from './navigation/Navigation';
+import { PaletteContext, useChosenPalette } from './theme';
+import { loadFonts } from './theme/fonts';
+import { Column, ToastHost } from './ui';
+
+loadFonts();
+
+export function Root(): ReactElement {
+  // A change of language can change the column's direction.
+  useTranslation();
+  const palette = useChosenPalette();
+  const ready = useStoredAppearance(palette);
+  return (
+    <PaletteContext value={palette}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.well }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <StatusBar style={palette.dark ? 'light' : 'dark'} />
+            <Column style={{ backgroundColor: palette.canvas }}>
+              {ready && <Navigation />}
+              <ToastHost />
+            </Column>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </PaletteContext>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { InboxItem } from '@staff-messaging/contract/conversations';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
+import type { InboxView } from '../../hooks/useInbox';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { ageText } from '../../i18n/format';
+import { usePalette } from '../../theme';
+import { RowsSkeleton } from '../../ui';
+import { InboxRow } from './InboxRow';
+
+interface InboxRowsProps {
+  inbox: InboxView;
+  empty: ReactElement;
+}
+
+/** A conversation that moves to the top must come into view, not be held above the rows on screen. */
+const unanchored = { disabled: true };
+
+export function InboxRows({ inbox, empty }: InboxRowsProps): ReactElement {
+  const navigation = useNavigation();
+  const { accent, panel } = usePalette();
+  const now = useServerNow();
+  const labels = useWorkspaceList('labels');
+  const teammates = useWorkspaceList('teammates');
+  const teams = useWorkspaceList('teams');
+  const list = useRef<FlashListRef<InboxItem>>(null);
+  useScrollToTop(list as Parameters<typeof useScrollToTop>[0]);
+
+  const open = useCallback(
+    ({ id, match }: InboxItem) =>
+      navigation.navigate('Conversation', { conversationId: id, seq: match?.seq }),
+    [navigation],
+  );
+
+  function ownerOf({ assigneeId, teamId }: InboxItem): string | undefined {
+    return (
+      teammates.find(({ id }) => id === assigneeId)?.displayName ??
+      teams.find(({ id }) => id === teamId)?.name
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={inbox.items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <InboxRow
+          item={item}
+          age={ageText(item.lastMessageAt, now)}
+          labels={labels}
+          owner={ownerOf(item)}
+          onOpen={open}
+        />
+      )}
+      maintainVisibleContentPosition={unanchored}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={inbox.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={inbox.refreshing}
+          onRefresh={inbox.refresh}
+          tintColor={accent}
+          colors={[accent]}
+          progressBackgroundColor={panel}
+        />
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={inbox.loadingMore ? <RowsSkeleton rows={1} /> : null}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { PREVIEW_CHARS, type InboxItem } from '@staff-messaging/contract/conversations';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDraft } from '../../hooks/useDraft';
+import { useUnsentMessage } from '../../hooks/useUnsentMessage';
+import { previewText } from '../../i18n/preview';
+import type { Tone } from '../../theme';
+import { Icon, Txt, type Glyph } from '../../ui';
+import { mediaGlyphs, tickGlyphs } from '../message-marks';
+
+interface Preview {
+  text: string;
+  /** A word in red that asks for attention. */
+  prefix?: string;
+  tick?: { glyph: Glyph; tone: Tone };
+  media?: Glyph;
+}
+
+/** What a row says: the message found, a failed send or a draft, or else the latest message. */
+export function useRowPreview({ id, match, lastMessage, unreadCount }: InboxItem): Preview {
+  const { t } = useTranslation();
+  const written = useDraft(id, 'text')?.body?.trim().slice(0, PREVIEW_CHARS);
+  const recorded = useDraft(id, 'voice');
+  const unsent = useUnsentMessage(id);
+
+  if (match) return { text: match.body.replace(/\s+/g, ' ') };
+  // A customer's new words matter more than one's own draft.
+  if ((written || recorded) && unreadCount === 0 && unsent?.status !== 'failed') {
+    return { prefix: t('inbox.draft'), text: written || t('inbox.kind.voice') };
+  }
+  const message = unsent ?? lastMessage;
+  if (!message) return { text: t('thread.empty') };
+  const { direction, status, type } = message;
+  const preview = { text: previewText(message), media: mediaGlyphs[type] };
+  if (direction === 'in') return preview;
+  if (status === 'failed') return { ...preview, prefix: t('thread.tick.failed') };
+  return { ...preview, tick: { glyph: tickGlyphs[status], tone: status === 'read' ? 'accent' : 'inkFaint' } };
+}
+
+export function RowPreview({
+  text,
+  prefix,
+  tick,
+  media,
+  unread,
+}: Preview & { unread: boolean }): ReactElement {
+  return (
+    <View style={styles.preview}>
+      {prefix ? (
+        <Txt variant="preview" weight={600} tone="danger">
+          {prefix}
+        </Txt>
+      ) : null}
+      {tick && <Icon {...tick} size={15} />}
+      {media && <Icon glyph={media} size={15} tone={unread ? 'accent' : 'inkFaint'} />}
+      <Txt
+        variant="preview"
+        weight={unread ? 500 : 400}
+        tone={unread ? 'ink' : 'inkSoft'}
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import type { Conversation } from '@staff-messaging/contract/conversations';
+import { displayPhone } from '@staff-messaging/contract/phones';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { keepLeftToRight } from '../../i18n/direction';
+import { Txt } from '../../ui';
+import { ChannelAvatar } from '../ChannelAvatar';
+
+export function CustomerTitle({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const { contact, channelType, address } = conversation;
+  return (
+    <View style={styles.title}>
+      <ChannelAvatar name={contact?.name ?? ''} channel={channelType} size={42} />
+      <View style={styles.words}>
+        <Txt variant="name" weight={700} role="heading" numberOfLines={1}>
+          {contact?.name ?? t('common.unknownContact')}
+        </Txt>
+        <Txt variant="caption" tone="inkSoft" numberOfLines={1}>
+          {keepLeftToRight(displayPhone(address))}
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import type { Conversation } from '@staff-messaging/contract/conversations';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReplyTimeLeft } from '../../hooks/useReplyTimeLeft';
+import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { Composer } from './Composer';
+import { TemplatePicker } from './TemplatePicker';
+import { ThreadMessages } from './ThreadMessages';
+import { WindowClosed } from './WindowClosed';
+
+interface ThreadBodyProps {
+  conversation: Conversation;
+  foundSeq: number | undefined;
+}
+
+/** The messages, and below them whichever way of replying the reply window allows. */
+export function ThreadBody({ conversation, foundSeq }: ThreadBodyProps): ReactElement {
+  const { id, channelId, lastMessage } = conversation;
+  const closed = useReplyTimeLeft(conversation) === 0;
+  const templates = useWorkspaceList('templates').filter((template) => template.channelId === channelId);
+
+  // The picker offers itself on arrival, except to someone who came to read a search result or has sent a template.
+  const [picker, setPicker] = useState<'offered' | 'asked' | null>(
+    closed && foundSeq === undefined && lastMessage?.type !== 'template' ? 'offered' : null,
+  );
+  const chooseTemplate = useCallback(() => setPicker('asked'), []);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      <ThreadMessages conversationId={id} foundSeq={foundSeq} onChooseTemplate={chooseTemplate} />
+      {closed ? (
+        <WindowClosed conversationId={id} onChooseTemplate={chooseTemplate} />
+      ) : (
+        <Composer
+          conversation={conversation}
+          onChooseTemplate={templates.length > 0 ? chooseTemplate : undefined}
+        />
+      )}
+      <TemplatePicker
+        conversationId={id}
+        templates={templates}
+        windowClosed={closed}
+        open={picker === 'asked' || (picker === 'offered' && closed && templates.length > 0)}
+        onClose={() => setPicker(null)}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -1,0 +1,74 @@
+import type { Conversation } from '@staff-messaging/contract/conversations';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Tag from 'lucide-react-native/icons/tag';
+import UserCheck from 'lucide-react-native/icons/user-round-check';
+import UserPlus from 'lucide-react-native/icons/user-round-plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { space, statusColors } from '../../theme';
+import { FilterChip, Header, IconButton } from '../../ui';
+import { LabelChips } from '../LabelChips';
+import { AssignSheet } from './AssignSheet';
+import { CustomerTitle } from './CustomerTitle';
+import { LabelSheet } from './LabelSheet';
+import { ReplyTime } from './ReplyTime';
+import { StatusSheet } from './StatusSheet';
+
+interface ThreadHeaderProps {
+  conversation: Conversation;
+  onBack: () => void;
+}
+
+export function ThreadHeader({ conversation, onBack }: ThreadHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'status' | 'labels' | 'assign' | null>(null);
+  const labels = useWorkspaceList('labels').filter(({ id }) => conversation.labelIds.includes(id));
+  const status = t(`common.status.${conversation.status}`);
+  const editing = { conversation, onClose: () => setSheet(null) };
+
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton icon={Tag} label={t('thread.labels')} onPress={() => setSheet('labels')} />
+      <IconButton
+        icon={conversation.assigneeId || conversation.teamId ? UserCheck : UserPlus}
+        label={t('thread.assign.title')}
+        onPress={() => setSheet('assign')}
+      />
+    </View>
+  );
+  return (
+    <Header onBack={onBack} title={<CustomerTitle conversation={conversation} />} actions={actions}>
+      <View style={styles.strip}>
+        <FilterChip
+          label={status}
+          aria-label={t('thread.changeStatus', { status })}
+          color={statusColors[conversation.status]}
+          trailingIcon={ChevronDown}
+          onPress={() => setSheet('status')}
+        />
+        <View style={styles.labels}>
+          <LabelChips labels={labels} most={conversation.channelType === 'external_chat' ? 1 : 2} />
+        </View>
+        <ReplyTime conversation={conversation} />
+      </View>
+      <StatusSheet {...editing} open={sheet === 'status'} />
+      <LabelSheet {...editing} open={sheet === 'labels'} />
+      <AssignSheet {...editing} open={sheet === 'assign'} />
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginEnd: -10 },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingBottom: space.xs,
+    marginTop: -space.xs,
+  },
+  labels: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+});

@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type InboxRoutes = {
+  Inbox: undefined;
+};
+
+export type TabRoutes = {
+  InboxTab: NavigatorScreenParams<InboxRoutes> | undefined;
+};
+
+/** Screens over the tabs: they open from anywhere, and cover the tab bar. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `seq` is a message to open at. */
+  Conversation: { conversationId: string; seq?: number };
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootRoutes {}
+  }
+}
