@@ -1,4 +1,5 @@
 import type { Call } from './calls';
+import type { ImportProgress } from './contact-import';
 import type { Conversation, MessagePreview } from './conversations';
 import type { ErrorReply } from './errors';
 import type { Message } from './messages';
@@ -26,6 +27,8 @@ export interface ServerEvents {
   'call:incoming': (call: Call) => void;
   'call:update': (call: Call) => void;
   'contacts:changed': (change: { workspaceId: string }) => void;
+  /** Only to the person who is importing. */
+  'contacts:importing': (progress: ImportProgress) => void;
   'workspace:changed': (change: { workspaceId: string; list: WorkspaceList }) => void;
   /** Sent for every workspace of the person's, joined or not: a new unread count, role or teams, or its end. */
   'membership:update': (membership: Membership) => void;

@@ -4,7 +4,12 @@ import type { AddressBookPerson } from '../lib/contacts/import-source';
 export const hasAddressBook = true;
 
 /** Notes are not among them: iOS refuses the whole read to an app without Apple's entitlement for notes. */
-const FIELDS = [ContactField.FULL_NAME, ContactField.COMPANY, ContactField.PHONES, ContactField.EMAILS] as const;
+const FIELDS = [
+  ContactField.FULL_NAME,
+  ContactField.COMPANY,
+  ContactField.PHONES,
+  ContactField.EMAILS,
+] as const;
 
 /** Null when the person does not allow it. The address book is only ever read. */
 export async function readAddressBook(): Promise<AddressBookPerson[] | null> {

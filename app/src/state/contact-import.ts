@@ -1,4 +1,8 @@
-import { importLimits, type ImportReport, type ReadingChoices } from '@staff-messaging/contract/contact-import';
+import {
+  importLimits,
+  type ImportReport,
+  type ReadingChoices,
+} from '@staff-messaging/contract/contact-import';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { postImport } from '../api/contact-files';
 import { ApiFailure, failureCode, type FailureCode } from '../api/failure';
@@ -42,7 +46,14 @@ export interface ContactImport {
 }
 
 const NO_CHOICES: ReadingChoices = { columns: {} };
-const IDLE: ImportState = { file: null, choices: NO_CHOICES, report: null, saved: false, work: null, failure: null };
+const IDLE: ImportState = {
+  file: null,
+  choices: NO_CHOICES,
+  report: null,
+  saved: false,
+  work: null,
+  failure: null,
+};
 
 function createContactImport(workspace: WorkspaceSession): ContactImport {
   const { http, workspaceId, session } = workspace;
@@ -57,7 +68,8 @@ function createContactImport(workspace: WorkspaceSession): ContactImport {
     const show = (change: Partial<ImportState>): void => {
       if (!signal.aborted) store.setState(change);
     };
-    const showWork = (next: ImportWork): void => show({ work: { ...next, cancellable: dryRun }, failure: null });
+    const showWork = (next: ImportWork): void =>
+      show({ work: { ...next, cancellable: dryRun }, failure: null });
     const progressId = session.device.newId();
     const stopListening = workspace.on('contacts:importing', (progress) => {
       if (progress.progressId !== progressId) return;

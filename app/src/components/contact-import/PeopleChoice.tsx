@@ -63,9 +63,16 @@ export function PeopleChoice({ people, onChoose, onBack }: PeopleChoiceProps): R
     />
   );
   return (
-    <Screen tone="panel" header={<Header title={t('contactImport.addressBook.title')} onBack={onBack} actions={selectAll} />}>
+    <Screen
+      tone="panel"
+      header={<Header title={t('contactImport.addressBook.title')} onBack={onBack} actions={selectAll} />}
+    >
       <View style={styles.search}>
-        <SearchField value={typed} onChangeText={setTyped} placeholder={t('contactImport.addressBook.search')} />
+        <SearchField
+          value={typed}
+          onChangeText={setTyped}
+          placeholder={t('contactImport.addressBook.search')}
+        />
       </View>
       <FlashList
         data={shown}

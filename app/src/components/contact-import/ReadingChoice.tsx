@@ -30,7 +30,8 @@ export function ReadingChoice({ columns, initial, onApply, onBack }: ReadingChoi
   const [column, setColumn] = useState(columns[0]);
   const nameOf = ({ heading, index }: ImportColumn): string =>
     heading || t('contactImport.columns.unnamed', { number: index + 1 });
-  const encodingName = (encoding?: string): string => encoding?.toUpperCase() ?? t('contactImport.columns.automatic');
+  const encodingName = (encoding?: string): string =>
+    encoding?.toUpperCase() ?? t('contactImport.columns.automatic');
 
   function choose(change: Partial<ReadingChoices>): void {
     setChoices({ ...choices, ...change });
@@ -94,7 +95,11 @@ export function ReadingChoice({ columns, initial, onApply, onBack }: ReadingChoi
           ))}
         </Sheet>
       )}
-      <Sheet open={sheet === 'encoding'} title={t('contactImport.columns.letters')} onClose={() => setSheet(null)}>
+      <Sheet
+        open={sheet === 'encoding'}
+        title={t('contactImport.columns.letters')}
+        onClose={() => setSheet(null)}
+      >
         {[undefined, ...textEncoding.options].map((encoding) => (
           <OptionRow
             key={encoding ?? ''}

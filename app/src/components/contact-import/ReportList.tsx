@@ -25,7 +25,15 @@ interface ReportListProps extends Pick<ImportState, 'saved' | 'failure' | 'choic
 }
 
 /** What an import would do or, once saved, what it did. */
-export function ReportList({ report, saved, failure, choices, onAdjust, onSave, onDone }: ReportListProps): ReactElement {
+export function ReportList({
+  report,
+  saved,
+  failure,
+  choices,
+  onAdjust,
+  onSave,
+  onDone,
+}: ReportListProps): ReactElement {
   const { t } = useTranslation();
   const offline = useOffline();
   const groups = useMemo(() => groupRows(report.rows), [report]);
@@ -33,8 +41,11 @@ export function ReportList({ report, saved, failure, choices, onAdjust, onSave, 
   const firstFilled = count > 0 ? 'created' : groups.duplicate.length > 0 ? 'duplicate' : 'problems';
   const [group, setGroup] = useState<RowGroup>(firstFilled);
   const { sheets, pictures } = report.leftOut;
-  const unrecognised = report.columns.filter(({ index, recognised }) => !recognised && !choices.columns[index]).length;
-  const readingHint = report.columns.length > 0 ? t('contactImport.columns.summary') : t('contactImport.columns.lettersOnly');
+  const unrecognised = report.columns.filter(
+    ({ index, recognised }) => !recognised && !choices.columns[index],
+  ).length;
+  const readingHint =
+    report.columns.length > 0 ? t('contactImport.columns.summary') : t('contactImport.columns.lettersOnly');
 
   const summary = (
     <View style={styles.summary}>
@@ -51,17 +62,30 @@ export function ReportList({ report, saved, failure, choices, onAdjust, onSave, 
           <ListRow
             icon={Columns}
             title={t('contactImport.columns.title')}
-            subtitle={unrecognised > 0 ? t('contactImport.columns.unrecognised', { count: unrecognised }) : readingHint}
+            subtitle={
+              unrecognised > 0
+                ? t('contactImport.columns.unrecognised', { count: unrecognised })
+                : readingHint
+            }
             chevron
             onPress={onAdjust}
           />
         </Card>
       )}
       {sheets.length > 0 && (
-        <Banner inset icon={Info} title={t('contactImport.report.sheetsLeftOut', { names: sheets.join(' · ') })} />
+        <Banner
+          inset
+          icon={Info}
+          title={t('contactImport.report.sheetsLeftOut', { names: sheets.join(' · ') })}
+        />
       )}
       {pictures > 0 && (
-        <Banner inset kind="info" icon={Info} title={t('contactImport.report.picturesLeftOut', { count: pictures })} />
+        <Banner
+          inset
+          kind="info"
+          icon={Info}
+          title={t('contactImport.report.picturesLeftOut', { count: pictures })}
+        />
       )}
       <GroupTiles groups={groups} saved={saved} value={group} onChange={setGroup} />
     </View>
@@ -91,7 +115,9 @@ export function ReportList({ report, saved, failure, choices, onAdjust, onSave, 
           <Button label={t('common.done')} onPress={onDone} />
         ) : (
           <Button
-            label={count > 0 ? t('contactImport.report.confirm', { count }) : t('contactImport.report.nothingNew')}
+            label={
+              count > 0 ? t('contactImport.report.confirm', { count }) : t('contactImport.report.nothingNew')
+            }
             disabled={count === 0 || offline}
             onPress={onSave}
           />

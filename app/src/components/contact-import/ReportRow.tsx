@@ -64,9 +64,16 @@ export const ReportRow = memo(function ReportRow({ item }: { item: ImportRow }):
           }
         />
       )}
-      {added ? <Remark icon={Plus} tone="inkSoft" text={t('contactImport.row.wouldAdd', { values: added })} /> : null}
+      {added ? (
+        <Remark icon={Plus} tone="inkSoft" text={t('contactImport.row.wouldAdd', { values: added })} />
+      ) : null}
       {problems.map(({ code, value }, index) => (
-        <Remark key={index} icon={TriangleAlert} tone="caution" text={t(`contactImport.problem.${code}`, { value })} />
+        <Remark
+          key={index}
+          icon={TriangleAlert}
+          tone="caution"
+          text={t(`contactImport.problem.${code}`, { value })}
+        />
       ))}
     </Card>
   );

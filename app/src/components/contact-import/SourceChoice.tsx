@@ -30,8 +30,12 @@ export function SourceChoice({ sources, file, failure }: SourceChoiceProps): Rea
           {t('contactImport.source.hint')}
         </Txt>
       </View>
-      {file && failure && <Banner inset kind="danger" icon={CircleAlert} title={file.name} body={failureText(failure)} />}
-      {sources.trouble && <Banner inset icon={CircleAlert} title={t(`contactImport.source.${sources.trouble}`)} />}
+      {file && failure && (
+        <Banner inset kind="danger" icon={CircleAlert} title={file.name} body={failureText(failure)} />
+      )}
+      {sources.trouble && (
+        <Banner inset icon={CircleAlert} title={t(`contactImport.source.${sources.trouble}`)} />
+      )}
       {sources.trouble === 'refused' && (
         <Button variant="soft" label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
       )}

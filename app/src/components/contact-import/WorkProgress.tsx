@@ -11,7 +11,10 @@ interface WorkProgressProps {
   onCancel: () => void;
 }
 
-export function WorkProgress({ work: { stage, fraction, cancellable }, onCancel }: WorkProgressProps): ReactElement {
+export function WorkProgress({
+  work: { stage, fraction, cancellable },
+  onCancel,
+}: WorkProgressProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accent } = usePalette();
@@ -23,7 +26,15 @@ export function WorkProgress({ work: { stage, fraction, cancellable }, onCancel 
       <Txt variant="subheading" center aria-live="polite">
         {label}
       </Txt>
-      <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
         <View style={[styles.done, { width: `${percent}%` }]} />
       </View>
       <Txt variant="preview" tone="inkSoft" tabular center>
