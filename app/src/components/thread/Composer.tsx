@@ -2,7 +2,7 @@ import type { Conversation } from '@staff-messaging/contract/conversations';
 import { limits } from '@staff-messaging/contract/limits';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Send from 'lucide-react-native/icons/send';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type TextStyle } from 'react-native';
 import { useSend } from '../../hooks/useSend';
@@ -24,18 +24,9 @@ export function Composer({ conversation, onChooseTemplate }: ComposerProps): Rea
   const styles = useStyles();
   const [text, setText] = useTextDraft(conversation.id);
   const { sendText } = useSend(conversation.id);
-  const sending = useRef(false);
   const body = text.trim();
   // A long paste is kept whole and refused, since cutting it would lose words unnoticed.
   const tooLong = body.length > limits.textChars;
-
-  function send(): void {
-    if (sending.current) return;
-    sending.current = true;
-    sendText(body)
-      .catch(toastSendFailure)
-      .finally(() => (sending.current = false));
-  }
 
   return (
     <View style={styles.card}>
@@ -61,11 +52,11 @@ export function Composer({ conversation, onChooseTemplate }: ComposerProps): Rea
         </View>
         <IconButton
           icon={Send}
-          label={t('thread.send')}
+          label={t('common.send')}
           variant="filled"
           mirror
           disabled={body === '' || tooLong}
-          onPress={send}
+          onPress={() => sendText(body).catch(toastSendFailure)}
         />
       </View>
     </View>
