@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -24,6 +24,11 @@ export function Layer({ label, open, onClose, children }: LayerProps): ReactElem
   const shade = useSharedValue(0);
   useEffect(() => shade.set(withTiming(open ? 1 : 0, { duration: LAYER_MS })), [open, shade]);
   const fading = useAnimatedStyle(() => ({ opacity: shade.get() }));
+
+  // A field under the scrim must not keep taking keys. A browser moves the focus by itself.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
 
   const content = (
     <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
