@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ContactImportScreen } from '../screens/contacts/ContactImportScreen';
 import { ThreadScreen } from '../screens/inbox/ThreadScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -11,6 +12,7 @@ export function RootNavigator(): ReactElement {
     <Screens.Navigator screenOptions={{ headerShown: false }}>
       <Screens.Screen name="Tabs" component={TabNavigator} />
       <Screens.Screen name="Conversation" component={ThreadScreen} />
+      <Screens.Screen name="ContactImport" component={ContactImportScreen} />
     </Screens.Navigator>
   );
 }

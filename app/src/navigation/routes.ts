@@ -14,6 +14,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `seq` is a message to open at. */
   Conversation: { conversationId: string; seq?: number };
+  ContactImport: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
