@@ -8,6 +8,7 @@ const APOSTROPHES = /[`\u00b4\u02b9\u02bb-\u02bf\u055a\u05f3\u2018\u2019\u201b\u
  * Indic scripts, Thai and kana spell different words, so they stay, and so does the breve of Cyrillic й.
  */
 const OPTIONAL_MARKS =
+  // eslint-disable-next-line no-misleading-character-class -- lone marks are exactly what it looks for
   /(\u0438\u0306)|[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06dc\u06df-\u06e4\u1ab0-\u1aff\u1dc0-\u1dff\ufe00-\ufe0f]/g;
 
 /** Soft hyphen, Arabic stretching, joiners and direction marks, which pasted text brings along unseen. */

@@ -29,7 +29,7 @@ const SWITCHES: Switch[] = [
     choices: { 'At once': 0, 'After 2 seconds': 2000, 'After 8 seconds': 8000 },
   },
   { key: 'webhookCopies', label: 'Post each webhook', choices: { Once: 1, 'Three times': 3 } },
-  { key: 'ticks', label: 'Ticks', choices: { 'Delivered, then read when seen': 'delivered', None: 'none' } },
+  { key: 'ticks', label: 'Ticks', choices: { 'Delivered, then read': 'delivered', None: 'none' } },
   {
     key: 'deliveredBeforeReply',
     label: 'Report “delivered”',
