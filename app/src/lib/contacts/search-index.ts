@@ -12,8 +12,8 @@ interface Searchable {
 export interface SearchIndex<Row> {
   /** The best `limit` rows, best first. It stops looking once it has them. */
   best(query: ContactQuery, limit: number): Row[];
-  /** Every row that is found, A to Z. */
-  all(query: ContactQuery): Row[];
+  /** Every row that passes, A to Z. */
+  all(test: SearchTest): Row[];
 }
 
 /** Rows joined into one string, so that the engine's own `indexOf` does the scanning. */
@@ -27,6 +27,8 @@ interface Joined {
 const ROW_MARK = '\t';
 /** Up to this many candidates, ranking each one is quicker than a scan for each rank. */
 const FEW_CANDIDATES = 400;
+/** After this many hits inside other words, skipping them one by one is the slower way. */
+const INNER_HITS = 500;
 
 function join(texts: readonly string[]): Joined {
   const starts = new Int32Array(texts.length + 1);
@@ -49,6 +51,18 @@ function rowAt(starts: Int32Array, offset: number, firstRow: number): number {
   return low;
 }
 
+/** `indexOf` stops at each of a needle's first character, so a longer word is found without its leading space. */
+function find(text: string, needle: string, from: number): number {
+  if (needle.length < 4 || !needle.startsWith(' ')) return text.indexOf(needle, from);
+  const word = needle.slice(1);
+  let at = text.indexOf(word, from + 1);
+  for (let tries = 0; at !== -1 && text[at - 1] !== ' '; tries += 1) {
+    if (tries === INNER_HITS) return text.indexOf(needle, at);
+    at = text.indexOf(word, at + 1);
+  }
+  return at === -1 ? -1 : at - 1;
+}
+
 /** Each row that has every term, in order. Terms take turns to skip ahead, so the rarest sets the pace. */
 function* rowsWith({ text, starts }: Joined, terms: readonly (readonly string[])[]): Generator<number> {
   const cursors = terms.map((term) => term.map((needle) => ({ needle, at: -1 })));
@@ -59,7 +73,7 @@ function* rowsWith({ text, starts }: Joined, terms: readonly (readonly string[])
     let nearest = Infinity;
     for (const cursor of cursors[turn] ?? []) {
       if (cursor.at < from) {
-        const at = text.indexOf(cursor.needle, from);
+        const at = find(text, cursor.needle, from);
         cursor.at = at === -1 ? Infinity : at;
       }
       if (cursor.at < nearest) nearest = cursor.at;
@@ -95,7 +109,7 @@ export function createSearchIndex<Row extends Searchable>(rows: readonly Row[]):
   }
 
   return {
-    all: (query) => [...found(query.match, Infinity)],
+    all: (test) => [...found(test, Infinity)],
     best(query, limit) {
       const candidates = found(query.match, FEW_CANDIDATES);
       if (candidates.size < FEW_CANDIDATES) {

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useWorkspaceSession } from '../../auth/contexts';
+import type { BookEntry } from '../../lib/contacts/book-entry';
+import { contactBookOf, type BookState, type ContactBook } from '../../state/contacts/contact-book';
+import { contactWritesOf, type ContactWrites } from '../../state/contacts/contact-writes';
+
+/** Long enough for the Inbox to be drawn and fetched first. */
+const WARM_UP_DELAY_MS = 2500;
+
+export function useBook(): ContactBook {
+  return contactBookOf(useWorkspaceSession());
+}
+
+export function useBookState(): BookState {
+  return useStore(useBook().store);
+}
+
+export function useBookEntry(id: string | undefined): BookEntry | undefined {
+  const book = useBook();
+  return useStore(book.store, () => (id ? book.entry(id) : undefined));
+}
+
+export function usePhoneOwner(e164: string | null): BookEntry | undefined {
+  const book = useBook();
+  return useStore(book.store, () => (e164 ? book.ownerOf(e164) : undefined));
+}
+
+export function useContactWrites(): ContactWrites {
+  return contactWritesOf(useWorkspaceSession());
+}
+
+/** Opens the book soon after start-up, so that it is there offline even if Contacts was never visited. */
+export function useBookWarmUp(): void {
+  const workspace = useWorkspaceSession();
+  useEffect(() => {
+    const timer = setTimeout(() => contactBookOf(workspace), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [workspace]);
+}
