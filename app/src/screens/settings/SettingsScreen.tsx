@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { DeleteAccountButton } from '../../components/settings/DeleteAccountButton';
+import { DevicesGroup } from '../../components/settings/DevicesGroup';
+import { ProfileGroup } from '../../components/settings/ProfileGroup';
+import { SignOutButton } from '../../components/settings/SignOutButton';
+import { UnsentGroup } from '../../components/settings/UnsentGroup';
+import { space } from '../../theme';
+import { Header, Screen } from '../../ui';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header large title={t('common.tabs.settings')} />}>
+      <OfflineBanner />
+      <ScrollView contentContainerStyle={styles.groups} keyboardShouldPersistTaps="handled">
+        <ProfileGroup />
+        <UnsentGroup />
+        <DevicesGroup />
+        <SignOutButton />
+        <DeleteAccountButton />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ groups: { padding: space.lg, gap: space.md } });

@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { EnginesContext, useEngines, UserSessionContext, useUserSession, WorkspaceSessionContext } from '../../auth/contexts';
+import { serverAddressProblem } from '../../lib/server-address';
+import { thisDevice } from '../../native/this-device';
+import { startEngines, type Engines } from '../../state/engines';
+import { SignInScreens } from './SignInScreens';
+import { StartProblemScreen } from './StartProblemScreen';
+import { WorkspacePickerScreen } from './WorkspacePickerScreen';
+
+interface GateProps {
+  children: ReactNode;
+}
+
+function WorkspaceGate({ children }: GateProps): ReactElement {
+  const workspace = useStore(useUserSession().workspaces.store, ({ current }) => current);
+  if (!workspace) return <WorkspacePickerScreen />;
+  // The key remounts everything below, so no screen can carry a row from one workspace to the next.
+  return (
+    <WorkspaceSessionContext key={workspace.key} value={workspace}>
+      <QueryClientProvider client={workspace.queryClient}>{children}</QueryClientProvider>
+    </WorkspaceSessionContext>
+  );
+}
+
+function UserGate({ children }: GateProps): ReactElement | null {
+  const { signIn } = useEngines();
+  const state = useStore(signIn.store);
+  switch (state.phase) {
+    case 'starting':
+      return null;
+    case 'unreadable':
+      return <StartProblemScreen problem="unreadable" onRetry={() => void signIn.restore()} />;
+    case 'signedOut':
+      return <SignInScreens ending={state.ending} lastEmail={state.email} />;
+    case 'signedIn':
+      return (
+        <UserSessionContext key={state.signInId} value={state.session}>
+          <WorkspaceGate>{children}</WorkspaceGate>
+        </UserSessionContext>
+      );
+  }
+}
+
+const device = thisDevice();
+const addressProblem = serverAddressProblem(device.serverUrl, __DEV__);
+// Started with the module, so that storage is read while the fonts load.
+const engines: Engines | null = addressProblem ? null : startEngines(device);
+
+/** Shows its children only to a signed-in member of a workspace. */
+export function SignInGate({ children }: GateProps): ReactElement {
+  if (addressProblem) return <StartProblemScreen problem={addressProblem} />;
+  return (
+    <EnginesContext value={engines}>
+      <UserGate>{children}</UserGate>
+    </EnginesContext>
+  );
+}
