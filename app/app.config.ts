@@ -100,6 +100,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/storage-size', { megabytes: 512 }],
+    './plugins/no-ios-backup',
     ...firebase,
   ],
 };

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStoredAppearance } from './hooks/useStoredAppearance';
 import './i18n';
 import { Navigation } from './navigation/Navigation';
+import { SignInGate } from './screens/sign-in/SignInGate';
 import { PaletteContext, useChosenPalette } from './theme';
 import { loadFonts } from './theme/fonts';
 import { Column, ToastHost } from './ui';
@@ -25,7 +26,11 @@ export function Root(): ReactElement {
           <KeyboardProvider>
             <StatusBar style={palette.dark ? 'light' : 'dark'} />
             <Column style={{ backgroundColor: palette.canvas }}>
-              {ready && <Navigation />}
+              {ready && (
+                <SignInGate>
+                  <Navigation />
+                </SignInGate>
+              )}
               <ToastHost />
             </Column>
           </KeyboardProvider>

@@ -55,7 +55,9 @@ export function useSignInForm(lastEmail: string | null, resolver: Resolver<Crede
     await mailing.run(() => mail(credentials.shape.email.parse(form.getValues('email'))));
   }
 
-  const submit = form.handleSubmit((typed) => password.run(() => signIn.withPassword(typed.email, typed.password)));
+  const submit = form.handleSubmit((typed) =>
+    password.run(() => signIn.withPassword(typed.email, typed.password)),
+  );
 
   return {
     control: form.control,

@@ -9,7 +9,7 @@ export interface UnsentItemView {
   workspaceName: string | undefined;
   /** Known only while the conversation is cached: the item itself keeps nothing about the customer. */
   recipient: string | undefined;
-  copy(): Promise<void>;
+  copy(): Promise<unknown>;
   retry(): Promise<void>;
 }
 

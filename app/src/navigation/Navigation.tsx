@@ -1,20 +1,15 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type NavigationContainerProps,
-  type Theme,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeptPlace } from '../auth/useKeptPlace';
 import { layoutDirection } from '../i18n/direction';
 import { usePalette } from '../theme';
 import { navigator } from './navigator';
 import { RootNavigator } from './RootNavigator';
 
-export function Navigation(
-  props: Pick<NavigationContainerProps, 'initialState' | 'onStateChange'>,
-): ReactElement {
+export function Navigation(): ReactElement {
   const { t } = useTranslation();
+  const place = useKeptPlace();
   const palette = usePalette();
   const theme = useMemo(
     (): Theme => ({
@@ -37,7 +32,7 @@ export function Navigation(
       theme={theme}
       direction={layoutDirection()}
       documentTitle={{ formatter: () => t('common.appName') }}
-      {...props}
+      {...place}
     >
       <RootNavigator />
     </NavigationContainer>

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import InboxTray from 'lucide-react-native/icons/inbox';
+import Cog from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../hooks/useMembership';
 import { InboxNavigator } from './InboxNavigator';
 import type { TabRoutes } from './routes';
+import { SettingsNavigator } from './SettingsNavigator';
 import { TabBar, tabOptions } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -18,6 +20,11 @@ export function TabNavigator(): ReactElement {
         name="InboxTab"
         component={InboxNavigator}
         options={tabOptions(t('common.tabs.inbox'), InboxTray, unreadCount)}
+      />
+      <Tabs.Screen
+        name="SettingsTab"
+        component={SettingsNavigator}
+        options={tabOptions(t('common.tabs.settings'), Cog)}
       />
     </Tabs.Navigator>
   );

@@ -5,8 +5,13 @@ export type InboxRoutes = {
   Inbox: undefined;
 };
 
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
 export type TabRoutes = {
   InboxTab: NavigatorScreenParams<InboxRoutes> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
 
 /** Screens over the tabs: they open from anywhere, and cover the tab bar. */

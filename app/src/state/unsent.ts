@@ -22,20 +22,18 @@ export interface UnsentItem {
 export function unsentItems(session: UserSession, drafts: Draft[], queued: OutboxItem[]): UnsentItem[] {
   const drafted = drafts
     .filter(({ kind, body }) => kind === 'voice' || body?.trim())
-    .map(
-      ({ id, workspaceId, conversationId, kind, savedAt, body, files, durationMs }): UnsentItem => ({
-        id,
-        workspaceId,
-        conversationId,
-        state: 'draft',
-        errorCode: null,
-        at: savedAt,
-        body: body ?? null,
-        files: files ?? [],
-        voiceMs: kind === 'voice' ? (durationMs ?? 0) : null,
-        discard: () => session.drafts.discard(conversationId, kind),
-      }),
-    );
+    .map(({ id, workspaceId, conversationId, kind, savedAt, body, files, durationMs }): UnsentItem => ({
+      id,
+      workspaceId,
+      conversationId,
+      state: 'draft',
+      errorCode: null,
+      at: savedAt,
+      body: body ?? null,
+      files: files ?? [],
+      voiceMs: kind === 'voice' ? (durationMs ?? 0) : null,
+      discard: () => session.drafts.discard(conversationId, kind),
+    }));
   const waiting = queued.map(
     ({ clientId, workspaceId, conversationId, createdAt, body, media, errorCode }): UnsentItem => ({
       id: clientId,

@@ -30,7 +30,7 @@ interface FormFieldProps<Typed extends FieldValues, Parsed> extends Omit<TextFie
 export function FormField<Typed extends FieldValues, Parsed>(
   props: FormFieldProps<Typed, Parsed>,
 ): ReactElement {
-  const { control, name, errorFor, ref, onChangeText, onBlur, ...rest } = props;
+  const { control, name, error, errorFor, ref, onChangeText, onBlur, ...rest } = props;
   const { field, fieldState } = useController({ control, name });
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
@@ -38,7 +38,7 @@ export function FormField<Typed extends FieldValues, Parsed>(
   const code = fieldState.error?.message;
   return (
     <TextField
-      error={code === undefined ? undefined : (errorFor?.(code) ?? fieldErrorText(code))}
+      error={code === undefined ? error : (errorFor?.(code) ?? fieldErrorText(code))}
       {...rest}
       ref={input}
       value={field.value ?? ''}

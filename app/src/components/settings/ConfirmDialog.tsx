@@ -16,7 +16,7 @@ export function ConfirmDialog({ action, onClose, children, ...dialog }: ConfirmD
   return (
     <Dialog {...dialog} busy={busy} onClose={close} onConfirm={() => void run(() => action().then(close))}>
       {children}
-      {error && <FieldError message={error} />}
+      <FieldError error={error} />
     </Dialog>
   );
 }

@@ -30,7 +30,11 @@ function DeviceRow({ device, signOut }: DeviceRowProps): ReactElement {
         icon={platform === 'ios' || platform === 'android' ? Smartphone : Monitor}
         title={name}
         subtitle={current ? t('settings.devices.thisDevice') : lastUsed}
-        trailing={!current && <IconButton icon={LogOut} label={action} tone="danger" mirror onPress={() => setAsking(true)} />}
+        trailing={
+          !current && (
+            <IconButton icon={LogOut} label={action} tone="danger" mirror onPress={() => setAsking(true)} />
+          )
+        }
       />
       <ConfirmDialog
         open={asking}
@@ -51,7 +55,9 @@ export function DevicesGroup(): ReactElement {
   const { devices, error, reload, signOut } = useDevices(useIsFocused());
   return (
     <Card title={t('settings.devices.title')} flush>
-      {devices?.map((device) => <DeviceRow key={device.id} device={device} signOut={signOut} />)}
+      {devices?.map((device) => (
+        <DeviceRow key={device.id} device={device} signOut={signOut} />
+      ))}
       {!devices && !error && <RowsSkeleton rows={1} />}
       {!devices && error && (
         <ListRow

@@ -24,8 +24,11 @@ export function UnsentCard({ item }: UnsentCardProps): ReactElement {
   const [asking, setAsking] = useState(false);
   const { state, body, voiceMs, errorCode } = item;
   const failed = state === 'failed';
-  const attached = voiceMs === null ? item.files[0]?.fileName : t('settings.unsent.voiceNote', { length: timerText(voiceMs) });
-  const problem = error ?? (errorCode && workspaceName ? errorText(errorCode) : null);
+  const attached =
+    voiceMs === null
+      ? item.files[0]?.fileName
+      : t('settings.unsent.voiceNote', { length: timerText(voiceMs) });
+  const problem = error ?? (errorCode && workspaceName ? errorText(errorCode) : undefined);
   const copied = (): void => toast({ title: t('common.copied'), kind: 'success' });
   return (
     <Card>
@@ -39,12 +42,24 @@ export function UnsentCard({ item }: UnsentCardProps): ReactElement {
       </View>
       {attached ? <Txt weight={600}>{attached}</Txt> : null}
       {body ? <Txt numberOfLines={8}>{body}</Txt> : null}
-      {problem && <FieldError message={problem} />}
+      <FieldError error={problem} />
       <View style={styles.row}>
-        <Pill label={t(`settings.unsent.${state}`)} tone={failed ? 'danger' : 'inkSoft'} wash={failed ? 'dangerWash' : 'well'} />
+        <Pill
+          label={t(`settings.unsent.${state}`)}
+          tone={failed ? 'danger' : 'inkSoft'}
+          wash={failed ? 'dangerWash' : 'well'}
+        />
         <View style={styles.grow} />
-        {failed && workspaceName && <IconButton icon={RotateCw} label={t('common.retry')} onPress={() => void run(retry)} />}
-        {body ? <IconButton icon={Copy} label={t('common.copy')} onPress={() => void run(() => copy().then(copied))} /> : null}
+        {failed && workspaceName && (
+          <IconButton icon={RotateCw} label={t('common.retry')} onPress={() => void run(retry)} />
+        )}
+        {body ? (
+          <IconButton
+            icon={Copy}
+            label={t('common.copy')}
+            onPress={() => void run(() => copy().then(copied))}
+          />
+        ) : null}
         <IconButton icon={Trash} label={t('common.delete')} tone="danger" onPress={() => setAsking(true)} />
       </View>
       <ConfirmDialog

@@ -40,7 +40,7 @@ export function CredentialFields({ form }: CredentialFieldsProps): ReactElement 
         autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
-        onChange={emailChanged}
+        onChangeText={emailChanged}
         onSubmitEditing={form.focusPassword}
       />
       <FormField
@@ -54,7 +54,7 @@ export function CredentialFields({ form }: CredentialFieldsProps): ReactElement 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
-        onChange={password.waiting ? undefined : password.clear}
+        onChangeText={password.waiting ? undefined : password.clear}
         onSubmitEditing={form.submitPassword}
         trailing={
           <IconButton

@@ -18,7 +18,8 @@ interface ResendCodeProps {
 export function ResendCode({ at, disabled, onPress }: ResendCodeProps): ReactElement {
   const { t } = useTranslation();
   const leftMs = useCountdown(at);
-  if (leftMs === 0) return <BackdropLink label={t('signIn.code.resend')} disabled={disabled} onPress={onPress} />;
+  if (leftMs === 0)
+    return <BackdropLink label={t('signIn.code.resend')} disabled={disabled} onPress={onPress} />;
   return (
     <View style={styles.row}>
       <Icon glyph={Clock} size={16} tone="inkSoft" />
@@ -30,6 +31,12 @@ export function ResendCode({ at, disabled, onPress }: ResendCodeProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  row: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
   words: { flexShrink: 1 },
 });

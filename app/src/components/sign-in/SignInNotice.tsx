@@ -15,10 +15,19 @@ interface SignInNoticeProps {
 export function SignInNotice({ ending }: SignInNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   if (useOffline()) {
-    return <Banner inset kind="caution" icon={WifiOff} title={t('signIn.offlineTitle')} body={t('signIn.offlineBody')} />;
+    return (
+      <Banner
+        inset
+        kind="caution"
+        icon={WifiOff}
+        title={t('signIn.offlineTitle')}
+        body={t('signIn.offlineBody')}
+      />
+    );
   }
   if (!ending || ending === 'signedOut') return null;
-  if (ending === 'deleted') return <Banner inset kind="info" icon={Info} title={t('signIn.accountDeleted')} />;
+  if (ending === 'deleted')
+    return <Banner inset kind="info" icon={Info} title={t('signIn.accountDeleted')} />;
   const title = ending === 'expired' ? t('common.error.session_expired') : t('common.error.access_revoked');
   return <Banner inset kind="info" icon={Info} title={title} body={t('signIn.unsentKept')} />;
 }

@@ -21,7 +21,13 @@ export function StaffNote({ customerServiceUrl: url }: StaffNoteProps): ReactEle
           {t('signIn.staffOnly')}
         </Txt>
       </View>
-      <Txt variant="label" weight={400} tone={url ? 'backdropLink' : 'inkSoft'} center style={url ? styles.link : null}>
+      <Txt
+        variant="label"
+        weight={400}
+        tone={url ? 'backdropLink' : 'inkSoft'}
+        center
+        style={url ? styles.link : null}
+      >
         {t('signIn.customers')}
       </Txt>
     </>

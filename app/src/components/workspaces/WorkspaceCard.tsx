@@ -59,5 +59,11 @@ const useStyles = themedStyles((palette) => ({
   },
   marked: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
   words: { flex: 1, gap: space.xs, marginStart: space.xs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
 }));

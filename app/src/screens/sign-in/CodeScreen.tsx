@@ -30,7 +30,8 @@ export function CodeScreen({ form, mailed }: CodeScreenProps): ReactElement {
   const { leaveCode, mailing } = form;
   useEffect(() => onHardwareBack(leaveCode), [leaveCode]);
 
-  const mayVerify = (digits: string): boolean => digits.length === CODE_DIGITS && !offline && !attempt.waiting;
+  const mayVerify = (digits: string): boolean =>
+    digits.length === CODE_DIGITS && !offline && !attempt.waiting;
   const verify = (digits: string): void => void attempt.run(() => signIn.withCode(mailed.email, digits));
   // A wrong code is emptied from the boxes, ready for the next.
   const shown = attempt.code === 'invalid_code' ? '' : code;
@@ -65,9 +66,18 @@ export function CodeScreen({ form, mailed }: CodeScreenProps): ReactElement {
         </View>
       </View>
       <CodeBoxes value={shown} onChange={type} invalid={attempt.code === 'invalid_code'} />
-      {error && <FieldError message={error} />}
-      <ResendCode at={mailed.resendAt} disabled={offline || mailing.busy || mailing.waiting} onPress={form.askForCode} />
-      <Button label={t('signIn.code.verify')} busy={attempt.busy} disabled={!mayVerify(shown)} onPress={() => verify(shown)} />
+      <FieldError error={error} />
+      <ResendCode
+        at={mailed.resendAt}
+        disabled={offline || mailing.busy || mailing.waiting}
+        onPress={form.askForCode}
+      />
+      <Button
+        label={t('signIn.code.verify')}
+        busy={attempt.busy}
+        disabled={!mayVerify(shown)}
+        onPress={() => verify(shown)}
+      />
       <BackdropLink label={t('signIn.usePassword')} onPress={leaveCode} />
     </Backdrop>
   );

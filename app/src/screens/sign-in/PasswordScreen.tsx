@@ -25,11 +25,19 @@ export function PasswordScreen({ form, options, ending }: PasswordScreenProps): 
   const offline = useOffline();
   const { password, mailing } = form;
   return (
-    <Backdrop top={<SignInNotice ending={ending} />} footer={<StaffNote customerServiceUrl={options.customerServiceUrl} />}>
+    <Backdrop
+      top={<SignInNotice ending={ending} />}
+      footer={<StaffNote customerServiceUrl={options.customerServiceUrl} />}
+    >
       <Welcome title={t('signIn.title')} subtitle={t('signIn.subtitle')} />
       <CredentialFields form={form} />
       <View style={styles.buttons}>
-        <Button label={t('signIn.title')} busy={password.busy} disabled={offline || password.waiting} onPress={form.submitPassword} />
+        <Button
+          label={t('signIn.title')}
+          busy={password.busy}
+          disabled={offline || password.waiting}
+          onPress={form.submitPassword}
+        />
         {options.emailCode && (
           <Button
             label={t('signIn.useCode')}

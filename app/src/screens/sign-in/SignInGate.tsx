@@ -1,7 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { EnginesContext, useEngines, UserSessionContext, useUserSession, WorkspaceSessionContext } from '../../auth/contexts';
+import {
+  EnginesContext,
+  useEngines,
+  UserSessionContext,
+  useUserSession,
+  WorkspaceSessionContext,
+} from '../../auth/contexts';
 import { serverAddressProblem } from '../../lib/server-address';
 import { thisDevice } from '../../native/this-device';
 import { startEngines, type Engines } from '../../state/engines';
