@@ -17,7 +17,7 @@ test('a reply moves through its ticks, and one that the channel refuses says why
   await bridge.write(dana, 'هل يمكن التوصيل يوم الجمعة؟');
   await signIn(page, workspace.members.maya);
   await inboxRow(page, dana.name).click();
-  await expect(page.getByText(/23 h 5\d min left to reply/)).toBeVisible();
+  await expect(page.getByText(/23 h 5\d m left to reply/)).toBeVisible();
   await expect(page.getByRole('link')).toHaveText('https://shop.example/oak-bench');
   await expect(bubble(page, 'الجمعة').getByText('الجمعة')).toHaveCSS('direction', 'rtl');
 

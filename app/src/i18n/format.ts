@@ -4,11 +4,18 @@ import { i18n } from '.';
 /** An ISO time, or milliseconds since 1970. */
 type Moment = string | number;
 
+const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+
+/** English on a British phone gets British dates and a 24-hour clock. */
+function withDeviceRegion(language: string): string {
+  return deviceLocale.startsWith(`${language}-`) ? deviceLocale : language;
+}
+
 /** Making an Intl formatter is slow on a phone, so each is made once for a language. */
 function perLanguage<Formatter>(make: (language: string) => Formatter): () => Formatter {
   const made = new Map<string, Formatter>();
   return (): Formatter => {
-    const formatter = made.get(i18n.language) ?? make(i18n.language);
+    const formatter = made.get(i18n.language) ?? make(withDeviceRegion(i18n.language));
     made.set(i18n.language, formatter);
     return formatter;
   };
@@ -70,7 +77,7 @@ export function timerText(ms: number): string {
   return `${lead}:${twoDigits(seconds)}`;
 }
 
-/** A length of time in words: "12 s", "4 min 12 s" or "23 h 58 min". */
+/** A length of time in words: "12 s", "4 min 12 s" or "23 h 58 m". */
 export function durationText(ms: number): string {
   const parts = split(ms);
   if (parts.hours > 0) return i18n.t('common.time.hoursMinutes', parts);

@@ -10,7 +10,7 @@ export function Dot({ color, size = 8 }: { color: string; size?: number }): Reac
   return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />;
 }
 
-export function countText(count: number): string {
+function countText(count: number): string {
   return count > 99 ? `${numberText(99)}+` : numberText(count);
 }
 

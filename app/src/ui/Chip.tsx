@@ -66,7 +66,7 @@ export function FilterChip({
   const tone = tap.selected ? 'onFill' : 'inkSoft';
   return (
     <Tap {...tap} style={styles.target}>
-      <View style={[styles.chip, styles.large, tap.selected && styles.selected]}>
+      <View style={[styles.chip, styles.large, trailingIcon && styles.menu, tap.selected && styles.selected]}>
         {icon && <Icon glyph={icon} size={14} tone={tone} />}
         {!icon && color && !tap.selected ? <Dot color={color} /> : null}
         <Txt variant="preview" weight={600} tone={tone} numberOfLines={1} style={styles.text}>
@@ -99,6 +99,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.panel,
   },
   large: { minHeight: 32, gap: 6, paddingHorizontal: space.md },
+  menu: { gap: 5, paddingStart: 10, paddingEnd: 6 },
   selected: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
   text: { flexShrink: 1 },
 }));

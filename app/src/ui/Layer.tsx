@@ -39,7 +39,8 @@ export function Layer({ label, open, onClose, children }: LayerProps): ReactElem
         onResponderRelease={onClose}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.passing}>
-        <Column style={styles.passing}>
+        {/* Takes a browser's focus, which would otherwise scroll to a sheet that is still sliding in. */}
+        <Column tabIndex={-1} style={styles.passing}>
           {children}
           {open && <ToastHost />}
         </Column>
@@ -66,5 +67,5 @@ export function Layer({ label, open, onClose, children }: LayerProps): ReactElem
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  passing: { flex: 1, pointerEvents: 'box-none' },
+  passing: { flex: 1, pointerEvents: 'box-none', outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -67,6 +67,8 @@ function ShownSheet({ open, onClose, title, footer, children }: SheetProps): Rea
           topInset={top + space.xxl}
           animationConfigs={motion}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableContentPanningGesture={Platform.OS !== 'web'}
           handleComponent={Handle}
           backgroundComponent={Panel}

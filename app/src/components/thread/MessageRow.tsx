@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ThreadRow } from '../../state/thread-rows';
-import { shadow, space, themedStyles, usePalette } from '../../theme';
+import { blend, shadow, space, themedStyles, usePalette } from '../../theme';
 import { Pill, Txt } from '../../ui';
 import { bubbleLook } from './bubble-look';
 import { copyMessage } from './copy-message';
@@ -69,7 +69,7 @@ const useStyles = themedStyles((palette) => ({
   day: { alignItems: 'center', paddingTop: 10, paddingBottom: 5 },
   row: { alignItems: 'flex-start', gap: 3, paddingHorizontal: 14, paddingVertical: 5 },
   ours: { alignItems: 'flex-end' },
-  found: { backgroundColor: palette.cautionWash },
+  found: { backgroundColor: blend(palette.accent, palette.canvas, 0.16) },
   sender: { maxWidth: '82%', paddingHorizontal: space.xs },
   bubble: {
     maxWidth: '82%',
