@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -32,13 +32,14 @@ export function Layer({ label, open, onClose, children }: LayerProps): ReactElem
 
   const content = (
     <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
-      <Animated.View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fading]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
-      <KeyboardAvoidingView behavior="padding" style={styles.passing}>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fading]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         {/* Takes a browser's focus, which would otherwise scroll to a sheet that is still sliding in. */}
         <Column tabIndex={-1} style={styles.passing}>
           {children}
