@@ -48,7 +48,7 @@ export function ThreadHeader({ conversation, onBack }: ThreadHeaderProps): React
           trailingIcon={ChevronDown}
           onPress={() => setSheet('status')}
         />
-        <View style={styles.labels}>
+        <View style={[styles.labels, labels.length > 0 && styles.someLabels]}>
           <LabelChips labels={labels} most={conversation.channelType === 'external_chat' ? 1 : 2} />
         </View>
         <ReplyTime conversation={conversation} />
@@ -65,10 +65,12 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
+    flexWrap: 'wrap',
+    columnGap: 5,
     paddingHorizontal: 14,
     paddingBottom: space.xs,
     marginTop: -space.xs,
   },
-  labels: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  labels: { flex: 1, flexDirection: 'row' },
+  someLabels: { minWidth: 80 },
 });
