@@ -5,7 +5,7 @@ export type Direction = 'ltr' | 'rtl';
 
 /** A phone lays out by `I18nManager`, which changes only on a restart; a browser follows the language at once. */
 export function layoutDirection(): Direction {
-  if (Platform.OS === 'web') return i18n.dir();
+  if (Platform.OS === 'web') return i18n.dir(i18n.language);
   return I18nManager.isRTL ? 'rtl' : 'ltr';
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import { createContext, use, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -80,9 +80,13 @@ test('a switch row is one switch to a screen reader', async () => {
 
 test('a toast’s action runs once and takes the toast away', async () => {
   const undo = jest.fn();
+  jest.useFakeTimers();
   render(<ToastHost />);
   toast({ title: 'Deleted', action: { label: 'Undo', onPress: undo } });
-  await userEvent.press(await screen.findByRole('button', { name: 'Undo' }, { timeout: 5000 }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(undo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Deleted')).toBeNull();
+  jest.useRealTimers();
 });

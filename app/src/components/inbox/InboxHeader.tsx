@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
 import { space } from '../../theme';
 import { Header, IconButton, SearchField, Segments } from '../../ui';
+import { WorkspaceButton } from '../workspaces/WorkspaceButton';
 import { AvailabilityChip } from './AvailabilityChip';
 import { ActiveFilters, FilterSheet, type Narrowing } from './InboxFilters';
 
@@ -22,7 +23,13 @@ export function InboxHeader({ filter, onChange }: InboxHeaderProps): ReactElemen
   const narrowed = Object.values(narrowing).some(Boolean);
   const filters = { value: narrowing, onChange: (next: Narrowing) => onChange({ tab, q, ...next }) };
   return (
-    <Header large title={t('common.tabs.inbox')} subtitle={workspace.name} actions={<AvailabilityChip />}>
+    <Header
+      large
+      title={t('common.tabs.inbox')}
+      subtitle={workspace.name}
+      leading={<WorkspaceButton />}
+      actions={<AvailabilityChip />}
+    >
       <View style={styles.controls}>
         <View style={styles.searchRow}>
           <View style={styles.search}>
