@@ -12,7 +12,11 @@ module.exports = {
     resolver: '<rootDir>/test/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/device-mocks.js'],
     setupFilesAfterEnv: ['<rootDir>/src/i18n/index.ts'],
-    moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucide}/icons/$1.js` },
+    moduleNameMapper: {
+      // Jest has no XMLHttpRequest, so the engines reach the real server through axios's Node build.
+      '^axios$': require.resolve('axios'),
+      '^lucide-react-native/icons/(.*)$': `${lucide}/icons/$1.js`,
+    },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@notifee))',
       '/node_modules/react-native-reanimated/plugin/',
