@@ -7,7 +7,6 @@ import { useMembership } from '../../hooks/useMembership';
 import { space } from '../../theme';
 import { Header, IconButton, SearchField, Segments } from '../../ui';
 import { WorkspaceButton } from '../workspaces/WorkspaceButton';
-import { WorkspaceButton } from '../workspaces/WorkspaceButton';
 import { AvailabilityChip } from './AvailabilityChip';
 import { ActiveFilters, FilterSheet, type Narrowing } from './InboxFilters';
 
