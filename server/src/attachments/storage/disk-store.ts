@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { constants, copyFile, mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import type { ByteRange, FileStore } from './file-store';
+
+async function sync(path: string): Promise<void> {
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
+}
+
+export function createDiskStore(root: string): FileStore {
+  // Subfolders keep each listing short.
+  const pathOf = (key: string): string => join(root, key.slice(0, 2), key);
+  return {
+    async put(key: string, sourcePath: string): Promise<void> {
+      const path = pathOf(key);
+      const partial = `${path}.${randomUUID()}.partial`;
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      try {
+        await copyFile(sourcePath, partial, constants.COPYFILE_FICLONE);
+        await sync(partial);
+        await rename(partial, path);
+      } finally {
+        await rm(partial, { force: true });
+      }
+      await Promise.all([sync(dirname(path)), sync(root)]);
+    },
+    async read(key: string, range?: ByteRange): Promise<Readable | null> {
+      try {
+        return (await open(pathOf(key))).createReadStream(range);
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+        throw error;
+      }
+    },
+    remove: (key: string): Promise<void> => rm(pathOf(key), { force: true }),
+  };
+}
