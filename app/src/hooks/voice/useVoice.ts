@@ -1,0 +1,6 @@
+import { useUserSession } from '../../auth/contexts';
+import { voiceOf, type Voice } from '../../state/voice/voice';
+
+export function useVoice(): Voice {
+  return voiceOf(useUserSession());
+}

@@ -1,0 +1,34 @@
+/** `held` lasts as long as the finger is down; `locked` is hands-free. */
+export type Grip = 'held' | 'locked';
+
+export type RecorderNotice =
+  | 'tooShort'
+  | 'permissionRefused'
+  | 'microphoneFailed'
+  | 'nothingRecorded'
+  | 'notSaved'
+  | 'interrupted'
+  | 'full';
+
+export type Recording = {
+  conversationId: string;
+  grip: Grip;
+  /** False until the microphone is really on. */
+  live: boolean;
+  /** The whole note so far, earlier parts included. */
+  durationMs: number;
+  /** The latest levels, oldest first. */
+  levels: readonly number[];
+};
+
+export type RecorderState = {
+  recording: Recording | null;
+  /** Drafts that are still stored but not up for review: being sent, or deleted and waiting out the undo time. */
+  leaving: Readonly<Record<string, 'sending' | 'deleting' | 'undoable' | undefined>>;
+  /** The last thing that the person should be told. */
+  notice: { conversationId: string; kind: RecorderNotice } | null;
+};
+
+export const UNDO_MS = 6000;
+/** How long before the limit the person is warned. */
+export const WARNING_MS = 30_000;
