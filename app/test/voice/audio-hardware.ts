@@ -18,7 +18,9 @@ export function framesOf(moments: number[]) {
 
 export function momentsIn(bytes: Uint8Array) {
   const view = new DataView(bytes.buffer, bytes.byteOffset);
-  return Array.from({ length: bytes.length / FRAME_BYTES }, (_, index) => view.getUint32(index * FRAME_BYTES + 7));
+  return Array.from({ length: bytes.length / FRAME_BYTES }, (_, index) =>
+    view.getUint32(index * FRAME_BYTES + 7),
+  );
 }
 
 export const lengthMs = (bytes: Uint8Array) => (bytes.length / FRAME_BYTES) * FRAME_MS;
@@ -105,13 +107,15 @@ class FakeRecorder extends Emitter {
   }
   record() {
     if (hardware.permission !== 'granted') throw new Error('Recording permission has not been granted');
-    if (Platform.OS === 'ios' && !hardware.mode.allowsRecording) throw new Error('Recording not allowed on iOS');
+    if (Platform.OS === 'ios' && !hardware.mode.allowsRecording)
+      throw new Error('Recording not allowed on iOS');
     this.since = Date.now();
     this.halted = false;
   }
   halt() {
     if (this.since === null) return;
-    for (let moment = this.since; moment + FRAME_MS <= Date.now(); moment += FRAME_MS) this.moments.push(moment);
+    for (let moment = this.since; moment + FRAME_MS <= Date.now(); moment += FRAME_MS)
+      this.moments.push(moment);
     this.since = null;
     this.halted = true;
   }
@@ -219,7 +223,8 @@ export const expoAudio = {
   setIsAudioActiveAsync: async (active: boolean) => void (hardware.sessionActive = active),
   getRecordingPermissionsAsync: async () => ({ granted: hardware.permission === 'granted' }),
   requestRecordingPermissionsAsync: async () => ({
-    granted: hardware.permission !== 'denied' && (await new Promise((answer) => hardware.prompts.push(answer))),
+    granted:
+      hardware.permission !== 'denied' && (await new Promise((answer) => hardware.prompts.push(answer))),
   }),
 };
 

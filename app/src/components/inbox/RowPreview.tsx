@@ -27,7 +27,9 @@ export function useRowPreview({ id, match, lastMessage, unreadCount }: InboxItem
   if (match) return { text: match.body.replace(/\s+/g, ' ') };
   // A customer's new words matter more than one's own draft.
   if ((written || recorded) && unreadCount === 0 && unsent?.status !== 'failed') {
-    return { prefix: t('inbox.draft'), text: written || t('inbox.kind.voice') };
+    const durationMs = recorded?.durationMs ?? null;
+    const text = previewText({ type: 'voice', body: written ?? null, durationMs, fileName: null });
+    return { prefix: t('inbox.draft'), text };
   }
   const message = unsent ?? lastMessage;
   if (!message) return { text: t('thread.empty') };

@@ -10,6 +10,7 @@ import { useTextDraft } from '../../hooks/useTextDraft';
 import { numberText } from '../../i18n/format';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { IconButton, Input, Txt } from '../../ui';
+import { RecordButton } from '../voice/RecordButton';
 import { toastSendFailure } from './SendFailure';
 
 interface ComposerProps {
@@ -50,14 +51,18 @@ export function Composer({ conversation, onChooseTemplate }: ComposerProps): Rea
             </Txt>
           )}
         </View>
-        <IconButton
-          icon={Send}
-          label={t('common.send')}
-          variant="filled"
-          mirror
-          disabled={body === '' || tooLong}
-          onPress={() => sendText(body).catch(toastSendFailure)}
-        />
+        {body === '' ? (
+          <RecordButton conversationId={conversation.id} />
+        ) : (
+          <IconButton
+            icon={Send}
+            label={t('common.send')}
+            variant="filled"
+            mirror
+            disabled={tooLong}
+            onPress={() => sendText(body).catch(toastSendFailure)}
+          />
+        )}
       </View>
     </View>
   );

@@ -6,12 +6,15 @@ import type { ThreadRow } from '../../state/thread-rows';
 import { space } from '../../theme';
 import { IconDisc, Txt, type Glyph } from '../../ui';
 import { mediaGlyphs } from '../message-marks';
+import { VoiceBubble } from '../voice/VoiceBubble';
 import { bubbleLook } from './bubble-look';
 import { MessageStamp } from './MessageStamp';
 import { MessageText } from './MessageText';
 
 /** What is inside a bubble, by the message's type. */
 export function MessageContent({ row }: { row: ThreadRow }): ReactElement {
+  // Keyed, since the list reuses a row's components for other messages.
+  if (row.type === 'voice') return <VoiceBubble key={row.clientId} row={row} />;
   const glyph = mediaGlyphs[row.type];
   return (
     <>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReplyTimeLeft } from '../../hooks/useReplyTimeLeft';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { VoiceComposer } from '../voice/VoiceComposer';
 import { Composer } from './Composer';
 import { TemplatePicker } from './TemplatePicker';
 import { ThreadMessages } from './ThreadMessages';
@@ -29,14 +30,16 @@ export function ThreadBody({ conversation, foundSeq }: ThreadBodyProps): ReactEl
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.body}>
       <ThreadMessages conversationId={id} foundSeq={foundSeq} onChooseTemplate={chooseTemplate} />
-      {closed ? (
-        <WindowClosed conversationId={id} onChooseTemplate={chooseTemplate} />
-      ) : (
-        <Composer
-          conversation={conversation}
-          onChooseTemplate={templates.length > 0 ? chooseTemplate : undefined}
-        />
-      )}
+      <VoiceComposer conversationId={id} windowClosed={closed}>
+        {closed ? (
+          <WindowClosed conversationId={id} onChooseTemplate={chooseTemplate} />
+        ) : (
+          <Composer
+            conversation={conversation}
+            onChooseTemplate={templates.length > 0 ? chooseTemplate : undefined}
+          />
+        )}
+      </VoiceComposer>
       <TemplatePicker
         conversationId={id}
         templates={templates}

@@ -24,6 +24,12 @@ export function Bars({ levels, from = 0, middle, color, opacity }: BarsProps): R
     return `M${(from + index + 0.5) * BAR_STEP} ${middle - length / 2}v${length}`;
   });
   return (
-    <Path d={strokes.join('')} stroke={color} strokeOpacity={opacity} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
+    <Path
+      d={strokes.join('')}
+      stroke={color}
+      strokeOpacity={opacity}
+      strokeWidth={BAR_WIDTH}
+      strokeLinecap="round"
+    />
   );
 }

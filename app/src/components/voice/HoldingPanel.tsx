@@ -15,7 +15,10 @@ import { CANCEL_DISTANCE, slide } from './slide';
 const MICROPHONE = 72;
 
 const fading = {
-  opacity: slide.x.interpolate({ inputRange: [-CANCEL_DISTANCE, 0, CANCEL_DISTANCE], outputRange: [0, 1, 0] }),
+  opacity: slide.x.interpolate({
+    inputRange: [-CANCEL_DISTANCE, 0, CANCEL_DISTANCE],
+    outputRange: [0, 1, 0],
+  }),
   transform: [{ translateX: Animated.multiply(slide.x, 0.5) }],
 };
 

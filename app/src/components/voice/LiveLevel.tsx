@@ -27,7 +27,11 @@ export function LiveLevel(): ReactElement {
       <Txt variant="heading" weight={700} tabular role="timer">
         {timerText(durationMs)}
       </Txt>
-      <View aria-hidden style={styles.meter} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        aria-hidden
+        style={styles.meter}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         <Svg width={width} height={BARS_HEIGHT}>
           <Bars
             levels={Array.from({ length: count }, (_, index) => levels[levels.length - count + index] ?? 0)}

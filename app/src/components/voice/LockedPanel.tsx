@@ -20,7 +20,16 @@ export function LockedPanel({ conversationId }: { conversationId: string }): Rea
       icon={Lock}
       title={t('voice.handsFree')}
       detail={t('voice.max', { time: timerText(limits.voiceMaxMs) })}
-      action={<Button variant="secondary" pill small icon={Pause} label={t('voice.pause')} onPress={recorder.pause} />}
+      action={
+        <Button
+          variant="secondary"
+          pill
+          small
+          icon={Pause}
+          label={t('voice.pause')}
+          onPress={recorder.pause}
+        />
+      }
     >
       <LiveLevel />
     </Panel>

@@ -32,7 +32,13 @@ export function Panel(props: PanelProps): ReactElement {
   useEffect(() => (Platform.OS === 'web' ? card.current?.focus() : Keyboard.dismiss()), []);
 
   return (
-    <View ref={card} tabIndex={-1} role="group" aria-label={title} style={[styles.card, recording && styles.recording]}>
+    <View
+      ref={card}
+      tabIndex={-1}
+      role="group"
+      aria-label={title}
+      style={[styles.card, recording && styles.recording]}
+    >
       <View style={styles.heading}>
         <Icon glyph={icon} size={14} tone={tone} />
         <Txt variant="caption" weight={600} tone={tone} style={styles.title}>

@@ -28,12 +28,22 @@ export function PlayButton({ playback, inverted, waiting, disabled }: PlayButton
       onPress={playback.toggle}
       style={[styles.button, { backgroundColor }, disabled && styles.disabled]}
     >
-      {playback.loading || waiting ? <ActivityIndicator color={color} /> : <Mark size={18} color={color} fill={color} />}
+      {playback.loading || waiting ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        <Mark size={18} color={color} fill={color} />
+      )}
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH, height: TOUCH, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disabled: { opacity: 0.5 },
 });

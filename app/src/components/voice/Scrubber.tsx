@@ -12,7 +12,12 @@ import { Bars, barsFitting } from './Bars';
 const STEP_MS = 5000;
 const THUMB_RADIUS = 6;
 const FLAG_WIDTH = 48;
-const steps: Record<string, number | undefined> = { increment: 1, ArrowRight: 1, decrement: -1, ArrowLeft: -1 };
+const steps: Record<string, number | undefined> = {
+  increment: 1,
+  ArrowRight: 1,
+  decrement: -1,
+  ArrowLeft: -1,
+};
 
 interface ScrubberProps {
   waveform: readonly number[] | null | undefined;

@@ -24,7 +24,12 @@ export function UploadRing({ progress, onCancel }: UploadRingProps): ReactElemen
       <View style={styles.ring}>
         <Svg width={TOUCH} height={TOUCH}>
           <Circle {...ring} stroke={onFill} strokeOpacity={0.3} />
-          <Circle {...ring} stroke={onFill} strokeLinecap="round" strokeDasharray={[progress * ROUND, ROUND]} />
+          <Circle
+            {...ring}
+            stroke={onFill}
+            strokeLinecap="round"
+            strokeDasharray={[progress * ROUND, ROUND]}
+          />
         </Svg>
       </View>
       <IconButton icon={X} tone="onFill" label={t('voice.cancelSend')} onPress={onCancel} />

@@ -44,7 +44,8 @@ export function VoiceBubble({ row }: { row: ThreadRow }): ReactElement {
   function status(): string {
     if (!audio) return row.errorCode ? t('voice.unavailable') : t('common.loading');
     if (playback.failed) return t('voice.unplayable');
-    if (progress !== null && !playback.playing) return t('voice.uploading', { percent: percentText(progress) });
+    if (progress !== null && !playback.playing)
+      return t('voice.uploading', { percent: percentText(progress) });
     return positionText(playback.positionMs, durationMs);
   }
 

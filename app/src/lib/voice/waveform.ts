@@ -19,6 +19,8 @@ export type Stretch = { levels: readonly number[]; durationMs: number };
 
 /** One waveform for two stretches of audio, each as wide as it is long. */
 export function joinedWaveform(first: Stretch, second: Stretch): number[] {
-  const share = Math.round((WAVEFORM_LEVELS * first.durationMs) / (first.durationMs + second.durationMs || 1));
+  const share = Math.round(
+    (WAVEFORM_LEVELS * first.durationMs) / (first.durationMs + second.durationMs || 1),
+  );
   return [...resampled(first.levels, share), ...resampled(second.levels, WAVEFORM_LEVELS - share)];
 }

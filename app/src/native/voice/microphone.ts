@@ -60,7 +60,9 @@ async function open(onLost: () => void): Promise<Take> {
 
 export const microphone: Microphone = {
   async askPermission(): Promise<boolean> {
-    return (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted;
+    return (
+      (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted
+    );
   },
   open,
   isTakenElsewhere: (): Promise<boolean> => Promise.resolve(false),

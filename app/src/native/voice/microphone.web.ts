@@ -1,6 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { createStore, getMany, keys, promisifyRequest, set } from 'idb-keyval';
-import { type Microphone, SPEECH_BITS_PER_SECOND, type Take, type TakeAudio } from '../../lib/voice/audio-device';
+import { createStore, promisifyRequest, set } from 'idb-keyval';
+import {
+  type Microphone,
+  SPEECH_BITS_PER_SECOND,
+  type Take,
+  type TakeAudio,
+} from '../../lib/voice/audio-device';
 import { levelOfDecibels } from '../../lib/voice/waveform';
 
 // expo-audio's web recorder keeps everything in memory until it stops. This one saves as it goes, so a tab that
@@ -64,13 +69,8 @@ function record(stream: MediaStream, onLost: () => void): Take {
   };
 }
 
-async function savedChunksOf(takeId: string): Promise<Blob[]> {
-  const all = await keys<[string, number]>(savedChunks);
-  return getMany<Blob>(
-    all.filter(([id]) => id === takeId),
-    savedChunks,
-  );
-}
+const savedChunksOf = (takeId: string): Promise<Blob[]> =>
+  savedChunks('readonly', (store) => promisifyRequest<Blob[]>(store.getAll(chunksOf(takeId))));
 
 export const microphone: Microphone = {
   async askPermission(): Promise<boolean> {
@@ -86,7 +86,9 @@ export const microphone: Microphone = {
   },
   async open(onLost: () => void): Promise<Take> {
     // Nothing plays while recording, so there is no echo to cancel.
-    const stream = await navigator.mediaDevices.getUserMedia({ audio: { channelCount: 1, echoCancellation: false } });
+    const stream = await navigator.mediaDevices.getUserMedia({
+      audio: { channelCount: 1, echoCancellation: false },
+    });
     try {
       return record(stream, onLost);
     } catch (error) {

@@ -70,7 +70,8 @@ export function play({ uri, fromMs, speed: firstSpeed, onProgress, onEnd }: Soun
         onProgress((excerpt ? fromMs : 0) + status.currentTime * 1000);
       } else if (stage === 'playing' && !status.isBuffering) {
         // iOS reports the pause at the end of the file before it reports the end.
-        const atEnd = status.duration > 0 && (status.duration - status.currentTime) * 1000 < PROGRESS_EVERY_MS;
+        const atEnd =
+          status.duration > 0 && (status.duration - status.currentTime) * 1000 < PROGRESS_EVERY_MS;
         end(atEnd ? 'finished' : 'interrupted');
       }
     });

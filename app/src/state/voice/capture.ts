@@ -16,7 +16,11 @@ type CaptureRequest = {
 };
 
 /** Records one take into a conversation's draft. However this ends, the microphone is off and the screen may sleep. */
-export async function capture(audio: AudioDevice, drafts: VoiceDrafts, request: CaptureRequest): Promise<void> {
+export async function capture(
+  audio: AudioDevice,
+  drafts: VoiceDrafts,
+  request: CaptureRequest,
+): Promise<void> {
   const { recipient, until, onReading, onCutOff } = request;
   const before = drafts.get(recipient.conversationId);
   const earlierMs = before?.durationMs ?? 0;

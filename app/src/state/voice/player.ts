@@ -106,7 +106,8 @@ export function createPlayer(storage: KeyValueStore, audio: AudioDevice): Player
             markPlayed(note);
             place(note.id, Math.min(startMs + withinMs, endMs - 1));
           },
-          onEnd: (ending: SoundEnding): void => (ending === 'finished' ? soundFrom(endMs) : end(note, ending)),
+          onEnd: (ending: SoundEnding): void =>
+            ending === 'finished' ? soundFrom(endMs) : end(note, ending),
         });
         return;
       }

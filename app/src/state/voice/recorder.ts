@@ -112,7 +112,9 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
     if (!recording) return;
     const warnAtMs = limits.voiceMaxMs - WARNING_MS;
     if (recording.durationMs < warnAtMs && durationMs >= warnAtMs) audio.vibrate('warning');
-    store.setState({ recording: { ...recording, live: true, durationMs, levels: levels.slice(-METER_LEVELS) } });
+    store.setState({
+      recording: { ...recording, live: true, durationMs, levels: levels.slice(-METER_LEVELS) },
+    });
   }
 
   async function run(mine: Attempt, until: Promise<Ending>): Promise<void> {
@@ -165,7 +167,10 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
       if (attempt || session.signal.aborted) return;
       const { conversationId } = recipient;
       const durationMs = store.getState().leaving[conversationId] ? 0 : lengthOf(conversationId);
-      store.setState({ recording: { conversationId, grip, live: false, durationMs, levels: [] }, notice: null });
+      store.setState({
+        recording: { conversationId, grip, live: false, durationMs, levels: [] },
+        notice: null,
+      });
       const mine: Attempt = { recipient: { ...recipient }, end: (): void => undefined };
       const until = new Promise<Ending>((resolve) => (mine.end = resolve));
       attempt = mine;

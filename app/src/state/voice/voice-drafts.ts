@@ -24,7 +24,10 @@ export type VoiceDrafts = {
   takeBack(item: OutboxItem): Promise<void>;
 };
 
-export function createVoiceDrafts({ drafts, files, device, outbox }: UserSession, microphone: Microphone): VoiceDrafts {
+export function createVoiceDrafts(
+  { drafts, files, device, outbox }: UserSession,
+  microphone: Microphone,
+): VoiceDrafts {
   const get = (conversationId: string): Draft | undefined => drafts.get(conversationId, 'voice');
   const openTakeOf = (draft: Draft | undefined): z.infer<typeof withOpenTake> | undefined =>
     withOpenTake.safeParse(draft?.details).data;
@@ -44,7 +47,12 @@ export function createVoiceDrafts({ drafts, files, device, outbox }: UserSession
   return {
     get,
 
-    checkpoint(recipient: Destination, before: Draft | undefined, takeId: string, take: Stretch): Promise<void> {
+    checkpoint(
+      recipient: Destination,
+      before: Draft | undefined,
+      takeId: string,
+      take: Stretch,
+    ): Promise<void> {
       const earlier = { levels: before?.waveform ?? [], durationMs: before?.durationMs ?? 0 };
       return drafts.save({
         ...recipient,
@@ -60,7 +68,8 @@ export function createVoiceDrafts({ drafts, files, device, outbox }: UserSession
       const draft = get(conversationId);
       const open = openTakeOf(draft);
       if (!draft || !open) return true;
-      if (await microphone.isTakenElsewhere(open.takeId)) throw new Error('Another tab is recording this note');
+      if (await microphone.isTakenElsewhere(open.takeId))
+        throw new Error('Another tab is recording this note');
       const slip = open.takeMs < SHORTEST_PART_MS;
       const audio = slip ? null : await microphone.collect(open.takeId);
       if (audio) {
