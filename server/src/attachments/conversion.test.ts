@@ -1,19 +1,24 @@
 import { mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createConverter } from '../ffmpeg/converter';
-import { convertVoice, refuseShortVoice, voiceFormats } from './voice';
+import { createConverter } from './ffmpeg/converter';
+import { convertVoice, refuseShortVoice, voiceFormats } from './audio/voice';
+import { cleanPhoto } from './photo';
+import { createDiskStore } from './storage/disk-store';
+import { cleanVideo } from './video';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
-const worker = here('../../../dist/ffmpeg.worker.js');
+const worker = here('../../dist/ffmpeg.worker.js');
 const converter = createConverter(worker);
 let folder;
 
 beforeAll(async () => {
-  await build({ entryPoints: [here('../ffmpeg/ffmpeg.worker.ts')], outfile: worker, format: 'esm' });
+  await build({ entryPoints: [here('./ffmpeg/ffmpeg.worker.ts')], outfile: worker, format: 'esm' });
   folder = await mkdtemp(join(tmpdir(), 'voice-'));
 });
 afterAll(async () => {
@@ -80,4 +85,34 @@ describe('voice conversion', { timeout: 120_000 }, () => {
     }
     expect((await convert([good])).durationMs).toBeGreaterThan(1900);
   });
+});
+
+test('a photo is turned upright and loses its location; SVG is refused', async () => {
+  await sharp({ create: { width: 1600, height: 800, channels: 3, background: 'red' } })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+    .toFile(join(folder, 'taken.jpg'));
+  const photo = await cleanPhoto(folder, 'taken.jpg');
+  expect(photo).toMatchObject({ mime: 'image/jpeg', width: 800, height: 1600 });
+  expect((await sharp(join(folder, photo.name)).metadata()).exif).toBeUndefined();
+  expect(await sharp(join(folder, photo.previewName)).metadata()).toMatchObject({ width: 320, height: 640 });
+  await writeFile(join(folder, 'drawing'), '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
+  await expect(cleanPhoto(folder, 'drawing')).rejects.toMatchObject({ code: 'unreadable_media' });
+});
+
+test('a QuickTime video becomes an MP4 with no location', { timeout: 60_000 }, async () => {
+  const clip = await record('clip.mov', 'testsrc=d=1:s=64x48', '-metadata location=+51.5000-000.1200/');
+  expect((await bytesOf(clip)).includes('+51.5000')).toBe(true);
+  await cleanVideo(converter, folder, clip);
+  const mp4 = await bytesOf('video.mp4');
+  expect(['ftypisom', '+51.5000', 'loci'].map((mark) => mp4.includes(mark))).toEqual([true, false, false]);
+});
+
+test('the disk store gives back a range of a file until it is removed', async () => {
+  const store = createDiskStore(join(folder, 'store'));
+  await writeFile(join(folder, 'digits'), '0123456789');
+  await store.put('key', join(folder, 'digits'));
+  expect(await text(await store.read('key', { start: 2, end: 4 }))).toBe('234');
+  await store.remove('key');
+  expect(await store.read('key')).toBeNull();
 });
