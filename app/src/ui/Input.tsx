@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontFamily, typeScale, usePalette } from '../theme';
 import { startAlignment } from './Txt';
 
@@ -12,12 +12,19 @@ export interface InputProps extends TextInputProps {
 /** A text input in the app's type and colours, with no frame. Whatever holds it shows the focus. */
 export function Input({ renderInput, style, ...rest }: InputProps): ReactElement {
   const palette = usePalette();
+  // A browser aligns an input by its text, so an empty one would always start at the left.
+  const placeholderInBrowser = Platform.OS === 'web' && !rest.value;
   const props: TextInputProps = {
     placeholderTextColor: palette.inkFaint,
     cursorColor: palette.accent,
     keyboardAppearance: palette.dark ? 'dark' : 'light',
     ...rest,
-    style: [styles.input, { color: palette.ink }, !rest.value && { textAlign: startAlignment() }, style],
+    style: [
+      styles.input,
+      { color: palette.ink },
+      placeholderInBrowser && { textAlign: startAlignment() },
+      style,
+    ],
   };
   return renderInput ? renderInput(props) : <TextInput {...props} />;
 }

@@ -11,6 +11,8 @@ import { RowPreview, useRowPreview } from './RowPreview';
 
 interface InboxRowProps {
   item: InboxItem;
+  /** What was searched for, if `item` has a match. */
+  query: string;
   age: string;
   /** All of the workspace's. */
   labels: Label[];
@@ -21,6 +23,7 @@ interface InboxRowProps {
 
 export const InboxRow = memo(function InboxRow({
   item,
+  query,
   age,
   labels,
   owner,
@@ -28,7 +31,7 @@ export const InboxRow = memo(function InboxRow({
 }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const preview = useRowPreview(item);
+  const preview = useRowPreview(item, query);
   const name = item.contact?.name ?? t('common.unknownContact');
   const unread = item.unreadCount > 0;
   const own = labels.filter(({ id }) => item.labelIds.includes(id));

@@ -13,13 +13,14 @@ import { InboxRow } from './InboxRow';
 
 interface InboxRowsProps {
   inbox: InboxView;
+  query: string;
   empty: ReactElement;
 }
 
 /** A conversation that moves to the top must come into view, not be held above the rows on screen. */
 const unanchored = { disabled: true };
 
-export function InboxRows({ inbox, empty }: InboxRowsProps): ReactElement {
+export function InboxRows({ inbox, query, empty }: InboxRowsProps): ReactElement {
   const navigation = useNavigation();
   const { accent, panel } = usePalette();
   const now = useServerNow();
@@ -50,6 +51,7 @@ export function InboxRows({ inbox, empty }: InboxRowsProps): ReactElement {
       renderItem={({ item }) => (
         <InboxRow
           item={item}
+          query={item.match ? query : ''}
           age={ageText(item.lastMessageAt, now)}
           labels={labels}
           owner={ownerOf(item)}

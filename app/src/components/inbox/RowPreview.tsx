@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
 import { useUnsentMessage } from '../../hooks/useUnsentMessage';
 import { previewText } from '../../i18n/preview';
+import { excerpt } from '../../lib/excerpt';
 import type { Tone } from '../../theme';
 import { Icon, Txt, type Glyph } from '../../ui';
 import { mediaGlyphs, tickGlyphs } from '../message-marks';
@@ -18,13 +19,13 @@ interface Preview {
 }
 
 /** What a row says: the message found, a failed send or a draft, or else the latest message. */
-export function useRowPreview({ id, match, lastMessage, unreadCount }: InboxItem): Preview {
+export function useRowPreview({ id, match, lastMessage, unreadCount }: InboxItem, query: string): Preview {
   const { t } = useTranslation();
   const written = useDraft(id, 'text')?.body?.trim().slice(0, PREVIEW_CHARS);
   const recorded = useDraft(id, 'voice');
   const unsent = useUnsentMessage(id);
 
-  if (match) return { text: match.body.replace(/\s+/g, ' ') };
+  if (match) return { text: excerpt(match.body, query) };
   // A customer's new words matter more than one's own draft.
   if ((written || recorded) && unreadCount === 0 && unsent?.status !== 'failed') {
     const durationMs = recorded?.durationMs ?? null;

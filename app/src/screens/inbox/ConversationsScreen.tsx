@@ -35,7 +35,12 @@ export function ConversationsScreen(): ReactElement {
     <Screen tone="panel" header={<InboxHeader filter={filter} onChange={setFilter} />}>
       <OfflineBanner hint={searching ? t('inbox.offlineSearch') : undefined} />
       {/* Another list starts at its top. */}
-      <InboxRows key={[tab, searching, channelId, labelId, status].join()} inbox={inbox} empty={whyEmpty()} />
+      <InboxRows
+        key={[tab, searching, channelId, labelId, status].join()}
+        inbox={inbox}
+        query={q ?? ''}
+        empty={whyEmpty()}
+      />
     </Screen>
   );
 }
