@@ -1,33 +1,49 @@
 import type { Contact, ContactValues } from '@staff-messaging/contract/contacts';
-import { phoneMatchKey } from '@staff-messaging/contract/phones';
+import { phoneMatchKey, readPhone } from '@staff-messaging/contract/phones';
 import { useState } from 'react';
 import { getContact } from '../../api/contacts/contacts';
 import { ApiFailure, failureCode } from '../../api/failure';
 import { useWorkspaceSession } from '../../auth/contexts';
-import { withColleagueEdit, type ColleagueEdit } from '../../lib/contacts/contact-form';
-import { useContactWrites } from './useBook';
+import { withColleagueEdit, type ColleagueEdit, type ContactForm } from '../../lib/contacts/contact-form';
+import { useMembership } from '../useMembership';
+import { useBook, useBookState, useContactWrites } from './useBook';
 
-/** A number that the server refused, by match key, with its owner's id if this person may see them. */
-export type RefusedPhones = Readonly<Record<string, { ownerId: string | undefined }>>;
+/** A number that is another contact's, with that contact's id if this person may see them. */
+export interface PhoneClash {
+  ownerId: string | undefined;
+}
 
 export type EditConflict = ColleagueEdit & { theirs: Contact };
 
 export type SaveOutcome = { saved: Contact } | { conflict: EditConflict } | { duplicate: true };
 
 export interface ContactSaving {
-  refusedPhones: RefusedPhones;
+  /** One for each phone row: known from the book as it is typed, or from the server's refusal. */
+  clashes: (PhoneClash | undefined)[];
   /** Rejects for any failure that the form has no place to show. */
   save(values: ContactValues): Promise<SaveOutcome>;
 }
 
-export function useContactSaving(opened: Contact | undefined): ContactSaving {
+export function useContactSaving(opened: Contact | undefined, phones: ContactForm['phones']): ContactSaving {
   const { http } = useWorkspaceSession();
   const writes = useContactWrites();
   const [base, setBase] = useState(opened);
-  const [refusedPhones, setRefusedPhones] = useState<RefusedPhones>({});
+  const book = useBook();
+  const { entries } = useBookState();
+  const { country } = useMembership().workspace;
+  const [refusedPhones, setRefusedPhones] = useState<Record<string, PhoneClash>>({});
+  /** Once saved, the book holds the typed numbers too, and they are no clash. */
+  const [sending, setSending] = useState(false);
 
-  function refuse({ details }: ApiFailure, { phones }: ContactValues): SaveOutcome {
-    const taken = phones.filter((_, row) => details.fields?.[`phones.${row}`]);
+  function clashOf({ typed }: ContactForm['phones'][number]): PhoneClash | undefined {
+    const reading = readPhone(typed, country);
+    if (!reading.ok || sending) return undefined;
+    const owner = entries.length > 0 ? book.ownerOf(reading.e164) : undefined;
+    return owner && owner.id !== opened?.id ? { ownerId: owner.id } : refusedPhones[phoneMatchKey(reading.e164)];
+  }
+
+  function refuse({ details }: ApiFailure, values: ContactValues): SaveOutcome {
+    const taken = values.phones.filter((_, row) => details.fields?.[`phones.${row}`]);
     // The reply names the owner of the first number only.
     const owners = taken.map((phone, nth) => [
       phoneMatchKey(phone),
@@ -51,5 +67,15 @@ export function useContactSaving(opened: Contact | undefined): ContactSaving {
     }
   }
 
-  return { refusedPhones, save: (values) => saveOver(base, values) };
+  async function save(values: ContactValues): Promise<SaveOutcome> {
+    let outcome: SaveOutcome | undefined;
+    setSending(true);
+    try {
+      return (outcome = await saveOver(base, values));
+    } finally {
+      setSending(outcome !== undefined && 'saved' in outcome);
+    }
+  }
+
+  return { clashes: phones.map(clashOf), save };
 }

@@ -31,6 +31,7 @@ export interface ContactSearch {
   loading: boolean;
   error: unknown;
   loadMore(): void;
+  reload(): void;
 }
 
 const NONE: readonly BookEntry[] = [];
@@ -81,9 +82,9 @@ export function useContactSearch(typed: string, tags: readonly string[]): Contac
   const knownTags = useKnownTags();
 
   if (fromServer) {
-    const { loading, error, loadMore } = served;
+    const { loading, error, loadMore, reload } = served;
     const shown = { rows: servedRows, everyRow: servedRows, near: NONE, tagCounts: knownTags };
-    return { ...shown, query, fromServer, loading, error, loadMore };
+    return { ...shown, query, fromServer, loading, error, loadMore, reload };
   }
   const everyRow = !query ? tagged : text === settledText ? settledRows : rows;
   return {
@@ -95,6 +96,7 @@ export function useContactSearch(typed: string, tags: readonly string[]): Contac
     fromServer,
     loading: phase === 'opening',
     error: null,
+    reload: served.reload,
     loadMore: () => void (query && rows.length === limit && setScrolled({ text, limit: limit * 2 })),
   };
 }

@@ -1,6 +1,7 @@
 import { phoneMatchKey } from '@staff-messaging/contract/phones';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getBookChanges } from '../../api/contacts/contacts';
+import { failureCode } from '../../api/failure';
 import { entryFromRow, withEntries, type BookEntry } from '../../lib/contacts/book-entry';
 import { atEnd, bestEffort, createAlarm } from '../../lib/lifetime';
 import { attached } from '../attached';
@@ -131,8 +132,8 @@ function createContactBook(workspace: WorkspaceSession): ContactBook {
       if (signal.aborted) return;
       await fetchChanges().catch((failure: unknown) => {
         if (signal.aborted) return;
-        store.setState({ failure });
-        // Offline there is no need: reconnecting catches up.
+        // Being offline has its own banner, and reconnecting catches up.
+        if (failureCode(failure) !== 'offline') store.setState({ failure });
         if (session.connection.online.getState()) retry.set(RETRY_MS);
       });
     });
