@@ -1,6 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ContactImportScreen } from '../screens/contacts/ContactImportScreen';
+import { ContactScreen } from '../screens/contacts/ContactScreen';
+import { ContactEditScreen } from '../screens/contacts/ContactEditScreen';
+import { ContactMergeScreen } from '../screens/contacts/ContactMergeScreen';
+import { ContactTagsScreen } from '../screens/contacts/ContactTagsScreen';
+import { DeletedContactsScreen } from '../screens/contacts/DeletedContactsScreen';
+import { DuplicateContactsScreen } from '../screens/contacts/DuplicateContactsScreen';
 import { ThreadScreen } from '../screens/inbox/ThreadScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -12,6 +18,12 @@ export function RootNavigator(): ReactElement {
     <Screens.Navigator screenOptions={{ headerShown: false }}>
       <Screens.Screen name="Tabs" component={TabNavigator} />
       <Screens.Screen name="Conversation" component={ThreadScreen} />
+      <Screens.Screen name="Contact" component={ContactScreen} />
+      <Screens.Screen name="ContactEdit" component={ContactEditScreen} />
+      <Screens.Screen name="ContactMerge" component={ContactMergeScreen} />
+      <Screens.Screen name="ContactTags" component={ContactTagsScreen} />
+      <Screens.Screen name="DeletedContacts" component={DeletedContactsScreen} />
+      <Screens.Screen name="DuplicateContacts" component={DuplicateContactsScreen} />
       <Screens.Screen name="ContactImport" component={ContactImportScreen} />
     </Screens.Navigator>
   );

@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import AddressCard from 'lucide-react-native/icons/contact';
 import InboxTray from 'lucide-react-native/icons/inbox';
 import Cog from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBookWarmUp } from '../hooks/contacts/useBook';
 import { useMembership } from '../hooks/useMembership';
+import { ContactsNavigator } from './ContactsNavigator';
 import { InboxNavigator } from './InboxNavigator';
 import type { TabRoutes } from './routes';
 import { SettingsNavigator } from './SettingsNavigator';
@@ -14,12 +17,18 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { unreadCount } = useMembership();
+  useBookWarmUp();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
         name="InboxTab"
         component={InboxNavigator}
         options={tabOptions(t('common.tabs.inbox'), InboxTray, unreadCount)}
+      />
+      <Tabs.Screen
+        name="ContactsTab"
+        component={ContactsNavigator}
+        options={tabOptions(t('common.tabs.contacts'), AddressCard)}
       />
       <Tabs.Screen
         name="SettingsTab"

@@ -1,8 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ContactSeed } from '../lib/contacts/contact-form';
 
 export type InboxRoutes = {
   Inbox: undefined;
+};
+
+export type ContactsRoutes = {
+  Contacts: undefined;
 };
 
 export type SettingsRoutes = {
@@ -11,6 +16,7 @@ export type SettingsRoutes = {
 
 export type TabRoutes = {
   InboxTab: NavigatorScreenParams<InboxRoutes> | undefined;
+  ContactsTab: NavigatorScreenParams<ContactsRoutes> | undefined;
   SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
 
@@ -19,6 +25,13 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `seq` is a message to open at. */
   Conversation: { conversationId: string; seq?: number };
+  Contact: { contactId: string };
+  /** Without `contactId` it makes a new contact, starting from the seed. */
+  ContactEdit: { contactId?: string } & ContactSeed;
+  ContactMerge: { survivorId: string; sourceId: string };
+  ContactTags: undefined;
+  DeletedContacts: undefined;
+  DuplicateContacts: undefined;
   ContactImport: undefined;
 };
 

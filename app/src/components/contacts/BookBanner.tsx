@@ -13,7 +13,15 @@ export function BookBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { progress, failure } = useBookState();
   if (useOffline()) return <OfflineBanner hint={t('contacts.offline')} />;
-  if (failure) return <Banner icon={CircleAlert} title={failureText(failure)} body={t('common.offlineHint')} />;
+  if (failure)
+    return <Banner icon={CircleAlert} title={failureText(failure)} body={t('common.offlineHint')} />;
   if (!progress) return null;
-  return <Banner kind="info" icon={CloudDownload} title={t('contacts.downloading')} body={t('contacts.downloaded', progress)} />;
+  return (
+    <Banner
+      kind="info"
+      icon={CloudDownload}
+      title={t('contacts.downloading')}
+      body={t('contacts.downloaded', progress)}
+    />
+  );
 }

@@ -15,7 +15,10 @@ interface ConflictNoticeProps {
   onUseTheirs: (field: ContactField) => void;
 }
 
-export function ConflictNotice({ conflict: { theirs, changed, clashing }, onUseTheirs }: ConflictNoticeProps): ReactElement {
+export function ConflictNotice({
+  conflict: { theirs, changed, clashing },
+  onUseTheirs,
+}: ConflictNoticeProps): ReactElement {
   const { t } = useTranslation();
   const shown = { ...theirs, phones: theirs.phones.map((phone) => keepLeftToRight(displayPhone(phone))) };
   return (
@@ -29,7 +32,9 @@ export function ConflictNotice({ conflict: { theirs, changed, clashing }, onUseT
             </Txt>
             <Txt variant="hint">{[shown[field]].flat().join('\n') || t('contacts.edit.emptied')}</Txt>
           </View>
-          {clashing.includes(field) && <Button variant="link" label={t('contacts.edit.useTheirs')} onPress={() => onUseTheirs(field)} />}
+          {clashing.includes(field) && (
+            <Button variant="link" label={t('contacts.edit.useTheirs')} onPress={() => onUseTheirs(field)} />
+          )}
         </View>
       ))}
     </Card>
@@ -37,6 +42,12 @@ export function ConflictNotice({ conflict: { theirs, changed, clashing }, onUseT
 }
 
 const styles = StyleSheet.create({
-  change: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  change: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   words: { flex: 1 },
 });

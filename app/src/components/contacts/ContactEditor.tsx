@@ -1,4 +1,9 @@
-import { StackActions, useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import type { Contact, ContactValues } from '@staff-messaging/contract/contacts';
 import { may } from '@staff-messaging/contract/roles';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -10,7 +15,13 @@ import { useContactSaving, type EditConflict } from '../../hooks/contacts/useCon
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMembership } from '../../hooks/useMembership';
 import { useOffline } from '../../hooks/useOffline';
-import { contactFormIn, formOf, seededForm, type ContactField, type ContactSeed } from '../../lib/contacts/contact-form';
+import {
+  contactFormIn,
+  formOf,
+  seededForm,
+  type ContactField,
+  type ContactSeed,
+} from '../../lib/contacts/contact-form';
 import { Button, Dialog, FormScroll, Header, schemaResolver, Screen, toast } from '../../ui';
 import { OfflineBanner } from '../OfflineBanner';
 import { toastSaveFailure } from '../toast-failure';
@@ -31,7 +42,11 @@ export function ContactEditor({ contact, seed }: ContactEditorProps): ReactEleme
   const user = useCurrentUser();
   const offline = useOffline();
   const resolver = useMemo(() => schemaResolver(contactFormIn(workspace.country)), [workspace.country]);
-  const form = useForm({ resolver, mode: 'onTouched', defaultValues: contact ? formOf(contact) : seededForm(seed) });
+  const form = useForm({
+    resolver,
+    mode: 'onTouched',
+    defaultValues: contact ? formOf(contact) : seededForm(seed),
+  });
   const { control, formState } = form;
   const saving = useContactSaving(contact, useWatch({ control, name: 'phones' }));
   const [conflict, setConflict] = useState<EditConflict | null>(null);
@@ -39,7 +54,9 @@ export function ContactEditor({ contact, seed }: ContactEditorProps): ReactEleme
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const finished = useRef(false);
 
-  usePreventRemove(formState.isDirty, ({ data }) => (finished.current ? navigation.dispatch(data.action) : setLeaving(data.action)));
+  usePreventRemove(formState.isDirty, ({ data }) =>
+    finished.current ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
 
   function finish(action: NavigationAction): void {
     finished.current = true;
@@ -76,18 +93,35 @@ export function ContactEditor({ contact, seed }: ContactEditorProps): ReactEleme
   );
   const title = contact ? t('contacts.edit.title') : t('contacts.edit.new');
   return (
-    <Screen insetBottom tone="panel" header={<Header title={title} onClose={navigation.goBack} actions={saveButton} />}>
+    <Screen
+      insetBottom
+      tone="panel"
+      header={<Header title={title} onClose={navigation.goBack} actions={saveButton} />}
+    >
       <OfflineBanner hint={t('contacts.offline')} />
       {/* A new key scrolls back to the top, where the notice is. */}
       <FormScroll key={conflict?.theirs.rev}>
         {conflict && <ConflictNotice conflict={conflict} onUseTheirs={takeTheirs} />}
         <ContactFormFields control={control} clashes={saving.clashes} />
         {contact && (may(role, 'deleteAnyContact') || contact.createdBy === user.id) && (
-          <Button variant="dangerLink" icon={Trash} label={t('contacts.delete.action')} disabled={offline} onPress={() => setDeleting(true)} />
+          <Button
+            variant="dangerLink"
+            icon={Trash}
+            label={t('contacts.delete.action')}
+            disabled={offline}
+            onPress={() => setDeleting(true)}
+          />
         )}
       </FormScroll>
       {/* Back past the contact's own screen, which now has nothing to show. */}
-      {contact && <DeleteDialog open={deleting} ids={[contact.id]} onClose={() => setDeleting(false)} onDeleted={() => finish(StackActions.pop(2))} />}
+      {contact && (
+        <DeleteDialog
+          open={deleting}
+          ids={[contact.id]}
+          onClose={() => setDeleting(false)}
+          onDeleted={() => finish(StackActions.pop(2))}
+        />
+      )}
       <Dialog
         danger
         open={leaving !== null}

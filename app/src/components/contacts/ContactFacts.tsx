@@ -27,14 +27,25 @@ function copying(text: string): TapProps {
   };
 }
 
-export function ProfileCard({ contact, children }: { contact: ContactSummary; children: ReactNode }): ReactElement {
+export function ProfileCard({
+  contact,
+  children,
+}: {
+  contact: ContactSummary;
+  children: ReactNode;
+}): ReactElement {
   const { name, company, tags } = contact;
   return (
     <Card style={styles.profile}>
       <View style={styles.line}>
         <Avatar name={name} size={72} />
         <View style={styles.words}>
-          <Txt variant="heading" role="heading" style={styles.name} onLongPress={copying(name).onLongPress ?? undefined}>
+          <Txt
+            variant="heading"
+            role="heading"
+            style={styles.name}
+            onLongPress={copying(name).onLongPress ?? undefined}
+          >
             {name}
           </Txt>
           {company ? (
@@ -50,7 +61,11 @@ export function ProfileCard({ contact, children }: { contact: ContactSummary; ch
   );
 }
 
-export function AddressCard({ contact: { phones, email } }: { contact: ContactSummary }): ReactElement | null {
+export function AddressCard({
+  contact: { phones, email },
+}: {
+  contact: ContactSummary;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (phones.length === 0 && !email) return null;
   return (
@@ -64,7 +79,14 @@ export function AddressCard({ contact: { phones, email } }: { contact: ContactSu
           {...copying(phone)}
         />
       ))}
-      {email ? <DetailRow icon={Mail} title={keepLeftToRight(email)} subtitle={t('contacts.field.email')} {...copying(email)} /> : null}
+      {email ? (
+        <DetailRow
+          icon={Mail}
+          title={keepLeftToRight(email)}
+          subtitle={t('contacts.field.email')}
+          {...copying(email)}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -41,12 +41,26 @@ function TagsField({ control }: { control: ContactControl }): ReactElement {
     <FieldGroup label={t('contacts.field.tags')}>
       <Wrapping>
         {tags.map((tag) => (
-          <Chip key={tag} label={tag} removeLabel={t('contacts.tags.remove', { tag })} onRemove={() => onChange(withoutTag(tags, tag))} />
+          <Chip
+            key={tag}
+            label={tag}
+            removeLabel={t('contacts.tags.remove', { tag })}
+            onRemove={() => onChange(withoutTag(tags, tag))}
+          />
         ))}
-        {tags.length < contactLimits.tags && <FilterChip icon={Plus} label={t('contacts.tags.add')} onPress={() => setAdding(true)} />}
+        {tags.length < contactLimits.tags && (
+          <FilterChip icon={Plus} label={t('contacts.tags.add')} onPress={() => setAdding(true)} />
+        )}
       </Wrapping>
-      {tags.length > contactLimits.tags && <FieldError error={t('contacts.tags.tooMany', { most: contactLimits.tags })} />}
-      <TagSheet open={adding} taken={tags} onChoose={(tag) => onChange(distinctTags([...tags, tag]))} onClose={() => setAdding(false)} />
+      {tags.length > contactLimits.tags && (
+        <FieldError error={t('contacts.tags.tooMany', { most: contactLimits.tags })} />
+      )}
+      <TagSheet
+        open={adding}
+        taken={tags}
+        onChoose={(tag) => onChange(distinctTags([...tags, tag]))}
+        onClose={() => setAdding(false)}
+      />
     </FieldGroup>
   );
 }
@@ -55,16 +69,36 @@ export function ContactFormFields({ control, clashes }: ContactFormFieldsProps):
   const { t } = useTranslation();
   const phones = useFieldArray({ control, name: 'phones' });
   const notes = useWatch({ control, name: 'notes' });
-  const atMost = (most: number) => (code: string) => (code === 'too_long' ? t('contacts.edit.tooLong', { most }) : undefined);
+  const atMost = (most: number) => (code: string) =>
+    code === 'too_long' ? t('contacts.edit.tooLong', { most }) : undefined;
   return (
     <>
-      <FormField control={control} name="name" label={t('contacts.field.name')} autoCapitalize="words" autoCorrect={false} errorFor={atMost(contactLimits.nameChars)} />
+      <FormField
+        control={control}
+        name="name"
+        label={t('contacts.field.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        errorFor={atMost(contactLimits.nameChars)}
+      />
       <FieldGroup label={t('contacts.field.phones')}>
         {phones.fields.map(({ id }, row) => (
-          <PhoneField key={id} control={control} row={row} clash={clashes[row]} onRemove={() => phones.remove(row)} />
+          <PhoneField
+            key={id}
+            control={control}
+            row={row}
+            clash={clashes[row]}
+            onRemove={() => phones.remove(row)}
+          />
         ))}
         {phones.fields.length < contactLimits.phones && (
-          <Button variant="link" icon={Plus} label={t('contacts.edit.addPhone')} style={styles.addPhone} onPress={() => phones.append({ typed: '' })} />
+          <Button
+            variant="link"
+            icon={Plus}
+            label={t('contacts.edit.addPhone')}
+            style={styles.addPhone}
+            onPress={() => phones.append({ typed: '' })}
+          />
         )}
       </FieldGroup>
       <FormField
@@ -77,9 +111,22 @@ export function ContactFormFields({ control, clashes }: ContactFormFieldsProps):
         autoCorrect={false}
         errorFor={() => t('contacts.edit.badEmail')}
       />
-      <FormField control={control} name="company" label={t('contacts.field.company')} autoCapitalize="words" errorFor={atMost(contactLimits.companyChars)} />
+      <FormField
+        control={control}
+        name="company"
+        label={t('contacts.field.company')}
+        autoCapitalize="words"
+        errorFor={atMost(contactLimits.companyChars)}
+      />
       <TagsField control={control} />
-      <FormField multiline control={control} name="notes" label={t('contacts.field.notes')} counter={notesCounter(notes)} errorFor={atMost(contactLimits.notesChars)} />
+      <FormField
+        multiline
+        control={control}
+        name="notes"
+        label={t('contacts.field.notes')}
+        counter={notesCounter(notes)}
+        errorFor={atMost(contactLimits.notesChars)}
+      />
     </>
   );
 }

@@ -27,7 +27,14 @@ function Choices({ exceptId, onPick }: Pick<ContactPickerSheetProps, 'exceptId' 
       {shown.length === 0 && <Txt tone="inkSoft">{t('contacts.noMatch')}</Txt>}
       <View>
         {shown.map((entry, at) => (
-          <ContactRow key={entry.id} entry={entry} query={query} first={at === 0} last={at === shown.length - 1} onPress={onPick} />
+          <ContactRow
+            key={entry.id}
+            entry={entry}
+            query={query}
+            first={at === 0}
+            last={at === shown.length - 1}
+            onPress={onPick}
+          />
         ))}
       </View>
     </>

@@ -34,11 +34,21 @@ function Nobody({ typed, tags }: Pick<ContactResultsProps, 'typed' | 'tags'>): R
   };
   const action = useOffline() ? undefined : add;
   if (text || tags.length > 0)
-    return <Empty icon={SearchX} title={t('contacts.noMatch')} hint={t('contacts.noMatchHint')} action={action} />;
-  return <Empty icon={ContactRound} title={t('contacts.empty')} hint={t('contacts.emptyHint')} action={action} />;
+    return (
+      <Empty icon={SearchX} title={t('contacts.noMatch')} hint={t('contacts.noMatchHint')} action={action} />
+    );
+  return (
+    <Empty icon={ContactRound} title={t('contacts.empty')} hint={t('contacts.emptyHint')} action={action} />
+  );
 }
 
-export function ContactResults({ search, typed, tags, selectedIds, ...actions }: ContactResultsProps): ReactElement {
+export function ContactResults({
+  search,
+  typed,
+  tags,
+  selectedIds,
+  ...actions
+}: ContactResultsProps): ReactElement {
   const { t } = useTranslation();
   const { rows, near, query, fromServer, loading, error } = search;
   const list = useRef<FlashListRef<BookEntry>>(null);

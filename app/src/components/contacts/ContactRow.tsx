@@ -70,7 +70,9 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps): Reac
       {tags[0] !== undefined && (
         <View style={styles.tags}>
           <Chip label={tags[0]} />
-          {tags.length > 1 && <Txt variant="micro" weight={600} tone="inkSoft">{`+${numberText(tags.length - 1)}`}</Txt>}
+          {tags.length > 1 && (
+            <Txt variant="micro" weight={600} tone="inkSoft">{`+${numberText(tags.length - 1)}`}</Txt>
+          )}
         </View>
       )}
     </Tap>
@@ -93,7 +95,11 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.panel,
   },
   first: { borderTopWidth: 1, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
-  last: { borderBottomColor: palette.edge, borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
+  last: {
+    borderBottomColor: palette.edge,
+    borderBottomStartRadius: radius.card,
+    borderBottomEndRadius: radius.card,
+  },
   checked: { backgroundColor: palette.accentWash },
   words: { flex: 1, gap: 1 },
   tags: { maxWidth: '32%', flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -41,24 +41,36 @@ export function ContactsHeader({ selection, found }: ContactsHeaderProps): React
       <Header
         title={t('contacts.select.count', { total: chosen.length })}
         onClose={end}
-        actions={<Button variant="link" label={label} onPress={() => choose(all ? [] : [...chosen, ...found])} />}
+        actions={
+          <Button variant="link" label={label} onPress={() => choose(all ? [] : [...chosen, ...found])} />
+        }
       />
     );
   }
 
-  const open = (screen: 'ContactTags' | 'DuplicateContacts' | 'DeletedContacts' | 'ContactImport') => (): void => {
-    close();
-    navigation.navigate(screen);
-  };
+  const open =
+    (screen: 'ContactTags' | 'DuplicateContacts' | 'DeletedContacts' | 'ContactImport') => (): void => {
+      close();
+      navigation.navigate(screen);
+    };
   return (
     <>
       <Header
         large
         title={t('common.tabs.contacts')}
-        subtitle={phase === 'ready' ? t('contacts.countIn', { total: entries.length, workspace: workspace.name }) : workspace.name}
+        subtitle={
+          phase === 'ready'
+            ? t('contacts.countIn', { total: entries.length, workspace: workspace.name })
+            : workspace.name
+        }
         actions={
           <>
-            <IconButton variant="outline" icon={Ellipsis} label={t('contacts.more')} onPress={() => setSheet('menu')} />
+            <IconButton
+              variant="outline"
+              icon={Ellipsis}
+              label={t('contacts.more')}
+              onPress={() => setSheet('menu')}
+            />
             <IconButton
               variant="outline"
               icon={ListChecks}
@@ -78,11 +90,39 @@ export function ContactsHeader({ selection, found }: ContactsHeaderProps): React
       />
       <Sheet open={sheet === 'menu'} onClose={close} title={t('common.tabs.contacts')}>
         <Card flush>
-          {may(role, 'editTagsEverywhere') && <ListRow chevron icon={Tags} title={t('contacts.tags.manage')} onPress={open('ContactTags')} />}
-          {may(role, 'mergeContacts') && <ListRow chevron icon={Merge} title={t('contacts.duplicates.title')} onPress={open('DuplicateContacts')} />}
-          <ListRow chevron icon={Trash} title={t('contacts.deleted.title')} onPress={open('DeletedContacts')} />
-          {may(role, 'importContacts') && <ListRow chevron icon={Download} title={t('contactImport.title')} onPress={open('ContactImport')} />}
-          {may(role, 'exportContacts') && <ListRow chevron icon={Upload} title={t('contactImport.export.title')} onPress={() => setSheet('export')} />}
+          {may(role, 'editTagsEverywhere') && (
+            <ListRow chevron icon={Tags} title={t('contacts.tags.manage')} onPress={open('ContactTags')} />
+          )}
+          {may(role, 'mergeContacts') && (
+            <ListRow
+              chevron
+              icon={Merge}
+              title={t('contacts.duplicates.title')}
+              onPress={open('DuplicateContacts')}
+            />
+          )}
+          <ListRow
+            chevron
+            icon={Trash}
+            title={t('contacts.deleted.title')}
+            onPress={open('DeletedContacts')}
+          />
+          {may(role, 'importContacts') && (
+            <ListRow
+              chevron
+              icon={Download}
+              title={t('contactImport.title')}
+              onPress={open('ContactImport')}
+            />
+          )}
+          {may(role, 'exportContacts') && (
+            <ListRow
+              chevron
+              icon={Upload}
+              title={t('contactImport.export.title')}
+              onPress={() => setSheet('export')}
+            />
+          )}
         </Card>
       </Sheet>
       <ExportSheet open={sheet === 'export'} onClose={close} />

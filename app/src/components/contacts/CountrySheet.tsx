@@ -22,7 +22,11 @@ function Countries({ onChoose }: Pick<CountrySheetProps, 'onChoose'>): ReactElem
           <ListRow
             key={code}
             title={name}
-            leading={<Txt variant="heading" aria-hidden>{flag}</Txt>}
+            leading={
+              <Txt variant="heading" aria-hidden>
+                {flag}
+              </Txt>
+            }
             trailing={<Txt tone="inkSoft">{keepLeftToRight(`+${callingCode}`)}</Txt>}
             onPress={() => onChoose(callingCode)}
           />

@@ -12,7 +12,15 @@ interface DetailRowProps extends Omit<TapProps, 'children' | 'style'> {
   wash?: Tone;
 }
 
-export function DetailRow({ icon, title, subtitle, trailing, tone, wash, ...tap }: DetailRowProps): ReactElement {
+export function DetailRow({
+  icon,
+  title,
+  subtitle,
+  trailing,
+  tone,
+  wash,
+  ...tap
+}: DetailRowProps): ReactElement {
   const body = (
     <>
       <IconDisc square glyph={icon} size={36} tone={tone} wash={wash} />
@@ -33,7 +41,12 @@ export function DetailRow({ icon, title, subtitle, trailing, tone, wash, ...tap 
       ) : null}
     </>
   );
-  if (!tap.onPress && !tap.onLongPress) return <View accessible style={styles.row}>{body}</View>;
+  if (!tap.onPress && !tap.onLongPress)
+    return (
+      <View accessible style={styles.row}>
+        {body}
+      </View>
+    );
   return (
     <Tap {...tap} style={styles.row}>
       {body}

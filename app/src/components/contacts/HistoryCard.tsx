@@ -47,24 +47,39 @@ function CallLine({ call }: { call: Call }): ReactElement {
     <DetailRow
       icon={unanswered[state] ? PhoneMissed : direction === 'in' ? PhoneIncoming : PhoneOutgoing}
       {...(unanswered[state] && { tone: 'danger', wash: 'dangerWash' })}
-      title={unanswered[state] ?? (direction === 'in' ? t('contacts.detail.callIn') : t('contacts.detail.callOut'))}
+      title={
+        unanswered[state] ?? (direction === 'in' ? t('contacts.detail.callIn') : t('contacts.detail.callOut'))
+      }
       subtitle={durationSec > 0 ? `${durationText(durationSec * 1000)} · ${number}` : number}
       trailing={ageText(startedAt)}
     />
   );
 }
 
-export function HistoryCard({ history, children }: { history: ContactHistory; children?: ReactNode }): ReactElement {
+export function HistoryCard({
+  history,
+  children,
+}: {
+  history: ContactHistory;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const [whole, setWhole] = useState(false);
   const { events, loading, incomplete, hasMore } = history;
   const seeAll = <Button variant="link" label={t('contacts.detail.seeAll')} onPress={() => setWhole(true)} />;
   return (
-    <Card title={t('contacts.detail.history')} action={!whole && events.length > FIRST_EVENTS ? seeAll : null}>
+    <Card
+      title={t('contacts.detail.history')}
+      action={!whole && events.length > FIRST_EVENTS ? seeAll : null}
+    >
       {events
         .slice(0, whole ? undefined : FIRST_EVENTS)
         .map((event) =>
-          'call' in event ? <CallLine key={event.id} call={event.call} /> : <ConversationLine key={event.id} conversation={event.conversation} />,
+          'call' in event ? (
+            <CallLine key={event.id} call={event.call} />
+          ) : (
+            <ConversationLine key={event.id} conversation={event.conversation} />
+          ),
         )}
       {loading && (
         <Skeleton>
@@ -77,7 +92,9 @@ export function HistoryCard({ history, children }: { history: ContactHistory; ch
         </Txt>
       )}
       {incomplete && <Button variant="link" label={t('common.tryAgain')} onPress={history.reload} />}
-      {whole && hasMore && <Button variant="link" label={t('contacts.detail.showOlder')} onPress={history.loadMore} />}
+      {whole && hasMore && (
+        <Button variant="link" label={t('contacts.detail.showOlder')} onPress={history.loadMore} />
+      )}
       {children}
     </Card>
   );

@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import type { BookSection } from '../../lib/contacts/book-entry';
 import { railStops } from '../../lib/contacts/rail-stops';
 import { radius, themedStyles, TOUCH } from '../../theme';
@@ -32,7 +32,10 @@ export function IndexRail({ sections, current, onJump }: IndexRailProps): ReactE
   const active = stops.findIndex(({ section, empty }) => section === current && !empty);
 
   function follow({ nativeEvent }: GestureResponderEvent): void {
-    const at = Math.max(0, Math.min(stops.length - 1, Math.floor((nativeEvent.pageY - top.current) / stopHeight)));
+    const at = Math.max(
+      0,
+      Math.min(stops.length - 1, Math.floor((nativeEvent.pageY - top.current) / stopHeight)),
+    );
     if (at === held) return;
     setHeld(at);
     onJump(stops[at]?.section ?? 0);
@@ -55,7 +58,9 @@ export function IndexRail({ sections, current, onJump }: IndexRailProps): ReactE
         aria-valuetext={sections[current]?.heading}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
-        {...{ onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => step(KEY_STEPS[nativeEvent.key]) }}
+        {...{
+          onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => step(KEY_STEPS[nativeEvent.key]),
+        }}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={(event) => {
@@ -69,7 +74,10 @@ export function IndexRail({ sections, current, onJump }: IndexRailProps): ReactE
       >
         {stops.map(({ heading, empty }, at) =>
           at === active || (at % every === 0 && (active === -1 || Math.abs(at - active) >= every)) ? (
-            <View key={at} style={[styles.stop, { top: (at + 0.5) * stopHeight - 9 }, at === active && styles.active]}>
+            <View
+              key={at}
+              style={[styles.stop, { top: (at + 0.5) * stopHeight - 9 }, at === active && styles.active]}
+            >
               <Txt
                 variant="micro"
                 weight={empty ? 400 : 700}
@@ -83,7 +91,10 @@ export function IndexRail({ sections, current, onJump }: IndexRailProps): ReactE
         )}
       </View>
       {held !== null && (
-        <View aria-hidden style={[styles.bubble, { top: Math.max(0, (held + 0.5) * stopHeight - BUBBLE / 2) }]}>
+        <View
+          aria-hidden
+          style={[styles.bubble, { top: Math.max(0, (held + 0.5) * stopHeight - BUBBLE / 2) }]}
+        >
           <Txt variant="title" tone="onFill" allowFontScaling={false}>
             {stops[held]?.heading}
           </Txt>
@@ -102,8 +113,17 @@ const disc = {
 } as const;
 
 const useStyles = themedStyles((palette) => ({
-  room: { position: 'absolute', top: 6, bottom: 6, end: 0, width: TOUCH, zIndex: 3, pointerEvents: 'box-none' },
-  rail: { userSelect: 'none', ...{ touchAction: 'none' } },
+  room: {
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    end: 0,
+    width: TOUCH,
+    zIndex: 3,
+    pointerEvents: 'box-none',
+  },
+  // A browser would otherwise select the letters, or take the drag for a scroll.
+  rail: { userSelect: 'none', touchAction: 'none' } as ViewStyle,
   stop: { ...disc, end: (RAIL_WIDTH - 18) / 2, width: 18, height: 18 },
   active: { backgroundColor: palette.accentFill },
   bubble: { ...disc, end: TOUCH + 8, width: BUBBLE, height: BUBBLE, backgroundColor: palette.accentFill },

@@ -23,12 +23,20 @@ const UNANCHORED = { disabled: true };
 /** Fewer contacts than this are quicker to scroll than to index. */
 const RAIL_FROM = 8;
 
-export function LetteredList({ entries, selectedIds, onPress, onLongPress }: LetteredListProps): ReactElement {
+export function LetteredList({
+  entries,
+  selectedIds,
+  onPress,
+  onLongPress,
+}: LetteredListProps): ReactElement {
   const styles = useStyles();
   const list = useRef<FlashListRef<Item>>(null);
   const sections = bookViews.sections(entries);
   const items = useMemo(
-    () => ([] as Item[]).concat(...sections.flatMap((section) => [[section], entries.slice(section.start, section.end)])),
+    () =>
+      ([] as Item[]).concat(
+        ...sections.flatMap((section) => [[section], entries.slice(section.start, section.end)]),
+      ),
     [entries, sections],
   );
   const letters = useMemo(() => sections.map(({ start }, section) => start + section), [sections]);
@@ -42,7 +50,7 @@ export function LetteredList({ entries, selectedIds, onPress, onLongPress }: Let
     jumps.current.wanted = section;
     if (jumps.current.running) return;
     jumps.current.running = true;
-    for (let reached = -1; reached !== jumps.current.wanted; ) {
+    for (let reached = -1; reached !== jumps.current.wanted;) {
       reached = jumps.current.wanted;
       await list.current?.scrollToIndex({ index: letters[reached] ?? 0, animated: false });
     }

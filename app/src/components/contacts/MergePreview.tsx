@@ -27,7 +27,13 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
   const everything = mergeContacts(survivor, source);
   const { values, overflow } = mergeContacts(survivor, source, chosen);
   const merge = useMutation({
-    mutationFn: () => writes.merge(survivor.id, { sourceId: source.id, rev: survivor.rev, sourceRev: source.rev, fields: chosen }),
+    mutationFn: () =>
+      writes.merge(survivor.id, {
+        sourceId: source.id,
+        rev: survivor.rev,
+        sourceRev: source.rev,
+        fields: chosen,
+      }),
     onError: toastSaveFailure,
     onSuccess() {
       toast({ kind: 'success', title: t('contacts.merge.done') });
@@ -44,7 +50,12 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
           <Txt variant="input">{options[0]}</Txt>
         ) : (
           options.map((option) => (
-            <OptionRow key={option} title={option} selected={values[field] === option} onPress={() => setChosen({ ...chosen, [field]: option })} />
+            <OptionRow
+              key={option}
+              title={option}
+              selected={values[field] === option}
+              onPress={() => setChosen({ ...chosen, [field]: option })}
+            />
           ))
         )}
       </FieldGroup>
@@ -55,13 +66,24 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
     const kept = values[field];
     if (everything.values[field].length === 0) return null;
     const toggle = (item: string): void =>
-      setChosen({ ...chosen, [field]: kept.includes(item) ? kept.filter((other) => other !== item) : [...kept, item] });
+      setChosen({
+        ...chosen,
+        [field]: kept.includes(item) ? kept.filter((other) => other !== item) : [...kept, item],
+      });
     return (
       <FieldGroup label={t(`contacts.field.${field}`)}>
-        {overflow.includes(field) && <FieldError error={t('contacts.merge.overflow', { most: contactLimits[field] })} />}
+        {overflow.includes(field) && (
+          <FieldError error={t('contacts.merge.overflow', { most: contactLimits[field] })} />
+        )}
         {everything.overflow.includes(field)
           ? everything.values[field].map((item) => (
-              <OptionRow multiple key={item} title={field === 'phones' ? phoneText(item) : item} selected={kept.includes(item)} onPress={() => toggle(item)} />
+              <OptionRow
+                multiple
+                key={item}
+                title={field === 'phones' ? phoneText(item) : item}
+                selected={kept.includes(item)}
+                onPress={() => toggle(item)}
+              />
             ))
           : whole}
       </FieldGroup>
@@ -71,7 +93,13 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
   return (
     <>
       <FormScroll>
-        <Banner inset kind="info" icon={Merge} title={`${survivor.name} + ${source.name}`} body={t('contacts.merge.body')} />
+        <Banner
+          inset
+          kind="info"
+          icon={Merge}
+          title={`${survivor.name} + ${source.name}`}
+          body={t('contacts.merge.body')}
+        />
         {oneOf('name')}
         {allOf('phones', <Txt variant="input">{values.phones.map(phoneText).join('\n')}</Txt>)}
         {oneOf('email')}
@@ -82,13 +110,22 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
           label={t('contacts.field.notes')}
           value={values.notes}
           counter={notesCounter(values.notes)}
-          error={overflow.includes('notes') ? t('contacts.edit.tooLong', { most: contactLimits.notesChars }) : undefined}
+          error={
+            overflow.includes('notes')
+              ? t('contacts.edit.tooLong', { most: contactLimits.notesChars })
+              : undefined
+          }
           onChangeText={(notes) => setChosen({ ...chosen, notes })}
         />
       </FormScroll>
       <BottomBar>
         {overflow.length > 0 && <FieldError error={t('common.error.merge_overflow')} />}
-        <Button label={t('contacts.merge.title')} busy={merge.isPending} disabled={offline || overflow.length > 0} onPress={() => merge.mutate()} />
+        <Button
+          label={t('contacts.merge.title')}
+          busy={merge.isPending}
+          disabled={offline || overflow.length > 0}
+          onPress={() => merge.mutate()}
+        />
       </BottomBar>
     </>
   );

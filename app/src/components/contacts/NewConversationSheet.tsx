@@ -18,7 +18,12 @@ interface NewConversationSheetProps {
   onClose: () => void;
 }
 
-export function NewConversationSheet({ open, contactId, routes, onClose }: NewConversationSheetProps): ReactElement {
+export function NewConversationSheet({
+  open,
+  contactId,
+  routes,
+  onClose,
+}: NewConversationSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offline = useOffline();

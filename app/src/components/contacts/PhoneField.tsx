@@ -30,7 +30,8 @@ interface PhoneFieldProps {
   onRemove: () => void;
 }
 
-const isPhoneFault = (code: string): code is keyof typeof english.contacts.phoneFault => code in english.contacts.phoneFault;
+const isPhoneFault = (code: string): code is keyof typeof english.contacts.phoneFault =>
+  code in english.contacts.phoneFault;
 
 function OwnerLink({ ownerId, phone }: { ownerId: string; phone: string }): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +39,11 @@ function OwnerLink({ ownerId, phone }: { ownerId: string; phone: string }): Reac
   const navigation = useNavigation();
   const name = useContact(ownerId).summary?.name ?? '';
   return (
-    <Tap role="link" style={styles.owner} onPress={() => navigation.dispatch(StackActions.push('Contact', { contactId: ownerId }))}>
+    <Tap
+      role="link"
+      style={styles.owner}
+      onPress={() => navigation.dispatch(StackActions.push('Contact', { contactId: ownerId }))}
+    >
       <Avatar name={name} size={36} />
       <View style={styles.grow}>
         <Txt variant="control" numberOfLines={1}>
@@ -66,7 +71,8 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
   const code = keepLeftToRight(`+${parts.callingCode}`);
   const reading = readPhone(field.value, country);
   const fault = fieldState.error?.message;
-  const faultText = fault && (isPhoneFault(fault) ? t(`contacts.phoneFault.${fault}`) : fieldErrorText(fault));
+  const faultText =
+    fault && (isPhoneFault(fault) ? t(`contacts.phoneFault.${fault}`) : fieldErrorText(fault));
   const position = row + 1;
   return (
     <View style={styles.field}>
@@ -80,7 +86,11 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
             inputMode="tel"
             autoComplete="off"
             error={clash ? errorText('duplicate_phone') : faultText}
-            hint={fieldState.isTouched && reading.ok && reading.unusual ? t('contacts.edit.unusualPhone') : undefined}
+            hint={
+              fieldState.isTouched && reading.ok && reading.unusual
+                ? t('contacts.edit.unusualPhone')
+                : undefined
+            }
             style={styles.number}
             onBlur={field.onBlur}
             renderInput={(props) => (
@@ -92,7 +102,11 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
               />
             )}
             leading={
-              <Tap aria-label={t('contacts.edit.countryOf', { code })} style={styles.code} onPress={() => setChoosing(true)}>
+              <Tap
+                aria-label={t('contacts.edit.countryOf', { code })}
+                style={styles.code}
+                onPress={() => setChoosing(true)}
+              >
                 <Txt variant="input" weight={600}>
                   {code}
                 </Txt>
@@ -102,7 +116,12 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
             }
           />
         </View>
-        <IconButton icon={CircleMinus} label={t('contacts.edit.removePhone', { position })} style={styles.remove} onPress={onRemove} />
+        <IconButton
+          icon={CircleMinus}
+          label={t('contacts.edit.removePhone', { position })}
+          style={styles.remove}
+          onPress={onRemove}
+        />
       </View>
       {clash?.ownerId && reading.ok ? <OwnerLink ownerId={clash.ownerId} phone={reading.e164} /> : null}
       <CountrySheet

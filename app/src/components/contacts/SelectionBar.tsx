@@ -72,10 +72,22 @@ export function SelectionBar({ selection: { chosen, end } }: { selection: Select
           {tag && tagButton(tag, 'tag')}
           {!(tag && total > 0) && <Button disabled icon={Tag} label={t('contacts.select.chooseTag')} />}
         </View>
-        <IconButton variant="danger" icon={Trash} label={t('common.delete')} disabled={idle} style={styles.delete} onPress={() => setAsking('delete')} />
+        <IconButton
+          variant="danger"
+          icon={Trash}
+          label={t('common.delete')}
+          disabled={idle}
+          style={styles.delete}
+          onPress={() => setAsking('delete')}
+        />
       </View>
       <TagSheet open={asking === 'tag'} onChoose={setTag} onClose={() => setAsking(null)} />
-      <DeleteDialog open={asking === 'delete'} ids={chosen.map(({ id }) => id)} onClose={() => setAsking(null)} onDeleted={end} />
+      <DeleteDialog
+        open={asking === 'delete'}
+        ids={chosen.map(({ id }) => id)}
+        onClose={() => setAsking(null)}
+        onDeleted={end}
+      />
     </View>
   );
 }

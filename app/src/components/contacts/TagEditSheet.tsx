@@ -12,7 +12,10 @@ import { toastSaveFailure } from '../toast-failure';
 export function TagEditSheet({ tag, onClose }: { tag: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const writes = useContactWrites();
-  const others = withoutTag(useKnownTags().map(({ name }) => name), tag);
+  const others = withoutTag(
+    useKnownTags().map(({ name }) => name),
+    tag,
+  );
   const [typed, setTyped] = useState(tag);
   const [removing, setRemoving] = useState(false);
   const name = tagName.safeParse(typed).data;
@@ -29,8 +32,18 @@ export function TagEditSheet({ tag, onClose }: { tag: string; onClose: () => voi
         title={t('contacts.tags.rename')}
         footer={
           <>
-            <Button variant="dangerLink" icon={Trash} label={t('contacts.tags.removeEverywhere')} onPress={() => setRemoving(true)} />
-            <Button label={t('common.save')} busy={isPending} disabled={!name || name === tag} onPress={() => name && mutate(name)} />
+            <Button
+              variant="dangerLink"
+              icon={Trash}
+              label={t('contacts.tags.removeEverywhere')}
+              onPress={() => setRemoving(true)}
+            />
+            <Button
+              label={t('common.save')}
+              busy={isPending}
+              disabled={!name || name === tag}
+              onPress={() => name && mutate(name)}
+            />
           </>
         }
       >

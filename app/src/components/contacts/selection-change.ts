@@ -15,7 +15,9 @@ function whyNot({ failure, refused: [refusal] }: SelectionResult): string {
 
 function doneText(action: SelectionChange['action'], count: number): string {
   if (action === 'delete') return i18n.t('contacts.delete.done', { count });
-  return action === 'restore' ? i18n.t('contacts.deleted.done', { count }) : i18n.t('contacts.select.changed', { count });
+  return action === 'restore'
+    ? i18n.t('contacts.deleted.done', { count })
+    : i18n.t('contacts.select.changed', { count });
 }
 
 /** Outside React, because Undo is tapped after the screen that deleted has gone. */
@@ -24,9 +26,17 @@ async function changeAndTell(writes: ContactWrites, change: SelectionChange): Pr
   const { done, takenPhones } = result;
   const left = change.ids.length - done.length;
   const undo = (): void => void changeAndTell(writes, { action: 'restore', ids: done });
-  const action = change.action === 'delete' && done.length > 0 ? { label: i18n.t('common.undo'), onPress: undo } : undefined;
+  const action =
+    change.action === 'delete' && done.length > 0
+      ? { label: i18n.t('common.undo'), onPress: undo }
+      : undefined;
   if (left > 0) {
-    toast({ kind: 'error', title: i18n.t('contacts.select.unchanged', { count: left }), body: whyNot(result), action });
+    toast({
+      kind: 'error',
+      title: i18n.t('contacts.select.unchanged', { count: left }),
+      body: whyNot(result),
+      action,
+    });
   } else {
     const body = takenPhones.length > 0 ? i18n.t('contacts.deleted.phoneTaken') : undefined;
     toast({ kind: 'success', title: doneText(change.action, done.length), body, action });

@@ -1,17 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@staff-messaging/contract/conversations';
 import { displayPhone } from '@staff-messaging/contract/phones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { keepLeftToRight } from '../../i18n/direction';
-import { Txt } from '../../ui';
+import { Tap, Txt } from '../../ui';
 import { ChannelAvatar } from '../ChannelAvatar';
 
 export function CustomerTitle({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   const { contact, channelType, address } = conversation;
+  const navigation = useNavigation();
   return (
-    <View style={styles.title}>
+    <Tap
+      disabled={!contact}
+      style={styles.title}
+      onPress={() => contact && navigation.navigate('Contact', { contactId: contact.id })}
+    >
       <ChannelAvatar name={contact?.name ?? ''} channel={channelType} size={42} />
       <View style={styles.words}>
         <Txt variant="name" weight={700} role="heading" numberOfLines={1}>
@@ -21,7 +27,7 @@ export function CustomerTitle({ conversation }: { conversation: Conversation }):
           {keepLeftToRight(displayPhone(address))}
         </Txt>
       </View>
-    </View>
+    </Tap>
   );
 }
 

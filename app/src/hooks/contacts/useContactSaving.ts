@@ -39,7 +39,9 @@ export function useContactSaving(opened: Contact | undefined, phones: ContactFor
     const reading = readPhone(typed, country);
     if (!reading.ok || sending) return undefined;
     const owner = entries.length > 0 ? book.ownerOf(reading.e164) : undefined;
-    return owner && owner.id !== opened?.id ? { ownerId: owner.id } : refusedPhones[phoneMatchKey(reading.e164)];
+    return owner && owner.id !== opened?.id
+      ? { ownerId: owner.id }
+      : refusedPhones[phoneMatchKey(reading.e164)];
   }
 
   function refuse({ details }: ApiFailure, values: ContactValues): SaveOutcome {

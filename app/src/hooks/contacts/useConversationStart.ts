@@ -4,7 +4,9 @@ import { startConversation } from '../../api/conversations';
 import { useWorkspaceSession } from '../../auth/contexts';
 import type { MessageRoute } from '../../lib/contacts/message-routes';
 
-export function useConversationStart(contactId: string): UseMutationResult<Conversation, Error, MessageRoute> {
+export function useConversationStart(
+  contactId: string,
+): UseMutationResult<Conversation, Error, MessageRoute> {
   const { http, workspaceId, inbox } = useWorkspaceSession();
   return useMutation({
     mutationFn: ({ channel, address }) =>

@@ -31,7 +31,9 @@ export function useCountries(typed: string): Country[] {
       getCountries()
         .map((code) => {
           const name = names?.[code] ?? code;
-          const flag = code.replace(/./g, (letter) => String.fromCodePoint(letter.charCodeAt(0) + LETTER_TO_INDICATOR));
+          const flag = code.replace(/./g, (letter) =>
+            String.fromCodePoint(letter.charCodeAt(0) + LETTER_TO_INDICATOR),
+          );
           return { code, name, flag, callingCode: getCountryCallingCode(code), folded: foldText(name) };
         })
         .sort((a, b) => Number(b.code === home) - Number(a.code === home) || (a.folded < b.folded ? -1 : 1)),

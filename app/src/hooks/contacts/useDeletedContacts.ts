@@ -6,5 +6,7 @@ import { usePagedQuery, type PagedList } from './usePagedQuery';
 
 export function useDeletedContacts(): PagedList<DeletedContact> {
   const { http, workspaceId } = useWorkspaceSession();
-  return usePagedQuery(deletedContactsKey, (cursor, signal) => listDeletedContacts(http, { workspaceId, cursor }, signal));
+  return usePagedQuery(deletedContactsKey, (cursor, signal) =>
+    listDeletedContacts(http, { workspaceId, cursor }, signal),
+  );
 }

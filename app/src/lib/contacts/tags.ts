@@ -56,7 +56,11 @@ export function suggestTags(known: readonly TagCount[], typed: string, taken: re
 const MOST_CHIPS = 40;
 
 /** A strip of chips in the book's order, so that they don't jump about as `counts` change. `chosen` always show. */
-export function shownTags(known: readonly TagCount[], counts: readonly TagCount[], chosen: readonly string[]): TagCount[] {
+export function shownTags(
+  known: readonly TagCount[],
+  counts: readonly TagCount[],
+  chosen: readonly string[],
+): TagCount[] {
   const byKey = new Map(counts.map(({ name, count }) => [tagKey(name), count]));
   const wanted = new Set([...counts, ...known].slice(0, MOST_CHIPS).map(({ name }) => tagKey(name)));
   const usual = known.map(({ name }) => name).filter((name) => wanted.has(tagKey(name)));

@@ -19,7 +19,10 @@ export function ContactBookScreen(): ReactElement {
   const [tags, setTags] = useState<string[]>([]);
   const search = useContactSearch(typed, tags);
   const selection = useSelection();
-  const open = useCallback((contactId: string) => navigation.navigate('Contact', { contactId }), [navigation]);
+  const open = useCallback(
+    (contactId: string) => navigation.navigate('Contact', { contactId }),
+    [navigation],
+  );
   return (
     <Screen header={<ContactsHeader selection={selection} found={search.everyRow} />}>
       <BookBanner />

@@ -20,7 +20,11 @@ export function ContactMergeScreen({ route, navigation }: RootScreenProps<'Conta
       <OfflineBanner hint={t('contacts.offline')} />
       {survivor.whole && source.whole ? (
         // Choices made before a colleague's edit could drop what they added, so the preview starts again.
-        <MergePreview key={`${survivor.whole.rev}/${source.whole.rev}`} survivor={survivor.whole} source={source.whole} />
+        <MergePreview
+          key={`${survivor.whole.rev}/${source.whole.rev}`}
+          survivor={survivor.whole}
+          source={source.whole}
+        />
       ) : (
         <ContactPending view={{ ...pending, gone: pending.gone && !merging }} />
       )}

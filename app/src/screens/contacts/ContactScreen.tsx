@@ -37,10 +37,19 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
   const routes = contact ? unusedRoutes(contact, channels, history.conversations) : [];
 
   const edit = contact && (
-    <Button variant="link" icon={Pencil} label={t('common.edit')} disabled={offline} onPress={() => navigation.push('ContactEdit', { contactId })} />
+    <Button
+      variant="link"
+      icon={Pencil}
+      label={t('common.edit')}
+      disabled={offline}
+      onPress={() => navigation.push('ContactEdit', { contactId })}
+    />
   );
   return (
-    <Screen insetBottom header={<Header title={t('contacts.detail.title')} onBack={navigation.goBack} actions={edit} />}>
+    <Screen
+      insetBottom
+      header={<Header title={t('contacts.detail.title')} onBack={navigation.goBack} actions={edit} />}
+    >
       <OfflineBanner hint={t('contacts.offline')} />
       {contact ? (
         <ScrollView contentContainerStyle={styles.cards}>
@@ -51,7 +60,11 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
               icon={MessageSquareText}
               label={t('contacts.detail.message')}
               style={styles.action}
-              onPress={() => (latest ? navigation.navigate('Conversation', { conversationId: latest.id }) : setSheet('message'))}
+              onPress={() =>
+                latest
+                  ? navigation.navigate('Conversation', { conversationId: latest.id })
+                  : setSheet('message')
+              }
             />
           </ProfileCard>
           <AddressCard contact={contact} />
@@ -63,17 +76,33 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
           )}
           <HistoryCard history={history}>
             {latest && routes.length > 0 && (
-              <Button variant="link" icon={Plus} label={t('contacts.detail.newConversation')} onPress={() => setSheet('message')} />
+              <Button
+                variant="link"
+                icon={Plus}
+                label={t('contacts.detail.newConversation')}
+                onPress={() => setSheet('message')}
+              />
             )}
           </HistoryCard>
           {may(role, 'mergeContacts') && (
-            <Button variant="link" icon={Merge} label={t('contacts.merge.start')} disabled={offline} onPress={() => setSheet('merge')} />
+            <Button
+              variant="link"
+              icon={Merge}
+              label={t('contacts.merge.start')}
+              disabled={offline}
+              onPress={() => setSheet('merge')}
+            />
           )}
         </ScrollView>
       ) : (
         <ContactPending view={view} />
       )}
-      <NewConversationSheet open={sheet === 'message'} contactId={contactId} routes={routes} onClose={close} />
+      <NewConversationSheet
+        open={sheet === 'message'}
+        contactId={contactId}
+        routes={routes}
+        onClose={close}
+      />
       <ContactPickerSheet
         open={sheet === 'merge'}
         title={t('contacts.merge.start')}

@@ -40,7 +40,15 @@ export function DeletedContactsScreen(): ReactElement {
         />
       )}
       onEndReached={loadMore}
-      instead={loading ? <RowsSkeleton rows={4} /> : error ? <LoadError reason={failureText(error)} onRetry={reload} /> : empty}
+      instead={
+        loading ? (
+          <RowsSkeleton rows={4} />
+        ) : error ? (
+          <LoadError reason={failureText(error)} onRetry={reload} />
+        ) : (
+          empty
+        )
+      }
     />
   );
 }

@@ -14,7 +14,9 @@ export function DuplicateContactsScreen({ navigation }: RootScreenProps<'Duplica
   const { t } = useTranslation();
   const offline = useOffline();
   const { phase, entries } = useBookState();
-  const none = <Empty icon={Merge} title={t('contacts.duplicates.empty')} hint={t('contacts.duplicates.emptyHint')} />;
+  const none = (
+    <Empty icon={Merge} title={t('contacts.duplicates.empty')} hint={t('contacts.duplicates.emptyHint')} />
+  );
   return (
     <CardListScreen
       title={t('contacts.duplicates.title')}
@@ -31,7 +33,9 @@ export function DuplicateContactsScreen({ navigation }: RootScreenProps<'Duplica
                 variant="soft"
                 label={t('contacts.duplicates.review')}
                 disabled={offline}
-                onPress={() => navigation.navigate('ContactMerge', { survivorId: first.id, sourceId: second.id })}
+                onPress={() =>
+                  navigation.navigate('ContactMerge', { survivorId: first.id, sourceId: second.id })
+                }
               />
             }
           />
@@ -41,7 +45,9 @@ export function DuplicateContactsScreen({ navigation }: RootScreenProps<'Duplica
               key={id}
               leading={<Avatar name={name} />}
               title={name}
-              subtitle={[company, phone && keepLeftToRight(displayPhone(phone)), email].filter(Boolean).join('\n')}
+              subtitle={[company, phone && keepLeftToRight(displayPhone(phone)), email]
+                .filter(Boolean)
+                .join('\n')}
               onPress={() => navigation.navigate('Contact', { contactId: id })}
             />
           ))}
