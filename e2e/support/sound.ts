@@ -35,9 +35,13 @@ export function likeness(recorded: number[], original: number[]): number {
   // A busy machine drops audio now and then, which shifts all that follows.
   const length = 1000 / LOUDNESS_STEP_MS;
   const seconds = (levels: number[]): number[][] =>
-    Array.from({ length: levels.length - length }, (_, start) => centred(levels.slice(start, start + length)));
+    Array.from({ length: levels.length - length }, (_, start) =>
+      centred(levels.slice(start, start + length)),
+    );
   const originals = seconds([...original, ...original.slice(0, length)]);
   return seconds(recorded)
-    .flatMap((one) => originals.map((other) => one.reduce((sum, value, at) => sum + value * (other[at] ?? 0), 0)))
+    .flatMap((one) =>
+      originals.map((other) => one.reduce((sum, value, at) => sum + value * (other[at] ?? 0), 0)),
+    )
     .reduce((best, score) => (score > best ? score : best), -1);
 }

@@ -35,7 +35,10 @@ test.beforeEach(async ({ page, workspace }) => {
   await button(page, 'Record a voice note').waitFor();
 });
 
-test('acceptance 5: holding record for 3 s sends that speech, and it plays back', async ({ page, workspace }) => {
+test('acceptance 5: holding record for 3 s sends that speech, and it plays back', async ({
+  page,
+  workspace,
+}) => {
   await hold(page);
   await recordedFor(page, 3);
   await page.mouse.up();
@@ -86,7 +89,9 @@ test('a note is cancelled, undone, continued, recovered after a reload, and sent
   await track.click();
   await photograph(page, 'voice-review');
   await button(page, 'Play voice note').click();
-  await expect.poll(async () => Number(await track.getAttribute('aria-valuenow'))).toBeGreaterThan(seconds / 2);
+  await expect
+    .poll(async () => Number(await track.getAttribute('aria-valuenow')))
+    .toBeGreaterThan(seconds / 2);
 
   await page.context().setOffline(true);
   await button(page, 'Send voice note').click();

@@ -41,7 +41,8 @@ const composer = (windowClosed = false) => (
 const microphone = () => screen.getByLabelText('Record a voice note', { includeHiddenElements: true });
 const touch = (name: string, pageX = 0, pageY = 0) =>
   act(() => void microphone().props[`onResponder${name}`]({ nativeEvent: { pageX, pageY } }));
-const activate = () => fireEvent(microphone(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+const activate = () =>
+  fireEvent(microphone(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
 
 test.each([
   ['left to right', false, -100],
@@ -67,7 +68,8 @@ test('a touch that the system takes away leaves a draft with play, send and dele
   touch('Terminate');
   await pass(0);
   expect(screen.getByText('0:20')).toBeOnTheScreen();
-  for (const name of ['Play', 'Send', 'Delete']) expect(screen.getByLabelText(`${name} voice note`)).toBeEnabled();
+  for (const name of ['Play', 'Send', 'Delete'])
+    expect(screen.getByLabelText(`${name} voice note`)).toBeEnabled();
   expect(phone.queued).toEqual([]);
 });
 
@@ -100,7 +102,13 @@ test('a playing note renders no other bubble', async () => {
   hardware.disk.set('file:///note.m4a', framesOf(Array(Math.ceil(9000 / FRAME_MS)).fill(0)));
   const rendered = jest.fn();
   const rows = ['playing', 'other'].map((clientId) => {
-    const message = { clientId, direction: 'in', status: 'delivered', at: 0, attachment: { durationMs: 9000 } };
+    const message = {
+      clientId,
+      direction: 'in',
+      status: 'delivered',
+      at: 0,
+      attachment: { durationMs: 9000 },
+    };
     return (
       <Profiler key={clientId} id={clientId} onRender={(id) => rendered(id)}>
         <VoiceBubble row={{ ...message, message }} />

@@ -73,7 +73,10 @@ test.each([
 });
 
 test('a note that cannot be fetched or read says so, and stays unplayed', async () => {
-  const broken = [() => Promise.reject(new Error('offline')), async () => [{ uri: 'gone', durationMs: 1000 }]];
+  const broken = [
+    () => Promise.reject(new Error('offline')),
+    async () => [{ uri: 'gone', durationMs: 1000 }],
+  ];
   for (const parts of broken) {
     phone.player.play({ id: 'note', inbound: true, parts });
     await wait(100);

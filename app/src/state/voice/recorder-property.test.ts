@@ -64,7 +64,11 @@ test('in any order of events the microphone goes off, nothing is dropped unasked
         phone.recorder.pause();
         hardware.answerPrompt(true);
         await wait(UNDO_MS + 1000);
-        expect([hardware.recorders.size, hardware.players.size, hardware.screenKeptOn]).toEqual([0, 0, false]);
+        expect([hardware.recorders.size, hardware.players.size, hardware.screenKeptOn]).toEqual([
+          0,
+          0,
+          false,
+        ]);
 
         const recipientAt = (moment: number) => starts.findLast(({ at }) => at <= moment).conversationId;
         const kept: number[] = [];

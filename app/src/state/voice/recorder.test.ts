@@ -83,15 +83,18 @@ test('an empty file is a visible error and queues nothing, and earlier parts are
   expect(phone.draft(mei).durationMs / 1000).toBeCloseTo(2, 0);
 });
 
-test.each([null, 'stopThrows'])('3 s are sent as 3 s though a stopped recorder reports 0 (%s)', async (fault) => {
-  await phone.record(3000, dana, 'held');
-  hardware.fault = fault;
-  await send();
-  const [{ media }] = phone.queued;
-  expect(media.durationMs / 1000).toBeCloseTo(3, 1);
-  expect(new Set(media.waveform).size).toBeGreaterThan(5);
-  expect(hardware.disk.size).toBe(1);
-});
+test.each([null, 'stopThrows'])(
+  '3 s are sent as 3 s though a stopped recorder reports 0 (%s)',
+  async (fault) => {
+    await phone.record(3000, dana, 'held');
+    hardware.fault = fault;
+    await send();
+    const [{ media }] = phone.queued;
+    expect(media.durationMs / 1000).toBeCloseTo(3, 1);
+    expect(new Set(media.waveform).size).toBeGreaterThan(5);
+    expect(hardware.disk.size).toBe(1);
+  },
+);
 
 test('a finger lifted while the permission prompt is up leaves nothing running', async () => {
   hardware.permission = 'undetermined';
