@@ -21,3 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(70),
   };
 });
+
+// React Native's preset replaces `performance`, and the testbed's HTTP client calls this after each reply.
+performance.markResourceTiming = () => undefined;

@@ -1,9 +1,23 @@
-/** Runs the clean-ups when the signal aborts. */
-export function atEnd(signal: AbortSignal, ...cleanUps: (() => void)[]): void {
-  for (const cleanUp of cleanUps) {
-    if (signal.aborted) cleanUp();
-    else signal.addEventListener('abort', () => cleanUp());
-  }
+const waiting = new WeakMap<AbortSignal, Set<() => void>>();
+
+function cleanUpsOf(signal: AbortSignal): Set<() => void> {
+  const known = waiting.get(signal);
+  if (known) return known;
+  const cleanUps = new Set<() => void>();
+  waiting.set(signal, cleanUps);
+  signal.addEventListener('abort', () => cleanUps.forEach((cleanUp) => cleanUp()));
+  return cleanUps;
+}
+
+/** Runs the clean-ups once: when the signal aborts, or earlier if the function returned is called. */
+export function atEnd(signal: AbortSignal, ...cleanUps: (() => void)[]): () => void {
+  const pending = cleanUpsOf(signal);
+  const end = (): void => {
+    if (pending.delete(end)) cleanUps.forEach((cleanUp) => cleanUp());
+  };
+  pending.add(end);
+  if (signal.aborted) end();
+  return end;
 }
 
 export interface Alarm {

@@ -87,16 +87,11 @@ export function openWorkspace(
   const { storage, files } = openPartition(device, workspaceCacheFolder(userId, workspaceId), signal);
   const media = createMediaCache(files, http, tokens, device.serverUrl);
 
-  function untilClosed(unsubscribe: () => void): () => void {
-    atEnd(signal, unsubscribe);
-    return unsubscribe;
-  }
-
   const on: Subscribe = (event, handler) => {
     const ifOurs = (payload: { workspaceId: string }): void => {
       if (payload.workspaceId === workspaceId) handler(payload as never);
     };
-    return untilClosed(live.on(event, ifOurs));
+    return atEnd(signal, live.on(event, ifOurs));
   };
 
   const inbox = createInbox({
@@ -126,7 +121,8 @@ export function openWorkspace(
     cacheFiles: files,
     restored: mirrorQueries(queryClient, storage, device.foreground, signal),
     onSync: (listener) =>
-      untilClosed(
+      atEnd(
+        signal,
         live.onSync((joined) => {
           if (joined === workspaceId) listener();
         }),
