@@ -5,7 +5,7 @@ import { LEADING_ROWS, RefusedFile, refusePastRowLimit } from './entry';
 import { filledCells, findHeadings, type TableRow } from './table-layout';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SAMPLE_BYTES = 65_536;
+const SAMPLE_BYTES = 16_384;
 const LINE_FEED = 10;
 
 /** One line that the strict reading refused. Most are harmless, such as a nickname in quotes. */
@@ -67,7 +67,7 @@ function fitOf(rows: TableRow[]): number {
 }
 
 export function csvRows(text: string): TableRow[] {
-  const bytes = Buffer.from(text.replace(/\r*\n|\r/g, '\n'));
+  const bytes = Buffer.from(text.replace(/\r{0,2}\n|\r/g, '\n'));
   const fits = SEPARATORS.map((separator) =>
     fitOf(rowsSeparatedBy(separator, bytes.subarray(0, SAMPLE_BYTES))),
   );

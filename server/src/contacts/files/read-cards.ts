@@ -37,7 +37,7 @@ const BOOKKEEPING =
 function* logicalLines(text: string): Generator<string> {
   let pieces: string[] = [];
   let encoded = false;
-  for (const line of text.split(/\r*\n|\r/)) {
+  for (const line of text.split(/\r{0,2}\n|\r/)) {
     const last = pieces.at(-1);
     if (encoded && last?.trimEnd().endsWith('=') && !CARD_END.test(line))
       pieces.splice(-1, 1, last.trimEnd().slice(0, -1), line);
@@ -106,7 +106,7 @@ function addProperty(entry: Entry, { name, parameters, value }: Property, label:
   else if (name === 'TEL') entry.phones.push(plain(value));
   else if (name === 'EMAIL') entry.emails.push(plain(value));
   else if (name === 'NOTE') entry.notes.push(plain(value));
-  else if (name === 'CATEGORIES') entry.tags = entry.tags.concat(partsOf(value, ','));
+  else if (name === 'CATEGORIES') partsOf(value, ',').forEach((tag) => entry.tags.push(tag));
   else if (name === 'ORG' && !entry.company) {
     const [company = '', ...units] = partsOf(value, ';');
     entry.company = company;
