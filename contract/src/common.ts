@@ -11,7 +11,8 @@ export const emailAddress = z
   .trim()
   .toLowerCase()
   .min(1)
-  .max(limits.emailChars)
+  // The pattern is slow on long text, so it must not get any.
+  .max(limits.emailChars, { abort: true })
   .regex(/^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>]+$/);
 export const e164 = z.string().regex(/^\+[1-9]\d{6,14}$/);
 export const httpUrl = z.url({ protocol: /^https?$/ }).max(2000);

@@ -27,7 +27,17 @@ const DIALLED = /^[^\p{L}\d+*#@]*\+?[^\p{L}+*#@]*$/u;
 const OPTIONAL_TRUNK = /^(\D*(?:\+|00)\D*\d{1,3}\D*)\(\s*0\s*\)/;
 
 function accepted(e164: string, parsed: PhoneNumber | undefined, extension: string | null): PhoneReading {
-  if (e164Shape.safeParse(e164).success) return { ok: true, e164, unusual: !parsed?.isValid(), extension };
+  if (e164Shape.safeParse(e164).success) {
+    return {
+      ok: true,
+      e164,
+      extension,
+      // Worked out only when asked, since it costs as much as the reading and only a form wants it.
+      get unusual(): boolean {
+        return !parsed?.isValid();
+      },
+    };
+  }
   if (e164.startsWith('+0')) return { ok: false, reason: 'not_a_phone' };
   return { ok: false, reason: e164.length > MOST_DIGITS ? 'phone_too_long' : 'phone_too_short' };
 }
