@@ -92,7 +92,7 @@ test('the form explains each refusal, and a locked password leaves the e-mail co
   for (let tries = 0; tries < 10; tries += 1) await page.request.post('/api/auth/login', { data: wrong });
   await emailField(page).fill(maya.email);
   await passwordField(page).press('Enter');
-  await expect(page.getByText(/Try again in \d+:\d\d/)).toBeVisible();
+  await expect(page.getByText(/Try again in \d+ min/)).toBeVisible();
   await expect(button(page, 'Sign in')).toBeDisabled();
   await photograph(page, 'sign-in-wait');
 

@@ -2,8 +2,16 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiFailure, failureCode, type FailureCode } from '../api/failure';
 import { errorText } from '../i18n/errors';
-import { timerText } from '../i18n/format';
+import { durationText } from '../i18n/format';
 import { useCountdown } from './useCountdown';
+
+const MINUTE_MS = 60_000;
+
+/** Rounded up to minutes while it is long, since a screen reader announces every change of an error. */
+function waitText(ms: number): string {
+  const step = ms > MINUTE_MS ? MINUTE_MS : 5000;
+  return durationText(Math.ceil(ms / step) * step);
+}
 
 export interface Attempt {
   busy: boolean;
@@ -47,7 +55,7 @@ export function useAttempt(): Attempt {
     run,
     waiting: waitMs > 0,
     code: failure?.code ?? null,
-    error: waitMs > 0 ? t('signIn.wait', { time: timerText(waitMs) }) : reason,
+    error: waitMs > 0 ? t('signIn.wait', { time: waitText(waitMs) }) : reason,
     clear: () => setFailure(null),
   };
 }

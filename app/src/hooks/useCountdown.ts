@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 /** The whole seconds left until a moment, in milliseconds. It follows the clock, so time in the background counts. */
 export function useCountdown(untilMs: number): number {
   const [seen, setSeen] = useState(() => ({ untilMs, now: Date.now() }));
-  useEffect(() => {
+  useLayoutEffect(() => {
     const tick = (): void => {
       const now = Date.now();
       setSeen({ untilMs, now });

@@ -4,12 +4,13 @@ import { useCallback, useMemo } from 'react';
 import { failureCode } from '../api/failure';
 import { useWorkspaceSession } from '../auth/contexts';
 import type { InboxList } from '../state/inbox-list';
-import { inboxKey } from '../state/queries';
+import { inboxKey, isPlainTab } from '../state/queries';
 import { useBusy } from './useBusy';
 import { useOffline } from './useOffline';
 import { useSettled } from './useSettled';
 
 const SEARCH_DELAY_MS = 200;
+const FILTER_KEPT_MS = 60_000;
 
 export interface InboxView {
   items: InboxItem[];
@@ -37,8 +38,15 @@ export function useInbox({ tab, channelId, labelId, contactId, status, q: typed 
 
   // The whole inbox is always kept, since every other list falls back on it.
   const everything = useQuery<InboxList>({ queryKey: inboxKey({ tab: 'all' }) }).data;
+  const queryKey = inboxKey(filter);
   const typing = Boolean(words) && !settledWords;
-  const { data, error, refetch } = useQuery<InboxList>({ queryKey: inboxKey(filter), enabled: !typing });
+  const { data, error, refetch } = useQuery<InboxList>({
+    queryKey,
+    enabled: !typing,
+    gcTime: isPlainTab(queryKey) ? Infinity : FILTER_KEPT_MS,
+    // Events cannot tell whether a new message matches a search.
+    ...(q && { staleTime: 0 }),
+  });
 
   // Until the server answers, the phone's own rows are shown, so that a tab or a search responds at once.
   const items = useMemo(

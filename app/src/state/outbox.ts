@@ -179,6 +179,11 @@ export async function loadOutbox(parts: OutboxParts): Promise<Outbox> {
         stopTransfers,
         connection.online.subscribe((online) => (online ? pump() : stopTransfers())),
         device.foreground.subscribe(pump),
+        queue.store.subscribe((items) => {
+          // It may have been discarded in another tab.
+          for (const [id, transfer] of transfers)
+            if (!items.some(({ clientId }) => clientId === id)) transfer.abort();
+        }),
         // Another tab may have queued something and closed.
         device.tabs.onAnnounce(OUTBOX_TOPIC, () => wakeUp.set(DISK_RETRY_MS)),
       );
