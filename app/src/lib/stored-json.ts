@@ -1,7 +1,7 @@
 import type { KeyValueStore } from './device';
 
 /** A damaged value counts as missing, so that one bad key cannot stop the app from starting. */
-export function parseStored<Value>(text: string | null | undefined): Value | null {
+function parseStored<Value>(text: string | null | undefined): Value | null {
   try {
     return text ? (JSON.parse(text) as Value) : null;
   } catch {

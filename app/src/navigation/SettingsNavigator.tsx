@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
 import type { SettingsRoutes } from './routes';
 
 const Screens = createNativeStackNavigator<SettingsRoutes>();
@@ -8,7 +8,7 @@ const Screens = createNativeStackNavigator<SettingsRoutes>();
 export function SettingsNavigator(): ReactElement {
   return (
     <Screens.Navigator screenOptions={{ headerShown: false }}>
-      <Screens.Screen name="Settings" component={SettingsScreen} />
+      <Screens.Screen name="Settings" component={PreferencesScreen} />
     </Screens.Navigator>
   );
 }

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEngines } from '../../auth/contexts';
 import { Button, TextField } from '../../ui';
-import { ConfirmDialog } from './ConfirmDialog';
+import { AskFirst } from './AskFirst';
 
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function DeleteAccountButton(): ReactElement {
   return (
     <>
       <Button label={t('settings.deleteAccount.action')} variant="dangerLink" onPress={ask} />
-      <ConfirmDialog
+      <AskFirst
         open={asking}
         onClose={() => setAsking(false)}
         icon={UserX}
@@ -40,7 +40,7 @@ export function DeleteAccountButton(): ReactElement {
           autoCorrect={false}
           autoComplete="off"
         />
-      </ConfirmDialog>
+      </AskFirst>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useDevices } from '../../hooks/useDevices';
 import { errorText } from '../../i18n/errors';
 import { dayText, timeText } from '../../i18n/format';
 import { Button, Card, IconButton, ListRow, RowsSkeleton } from '../../ui';
-import { ConfirmDialog } from './ConfirmDialog';
+import { AskFirst } from './AskFirst';
 
 interface DeviceRowProps {
   device: SignedInDevice;
@@ -36,7 +36,7 @@ function DeviceRow({ device, signOut }: DeviceRowProps): ReactElement {
           )
         }
       />
-      <ConfirmDialog
+      <AskFirst
         open={asking}
         onClose={() => setAsking(false)}
         icon={LogOut}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEngines } from '../../auth/contexts';
 import { useUnsent } from '../../hooks/useUnsent';
 import { Button } from '../../ui';
-import { ConfirmDialog } from './ConfirmDialog';
+import { AskFirst } from './AskFirst';
 
 interface SignOutButtonProps {
   asLink?: boolean;
@@ -24,7 +24,7 @@ export function SignOutButton({ asLink }: SignOutButtonProps): ReactElement {
         small={asLink}
         onPress={() => setAsking(true)}
       />
-      <ConfirmDialog
+      <AskFirst
         open={asking}
         onClose={() => setAsking(false)}
         icon={LogOut}

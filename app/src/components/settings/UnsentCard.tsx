@@ -11,7 +11,7 @@ import { ageText, timerText } from '../../i18n/format';
 import type { UnsentItem } from '../../state/unsent';
 import { space } from '../../theme';
 import { Card, FieldError, IconButton, Pill, toast, Txt } from '../../ui';
-import { ConfirmDialog } from './ConfirmDialog';
+import { AskFirst } from './AskFirst';
 
 interface UnsentCardProps {
   item: UnsentItem;
@@ -62,7 +62,7 @@ export function UnsentCard({ item }: UnsentCardProps): ReactElement {
         ) : null}
         <IconButton icon={Trash} label={t('common.delete')} tone="danger" onPress={() => setAsking(true)} />
       </View>
-      <ConfirmDialog
+      <AskFirst
         open={asking}
         onClose={() => setAsking(false)}
         icon={Trash}

@@ -10,7 +10,7 @@ import { UnsentGroup } from '../../components/settings/UnsentGroup';
 import { space } from '../../theme';
 import { Header, Screen } from '../../ui';
 
-export function SettingsScreen(): ReactElement {
+export function PreferencesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<Header large title={t('common.tabs.settings')} />}>

@@ -2,12 +2,12 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { Dialog, FieldError } from '../../ui';
 
-type ConfirmDialogProps = Omit<ComponentProps<typeof Dialog>, 'onConfirm' | 'busy'> & {
+type AskFirstProps = Omit<ComponentProps<typeof Dialog>, 'onConfirm' | 'busy'> & {
   action(): Promise<void>;
 };
 
 /** Stays open until its action has succeeded, and shows why it has not. */
-export function ConfirmDialog({ action, onClose, children, ...dialog }: ConfirmDialogProps): ReactElement {
+export function AskFirst({ action, onClose, children, ...dialog }: AskFirstProps): ReactElement {
   const { busy, error, run, clear } = useAttempt();
   function close(): void {
     clear();
