@@ -74,7 +74,7 @@ interface FieldFrameProps {
   children: ReactNode;
 }
 
-export function FieldFrame({ focused, invalid, children }: FieldFrameProps): ReactElement {
+function FieldFrame({ focused, invalid, children }: FieldFrameProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.frame, focused && styles.focused, invalid && styles.invalid]}>{children}</View>;
 }
