@@ -138,3 +138,14 @@ test("the server's copy takes a queued message's place, and no other row changes
   expect(after.map(({ clientId }) => clientId)).toEqual(['a', 'b', 'c']);
   expect(after.map((row, index) => row === before[index])).toEqual([true, false, true]);
 });
+
+test('a refetch turns a deleted sender into a former member, and leaves other messages as they were', async () => {
+  const message = (seq, senderName) => ({ conversationId: 'c', seq, rev: 1, senderName });
+  const held = [message(1, 'Maya'), message(2, 'Omar')];
+  const http = httpFrom(async () => ({ items: [message(2, null), message(1, 'Maya')], nextCursor: null }));
+  const queryClient = clientFor();
+  queryClient.setQueryData(threadKey('c'), held);
+  const thread = await createThreads({ http, queryClient, onHidden() {} }).fetch('c');
+  expect(thread[0]).toBe(held[0]);
+  expect(thread[1].senderName).toBeNull();
+});

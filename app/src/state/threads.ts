@@ -31,11 +31,17 @@ interface ThreadParts {
 
 const bySeq = (one: Message, other: Message): number => one.seq - other.seq;
 
+/** A sender who is renamed or deleted changes their messages' `senderName` without a new `rev`. */
+function supersedes(message: Message, held: Message | undefined): boolean {
+  if (!held) return true;
+  return message.rev === held.rev ? message.senderName !== held.senderName : message.rev > held.rev;
+}
+
 /** Each message at its higher `rev`. Those before `fromSeq` are left out: they would leave a gap. */
 function merged(held: Message[], incoming: Message[], fromSeq: number): Message[] {
   const messages = new Map(held.map((message) => [message.seq, message]));
   for (const message of incoming) {
-    if (message.rev > (messages.get(message.seq)?.rev ?? -1)) messages.set(message.seq, message);
+    if (supersedes(message, messages.get(message.seq))) messages.set(message.seq, message);
   }
   return [...messages.values()].filter(({ seq }) => seq >= fromSeq).sort(bySeq);
 }
