@@ -206,9 +206,8 @@ test('Message starts a conversation with a template, which then shows in the his
   await row(page, 'Dana Fox').click();
   await button(page, 'Message').click();
   await row(page, workspace.channel.displayName).click();
-  await page.getByRole('button', { name: /template/i }).click();
-  await dialog(page).getByText(body).first().click();
-  await dialog(page).getByRole('button', { name: /^Send/ }).click();
+  await dialog(page).getByText(body).click();
+  await button(page, 'Send template').click();
   expect((await workspace.bridge.arrivals.waitFor(({ kind }) => kind === 'template')).to).toBe('+15550100');
   await button(page, 'Back').click();
   await expect(row(page, 'Chat · Open')).toContainText(body);

@@ -6,6 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useContactWrites } from '../../hooks/contacts/useBook';
 import { useOffline } from '../../hooks/useOffline';
 import { keepLeftToRight } from '../../i18n/direction';
@@ -107,6 +108,7 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
         {allOf('tags', <TagChips tags={values.tags} />)}
         <TextField
           multiline
+          style={styles.notes}
           label={t('contacts.field.notes')}
           value={values.notes}
           counter={notesCounter(values.notes)}
@@ -130,3 +132,5 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
     </>
   );
 }
+
+const styles = StyleSheet.create({ notes: { minHeight: 160 } });

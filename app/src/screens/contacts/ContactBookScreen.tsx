@@ -29,7 +29,9 @@ export function ContactBookScreen(): ReactElement {
       <View style={styles.search}>
         <SearchField value={typed} onChangeText={setTyped} placeholder={t('contacts.search')} />
       </View>
-      <TagFilters counts={search.tagCounts} chosen={tags} onChange={setTags} />
+      {(!selection.ids || tags.length > 0) && (
+        <TagFilters counts={search.tagCounts} chosen={tags} onChange={setTags} />
+      )}
       <View style={styles.list}>
         <ContactResults
           search={search}
