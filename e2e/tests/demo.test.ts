@@ -30,7 +30,7 @@ test('the restarted demo: a customer writes on the stand-in’s page, and the re
   await customer.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(customer.getByRole('log')).toContainText(question);
 
-  await agent.getByText('Sam Carter').click();
+  await agent.getByRole('button', { name: /^Sam Carter, 1 unread/ }).click();
   await agent.getByPlaceholder(/^Message/).fill('Yes, in oak.');
   await agent.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(customer.getByRole('log')).toContainText('Yes, in oak.');

@@ -14,6 +14,8 @@ import { openWorkspace } from '../../state/workspace-session';
 import { ConversationsScreen } from './ConversationsScreen';
 import { ThreadScreen } from './ThreadScreen';
 
+jest.mock('expo-audio', () => require('../../../test/voice/audio-hardware').expoAudio);
+
 const Stack = createNativeStackNavigator();
 const HOUR = 3_600_000;
 const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
