@@ -1,0 +1,109 @@
+import { sql, type SQL } from 'drizzle-orm';
+import pg from 'pg';
+import type { StoredValues } from './stored-values';
+import type { Db } from './surroundings';
+
+/**
+ * Every write to a workspace's contacts takes its next numbers from one counter, whose row stays locked until
+ * the commit. So the order of `change_seq` is the order of commits, and a phone that asks for "everything
+ * after n" misses nothing.
+ */
+function advanced(workspaceId: string, count: number): SQL {
+  return sql`
+    insert into contact_books (workspace_id, counter) values (${workspaceId}, ${count})
+    on conflict (workspace_id) do update set counter = contact_books.counter + excluded.counter
+    returning counter - ${count} as base`;
+}
+
+/** Waits for other writers, so that what a transaction reads next stays true until it commits. */
+export async function lockBook(tx: Db, workspaceId: string): Promise<void> {
+  await tx.execute(advanced(workspaceId, 0));
+}
+
+export interface ContactWrite extends StoredValues {
+  id: string;
+}
+
+function given(rows: readonly ContactWrite[]): SQL {
+  return sql`
+    select * from rows from (json_to_recordset(${JSON.stringify(rows)}::json) as (
+      id uuid, name text, phones text[], email text, company text, tags text[], notes text,
+      "searchText" text, "sortKey" text, "tagKeys" text[], "phoneKeys" text[], likeness text
+    )) with ordinality`;
+}
+
+export class PhoneTaken extends Error {}
+
+function asPhoneTaken(error: Error): never {
+  const { cause } = error;
+  const clashed =
+    cause instanceof pg.DatabaseError && cause.code === '23505' && cause.table === 'contact_phones';
+  throw clashed ? new PhoneTaken() : error;
+}
+
+/**
+ * Adds all or none, in one statement that needs no transaction. It looks for a taken number first, because a
+ * failed statement costs the pool a connection; in a race, the key of `contact_phones` decides.
+ */
+export async function insertContacts(
+  db: Db,
+  workspaceId: string,
+  createdBy: string | null,
+  rows: readonly ContactWrite[],
+  at: Date = new Date(),
+): Promise<void> {
+  const statement = sql`
+    with book as (${advanced(workspaceId, rows.length)}),
+    given as (${given(rows)}),
+    taken as (
+      select from given, unnest("phoneKeys") key
+      where (select true from contact_phones where workspace_id = ${workspaceId} and match_key = key)
+    ),
+    added as (
+      insert into contacts (id, workspace_id, created_by, updated_at, change_seq, name, phones, email, company,
+        tags, notes, search_text, sort_key, tag_keys, likeness)
+      select id, ${workspaceId}, ${createdBy}, ${at}, base + ordinality, name, phones, email, company,
+        tags, notes, "searchText", "sortKey", "tagKeys", likeness
+      from given, book where not exists (select from taken)
+    ),
+    held as (
+      insert into contact_phones (workspace_id, match_key, contact_id)
+      select ${workspaceId}, unnest("phoneKeys"), id from given, book where not exists (select from taken)
+    )
+    select from taken limit 1`;
+  const taken = await db.execute(statement).catch(asPhoneTaken);
+  if (taken.rows.length > 0) throw new PhoneTaken();
+}
+
+/** `deleted` can be restored. `erased` is a tombstone: only its id is left, for phones that have yet to hear. */
+export type Standing = 'live' | 'deleted' | 'erased';
+
+/** Replaces contacts' values. Only a live contact holds its numbers against others. Lock the book first. */
+export async function rewriteContacts(
+  tx: Db,
+  workspaceId: string,
+  rows: readonly ContactWrite[],
+  standing: Standing = 'live',
+): Promise<void> {
+  if (rows.length === 0) return;
+  const live = standing === 'live';
+  await tx.execute(sql`
+    with book as (${advanced(workspaceId, rows.length)}),
+    given as (${given(rows)}),
+    held as (select unnest("phoneKeys") as match_key, id as contact_id from given where ${live}),
+    changed as (
+      update contacts set rev = rev + 1, change_seq = base + ordinality, updated_at = now(),
+        deleted_at = case when ${live} then null else coalesce(deleted_at, now()) end, erased = ${standing === 'erased'},
+        name = given.name, phones = given.phones, email = given.email, company = given.company,
+        tags = given.tags, notes = given.notes, search_text = "searchText", sort_key = "sortKey",
+        tag_keys = "tagKeys", likeness = given.likeness
+      from given, book where contacts.id = given.id and workspace_id = ${workspaceId}
+    ),
+    released as (
+      delete from contact_phones where contact_id = any(array(select id from given))
+      and (match_key, contact_id) not in (select * from held)
+    )
+    insert into contact_phones (workspace_id, match_key, contact_id)
+    select ${workspaceId}, * from held where not exists (
+      select from contact_phones own where own.contact_id = held.contact_id and own.match_key = held.match_key)`);
+}

@@ -1,0 +1,23 @@
+import type { ExportFormat } from '@staff-messaging/contract/contact-import';
+import { fileWriters } from './files/write-file';
+import { searchContacts } from './search';
+import type { Db, Scope } from './surroundings';
+
+const PAGE_ROWS = 500;
+
+/** The whole book from A to Z, a page at a time, so that a slow download holds neither memory nor a connection. */
+export async function* exportContacts(db: Db, scope: Scope, format: ExportFormat): AsyncGenerator<string> {
+  const { opening, write } = fileWriters[format];
+  yield opening;
+  let cursor: string | undefined;
+  do {
+    const page = await searchContacts(db, scope, {
+      workspaceId: scope.workspaceId,
+      tag: [],
+      limit: PAGE_ROWS,
+      cursor,
+    });
+    yield write(page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}

@@ -1,0 +1,68 @@
+import { contactLimits, distinctTags, tagKey, type TagCount } from '@staff-messaging/contract/contacts';
+import { and, arrayContains, eq, gt, isNull, sql } from 'drizzle-orm';
+import { changeBook } from './change-book';
+import { contactColumns, liveContacts } from './contact-rows';
+import { contacts } from './book-tables';
+import { spelledAsInUse } from './tag-spelling';
+import type { Db, Scope, Services } from './surroundings';
+
+/** Most used first. */
+export async function countTags(db: Db, scope: Scope): Promise<TagCount[]> {
+  const { rows } = await db.execute<TagCount>(sql`
+    select min(spelling) as name, count(*)::int as count
+    from ${contacts}, unnest(${contacts.tags}, ${contacts.tagKeys}) as tag(spelling, key)
+    where ${liveContacts(scope)} group by key order by 2 desc, key`);
+  return rows;
+}
+
+/**
+ * Puts `replacement` in a tag's place on every contact, and counts those. Deleted contacts change too, or
+ * restoring one would bring the tag back. It goes in batches, so that other writers are not held up.
+ */
+async function replaceTag(
+  services: Services,
+  workspaceId: string,
+  key: string,
+  replacement: string[],
+): Promise<number> {
+  let changed = 0;
+  let lastId: string | undefined;
+  do {
+    lastId = await changeBook(services, workspaceId, async (book) => {
+      const rows = await book.tx
+        .select({ ...contactColumns, live: isNull(contacts.deletedAt) })
+        .from(contacts)
+        .where(
+          and(
+            eq(contacts.workspaceId, workspaceId),
+            arrayContains(contacts.tagKeys, [key]),
+            lastId ? gt(contacts.id, lastId) : undefined,
+          ),
+        )
+        .orderBy(contacts.id)
+        .limit(contactLimits.bulkIds);
+      const retagged = rows.map((row) => ({
+        ...row,
+        tags: distinctTags(row.tags.flatMap((tag) => (tagKey(tag) === key ? replacement : tag))),
+      }));
+      const live = retagged.filter((row) => row.live);
+      await book.rewrite(live);
+      await book.rewrite(
+        retagged.filter((row) => !row.live),
+        'deleted',
+      );
+      changed += live.length;
+      return rows[contactLimits.bulkIds - 1]?.id;
+    });
+  } while (lastId);
+  return changed;
+}
+
+export async function renameTag(services: Services, scope: Scope, from: string, to: string): Promise<number> {
+  const replacement = tagKey(from) === tagKey(to) ? [to] : await spelledAsInUse(services.db, scope, [to]);
+  return replaceTag(services, scope.workspaceId, tagKey(from), replacement);
+}
+
+export function removeTag(services: Services, scope: Scope, name: string): Promise<number> {
+  return replaceTag(services, scope.workspaceId, tagKey(name), []);
+}
