@@ -24,3 +24,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // React Native's preset replaces `performance`, and the testbed's HTTP client calls this after each reply.
 performance.markResourceTiming = () => undefined;
+
+// expo-audio patches native classes as it loads, and the preset has none.
+jest.mock('expo-audio', () => require('./voice/audio-hardware').expoAudio);

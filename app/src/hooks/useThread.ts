@@ -9,6 +9,7 @@ import { threadRows, type ThreadRow } from '../state/thread-rows';
 import { useBusy } from './useBusy';
 import { useConversation } from './useConversation';
 import { useCurrentUser } from './useCurrentUser';
+import { useWithNoteOnItsWay } from './voice/useWithNoteOnItsWay';
 
 export interface ThreadView {
   /** Oldest first. A row stays the same object until it changes. */
@@ -31,10 +32,11 @@ export function useThread(conversationId: string): ThreadView {
     queryKey: threadKey(conversationId),
     enabled: !gone,
   });
-  const pending = useStore(
+  const queued = useStore(
     session.outbox.store,
     useShallow((items) => items.filter((item) => item.conversationId === conversationId)),
   );
+  const pending = useWithNoteOnItsWay(conversationId, queued);
   // react-query tells its observers a tick late, by when the outbox has let go of a sent message.
   const messages = queryClient.getQueryData<Message[]>(threadKey(conversationId)) ?? data;
   const rows = useMemo(

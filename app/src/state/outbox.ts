@@ -29,7 +29,7 @@ export interface Outbox {
   /** From 0 to 1, by `clientId`, for the uploads under way. */
   progress: StoreApi<Record<string, number | undefined>>;
   /** Resolves once the message is on disk; it is sent when it can be. */
-  send(to: Destination, outgoing: Outgoing): Promise<void>;
+  send(to: Destination, outgoing: Outgoing, clientId?: string): Promise<void>;
   retry(clientId: string): Promise<void>;
   /** Stops its upload, and deletes it with its files. */
   discard(clientId: string): Promise<void>;
@@ -143,7 +143,7 @@ export async function loadOutbox(parts: OutboxParts): Promise<Outbox> {
   return {
     store: queue.store,
     progress,
-    async send({ workspaceId, conversationId }, outgoing) {
+    async send({ workspaceId, conversationId }, outgoing, clientId = device.newId()) {
       const kind = draftKindOf(outgoing);
       const draft = kind && drafts.get(conversationId, kind);
       const add = (): Promise<void> =>
@@ -152,7 +152,7 @@ export async function loadOutbox(parts: OutboxParts): Promise<Outbox> {
           ...contentOf(outgoing),
           workspaceId,
           conversationId,
-          clientId: device.newId(),
+          clientId,
           createdAt: new Date(parts.now()).toISOString(),
           draftId: draft?.id ?? null,
         });

@@ -106,7 +106,7 @@ export class VoicePhone {
     const connection = { online: createStore(() => false) };
     const outbox = await loadOutbox({ device, own, drafts, connection, signal, now: Date.now } as never);
     const workspaces = { store: mine(this.workspaces) };
-    this.session = { ...own, device, drafts, outbox, signal, workspaces } as never;
+    this.session = { ...own, device, drafts, outbox, signal, workspaces, live: { now: Date.now } } as never;
     this.voice = VoicePhone.load().voiceOf(this.session);
     await wait(0);
   }

@@ -6,7 +6,7 @@ import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useVoice } from '../../hooks/voice/useVoice';
 import { timerText } from '../../i18n/format';
-import { WARNING_MS } from '../../state/voice/recorder-state';
+import { WARNING_MS } from '../../lib/voice/timing';
 import { radius, space, themedStyles, usePalette } from '../../theme';
 import { Txt } from '../../ui';
 import { Bars, BARS_HEIGHT, barsFitting } from './Bars';

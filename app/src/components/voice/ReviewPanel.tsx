@@ -1,13 +1,11 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import Mic from 'lucide-react-native/icons/mic';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUserSession } from '../../auth/contexts';
-import { usePlayback } from '../../hooks/voice/usePlayback';
+import { useDraftPlayback } from '../../hooks/voice/useDraftPlayback';
 import { useVoice } from '../../hooks/voice/useVoice';
 import type { Draft } from '../../state/drafts';
-import { localNote } from '../../state/voice/playables';
 import { radius, space, themedStyles } from '../../theme';
 import { Button } from '../../ui';
 import { Panel } from './Panel';
@@ -24,16 +22,9 @@ interface ReviewPanelProps {
 export function ReviewPanel({ draft, windowClosed }: ReviewPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { recorder, player } = useVoice();
-  const { id, workspaceId, conversationId, files = [], durationMs = 0, waveform } = draft;
-  const playback = usePlayback(localNote(id, useUserSession().files, files));
-
-  useEffect(
-    () => (): void => {
-      if (player.store.getState().current?.id === id) player.pause();
-    },
-    [player, id],
-  );
+  const { recorder } = useVoice();
+  const { workspaceId, conversationId, durationMs = 0, waveform } = draft;
+  const playback = useDraftPlayback(draft);
 
   return (
     <Panel

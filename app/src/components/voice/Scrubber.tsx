@@ -24,11 +24,20 @@ interface ScrubberProps {
   durationMs: number;
   positionMs: number;
   tone: Tone;
+  /** Draws the part not yet heard at full strength, for a note that is new. */
+  bright?: boolean;
   onSeek(positionMs: number): void;
 }
 
 /** A note's waveform, which is also its seek bar. Like every media timeline, it runs left to right in any language. */
-export function Scrubber({ waveform, durationMs, positionMs, tone, onSeek }: ScrubberProps): ReactElement {
+export function Scrubber({
+  waveform,
+  durationMs,
+  positionMs,
+  tone,
+  bright,
+  onSeek,
+}: ScrubberProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = usePalette()[tone];
@@ -67,7 +76,13 @@ export function Scrubber({ waveform, durationMs, positionMs, tone, onSeek }: Scr
       <View style={styles.drawing}>
         <Svg width={width} height={TOUCH}>
           <Bars levels={levels.slice(0, heard)} middle={TOUCH / 2} color={color} />
-          <Bars levels={levels.slice(heard)} from={heard} middle={TOUCH / 2} color={color} opacity={0.5} />
+          <Bars
+            levels={levels.slice(heard)}
+            from={heard}
+            middle={TOUCH / 2}
+            color={color}
+            opacity={bright ? 1 : 0.55}
+          />
           {share > 0 && <Circle cx={thumbX} cy={TOUCH / 2} r={THUMB_RADIUS} fill={color} />}
         </Svg>
         {scrubbing.share !== null && (

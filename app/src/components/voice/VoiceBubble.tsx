@@ -1,14 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWorkspaceSession } from '../../auth/contexts';
 import { useUploadProgress } from '../../hooks/useUploadProgress';
-import { usePlayback } from '../../hooks/voice/usePlayback';
+import { useRowPlayback } from '../../hooks/voice/useRowPlayback';
 import { useVoice } from '../../hooks/voice/useVoice';
 import { percentText } from '../../i18n/format';
-import { bestEffort } from '../../lib/lifetime';
 import type { ThreadRow } from '../../state/thread-rows';
-import { noteOfRow } from '../../state/voice/playables';
 import { radius, space, themedStyles, TOUCH } from '../../theme';
 import { Txt } from '../../ui';
 import { bubbleLook } from '../thread/bubble-look';
@@ -20,26 +17,16 @@ import { Scrubber } from './Scrubber';
 import { SpeedPill } from './SpeedPill';
 import { UploadRing } from './UploadRing';
 
-/** Notes of up to about two minutes are fetched when shown, so that they start at once and play offline. */
-const FETCH_AHEAD_BYTES = 512 * 1024;
-
 export function VoiceBubble({ row }: { row: ThreadRow }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const workspace = useWorkspaceSession();
-  const { player, recorder } = useVoice();
-  const playback = usePlayback(noteOfRow(workspace, player, row));
+  const { recorder } = useVoice();
+  const playback = useRowPlayback(row);
   const progress = useUploadProgress(row.clientId);
-  const { attachment, pending, conversationId } = row;
+  const { attachment, pending } = row;
   const audio = attachment ?? pending?.media;
   const durationMs = audio?.durationMs ?? 0;
   const look = bubbleLook(row);
-
-  useEffect(() => {
-    if (attachment && attachment.sizeBytes <= FETCH_AHEAD_BYTES) {
-      bestEffort(workspace.media.uri(conversationId, attachment));
-    }
-  }, [workspace, conversationId, attachment]);
 
   function status(): string {
     if (!audio) return row.errorCode ? t('voice.unavailable') : t('common.loading');
@@ -63,6 +50,7 @@ export function VoiceBubble({ row }: { row: ThreadRow }): ReactElement {
           durationMs={durationMs}
           positionMs={playback.positionMs}
           tone={look.link}
+          bright={playback.unplayed}
           onSeek={playback.seek}
         />
         {playback.playing && <SpeedPill tone={look.link} />}

@@ -8,6 +8,7 @@ import {
   useUserSession,
   WorkspaceSessionContext,
 } from '../../auth/contexts';
+import { useVoice } from '../../hooks/voice/useVoice';
 import { serverAddressProblem } from '../../lib/server-address';
 import { thisDevice } from '../../native/this-device';
 import { startEngines, type Engines } from '../../state/engines';
@@ -20,6 +21,8 @@ interface GateProps {
 }
 
 function WorkspaceGate({ children }: GateProps): ReactElement {
+  // Starting it here recovers a recording that a crash cut off, before anything can list or wipe the drafts.
+  useVoice();
   const workspace = useStore(useUserSession().workspaces.store, ({ current }) => current);
   if (!workspace) return <WorkspacePickerScreen />;
   // The key remounts everything below, so no screen can carry a row from one workspace to the next.

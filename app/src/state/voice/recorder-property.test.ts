@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { FRAME_MS, hardware, momentsIn } from '../../../test/voice/audio-hardware';
 import { bytesOf, dana, mei, VoicePhone, wait } from '../../../test/voice/voice-phone';
-import { UNDO_MS } from './recorder-state';
+import { UNDO_MS } from '../../lib/voice/timing';
 
 const gestures = ['hold', 'hold', 'activate', 'activate', 'lock', 'pause', 'send', 'remove', 'undo', 'leave'];
 const events = ['allow', 'allow', 'refuse', 'call', 'background', 'switch', 'expire', 'crash', 'cancelSend'];

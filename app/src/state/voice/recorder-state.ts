@@ -1,3 +1,5 @@
+import type { OutboxItem } from '../outbox-item';
+
 /** `held` lasts as long as the finger is down; `locked` is hands-free. */
 export type Grip = 'held' | 'locked';
 
@@ -25,10 +27,8 @@ export type RecorderState = {
   recording: Recording | null;
   /** Drafts that are still stored but not up for review: being sent, or deleted and waiting out the undo time. */
   leaving: Readonly<Record<string, 'sending' | 'deleting' | 'undoable' | undefined>>;
+  /** A note that has been released but is not yet in the outbox, so that its bubble need not wait for the disk. */
+  onItsWay: OutboxItem | null;
   /** The last thing that the person should be told. */
   notice: { conversationId: string; kind: RecorderNotice } | null;
 };
-
-export const UNDO_MS = 6000;
-/** How long before the limit the person is warned. */
-export const WARNING_MS = 30_000;

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { hardware, lengthMs } from '../../../test/voice/audio-hardware';
 import { bytesOf, dana, mei, VoicePhone, wait } from '../../../test/voice/voice-phone';
-import { UNDO_MS } from './recorder-state';
+import { UNDO_MS } from '../../lib/voice/timing';
 
 let phone: VoicePhone;
 beforeEach(async () => {
@@ -171,4 +171,22 @@ test('cancelling a send puts the note back into review', async () => {
   expect(phone.queued).toEqual([]);
   expect(seconds(phone.draft())).toBeCloseTo(3, 0);
   expect(hardware.disk.size).toBe(1);
+});
+
+test('a tap straight after a deletion does not send the deleted note', async () => {
+  await phone.record(3000);
+  phone.recorder.remove(dana.conversationId);
+  await wait(1000);
+  phone.recorder.start(dana, 'held');
+  await send();
+  expect([phone.queued, phone.draft()]).toEqual([[], undefined]);
+});
+
+test('a released note is shown at once, under the id that the outbox then gives it', async () => {
+  await phone.record(3000, dana, 'held');
+  phone.recorder.send(dana.conversationId);
+  const { onItsWay } = phone.recorder.store.getState();
+  await wait(0);
+  expect(phone.queued).toMatchObject([{ ...dana, clientId: onItsWay.clientId }]);
+  expect(phone.recorder.store.getState().onItsWay).toBeNull();
 });

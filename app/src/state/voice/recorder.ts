@@ -1,10 +1,11 @@
 import { limits } from '@staff-messaging/contract/limits';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AudioDevice } from '../../lib/voice/audio-device';
+import { UNDO_MS, WARNING_MS } from '../../lib/voice/timing';
 import type { Destination, OutboxItem } from '../outbox-item';
 import type { UserSession } from '../user-session';
 import { capture } from './capture';
-import { type Grip, type RecorderNotice, type RecorderState, UNDO_MS, WARNING_MS } from './recorder-state';
+import type { Grip, RecorderNotice, RecorderState } from './recorder-state';
 import { createVoiceDrafts } from './voice-drafts';
 
 const METER_LEVELS = 48;
@@ -34,8 +35,15 @@ export type Recorder = {
 
 export function createRecorder(session: UserSession, audio: AudioDevice): Recorder {
   const drafts = createVoiceDrafts(session, audio.microphone);
-  const store = createStore<RecorderState>(() => ({ recording: null, leaving: {}, notice: null }));
+  const store = createStore<RecorderState>(() => ({
+    recording: null,
+    leaving: {},
+    onItsWay: null,
+    notice: null,
+  }));
   const undoTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  /** Conversations whose stored draft has been deleted, though its files are still there. */
+  const deleted = new Set<string>();
   let attempt: Attempt | null = null;
   let queue: Promise<void> = Promise.resolve();
 
@@ -63,32 +71,36 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
     mark(conversationId, undefined);
   }
 
+  async function discardIfDeleted(conversationId: string): Promise<void> {
+    endUndo(conversationId);
+    if (deleted.delete(conversationId)) await discard(conversationId);
+  }
+
   function confirmRemoval(conversationId: string): void {
     if (!endUndo(conversationId)) return;
     mark(conversationId, 'deleting');
-    enqueue(conversationId, () => discard(conversationId));
+    enqueue(conversationId, () => discardIfDeleted(conversationId));
   }
 
-  async function conclude(conversationId: string, ending: Ending): Promise<void> {
+  async function conclude(conversationId: string, ending: Ending, clientId?: string): Promise<void> {
+    // A press too brief to start the microphone must not send the note that was deleted before it.
+    if (deleted.has(conversationId)) return discardIfDeleted(conversationId);
     const heard = await drafts.closeTake(conversationId);
     const draft = drafts.get(conversationId);
     if (!heard) tell(conversationId, 'nothingRecorded');
-    if (!draft?.files || lengthOf(conversationId) < limits.voiceMinMs) {
+    if (!draft || lengthOf(conversationId) < limits.voiceMinMs) {
       if (heard && ending !== 'delete') tell(conversationId, 'tooShort');
       return discard(conversationId);
     }
     if (ending === 'delete') {
+      deleted.add(conversationId);
       undoTimers.set(
         conversationId,
         setTimeout(() => confirmRemoval(conversationId), UNDO_MS),
       );
       return mark(conversationId, 'undoable');
     }
-    if (ending === 'send' && heard) {
-      const { workspaceId, files, durationMs, waveform } = draft;
-      const media = { kind: 'voice', files, durationMs, waveform, fromDraft: 'voice' } as const;
-      await session.outbox.send({ workspaceId, conversationId }, { type: 'media', media });
-    }
+    if (ending === 'send' && heard) await drafts.send(draft, clientId);
     mark(conversationId, undefined);
   }
 
@@ -99,12 +111,20 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
       mark(conversationId, ending === 'send' ? 'sending' : 'deleting');
       audio.vibrate(ending);
     }
-    if (recording) {
-      attempt?.end(ending);
+    let onItsWay: OutboxItem | null = null;
+    if (attempt && recording) {
+      const durationMs = store.getState().recording?.durationMs ?? 0;
+      if (ending === 'send' && durationMs >= limits.voiceMinMs)
+        onItsWay = drafts.preview(attempt.recipient, durationMs);
+      attempt.end(ending);
       attempt = null;
-      store.setState({ recording: null });
+      store.setState({ recording: null, onItsWay });
     }
-    enqueue(conversationId, () => conclude(conversationId, ending));
+    enqueue(conversationId, () =>
+      conclude(conversationId, ending, onItsWay?.clientId).finally(() => {
+        if (store.getState().onItsWay === onItsWay) store.setState({ onItsWay: null });
+      }),
+    );
   }
 
   function showReading(durationMs: number, levels: readonly number[]): void {
@@ -130,7 +150,7 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
     if (attempt === mine) audio.vibrate('start');
     enqueue(conversationId, async () => {
       // A note deleted a moment ago must not become the start of this one.
-      if (attempt === mine && endUndo(conversationId)) await discard(conversationId);
+      if (attempt === mine) await discardIfDeleted(conversationId);
       if (attempt !== mine) return;
       try {
         await drafts.closeTake(conversationId);
@@ -186,7 +206,7 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
     send: (conversationId: string): void => finish(conversationId, 'send'),
     remove: (conversationId: string): void => finish(conversationId, 'delete'),
     undoRemove(conversationId: string): void {
-      if (endUndo(conversationId)) mark(conversationId, undefined);
+      if (endUndo(conversationId) && deleted.delete(conversationId)) mark(conversationId, undefined);
     },
     interrupt(): Promise<void> {
       pause();
@@ -196,7 +216,8 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
       if (attempt?.recipient.conversationId === conversationId) pause();
       confirmRemoval(conversationId);
     },
-    cancelSend: (item: OutboxItem): void => enqueue(item.conversationId, () => drafts.takeBack(item)),
+    cancelSend: (item: OutboxItem): void =>
+      enqueue(item.conversationId, () => drafts.takeBack(item.clientId)),
     dismissNotice: (): void => store.setState({ notice: null }),
   };
 }

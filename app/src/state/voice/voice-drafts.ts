@@ -4,7 +4,7 @@ import type { LocalFile } from '../../lib/device';
 import type { Microphone } from '../../lib/voice/audio-device';
 import { joinedWaveform, resampled, type Stretch } from '../../lib/voice/waveform';
 import type { Draft } from '../drafts';
-import type { Destination, OutboxItem } from '../outbox-item';
+import { contentOf, FIRST_TRY, type Destination, type OutboxItem } from '../outbox-item';
 import type { UserSession } from '../user-session';
 
 /** A part this short is a slip of the finger, and may not hold one whole frame. */
@@ -20,12 +20,16 @@ export type VoiceDrafts = {
   /** Makes the draft's open take, if any, into its last part. Can be repeated. False if the take held no audio. */
   closeTake(conversationId: string): Promise<boolean>;
   discard(conversationId: string): Promise<void>;
+  /** Hands a closed draft to the outbox. */
+  send(draft: Draft, clientId?: string): Promise<void>;
+  /** What the outbox will show for a recording that is still being closed. */
+  preview(recipient: Destination, durationMs: number): OutboxItem;
   /** Takes a note out of the outbox and makes it the draft again, unless there is a newer one. */
-  takeBack(item: OutboxItem): Promise<void>;
+  takeBack(clientId: string): Promise<void>;
 };
 
 export function createVoiceDrafts(
-  { drafts, files, device, outbox }: UserSession,
+  { drafts, files, device, outbox, live }: UserSession,
   microphone: Microphone,
 ): VoiceDrafts {
   const get = (conversationId: string): Draft | undefined => drafts.get(conversationId, 'voice');
@@ -88,8 +92,32 @@ export function createVoiceDrafts(
       return slip || audio !== null;
     },
 
-    async takeBack({ clientId, workspaceId, conversationId, media }: OutboxItem): Promise<void> {
-      if (!media || get(conversationId)) return outbox.discard(clientId);
+    send(draft: Draft, clientId?: string): Promise<void> {
+      const { files: parts = [], durationMs, waveform } = draft;
+      const media = { kind: 'voice', files: parts, durationMs, waveform, fromDraft: 'voice' } as const;
+      return outbox.send(draft, { type: 'media', media }, clientId);
+    },
+
+    preview(recipient: Destination, durationMs: number): OutboxItem {
+      const waveform = get(recipient.conversationId)?.waveform;
+      return {
+        ...recipient,
+        ...FIRST_TRY,
+        ...contentOf({ type: 'media', media: { kind: 'voice', files: [], durationMs, waveform } }),
+        clientId: device.newId(),
+        createdAt: new Date(live.now()).toISOString(),
+        position: Infinity,
+        draftId: null,
+      };
+    },
+
+    async takeBack(clientId: string): Promise<void> {
+      const find = (): OutboxItem | undefined =>
+        outbox.store.getState().find((item) => item.clientId === clientId);
+      const queued = find();
+      if (!queued?.media) return;
+      const { workspaceId, conversationId, media } = queued;
+      if (get(conversationId)) return outbox.discard(clientId);
       // The outbox deletes the files that it owns.
       const copies: LocalFile[] = [];
       for (const part of media.files) {
@@ -97,7 +125,7 @@ export function createVoiceDrafts(
         await files.keep(await files.uri(part.path), path);
         copies.push({ ...part, path });
       }
-      const unsent = outbox.store.getState().some((item) => item.clientId === clientId);
+      const unsent = find();
       await outbox.discard(clientId);
       const { durationMs, waveform } = media;
       await drafts.save({ workspaceId, conversationId, kind: 'voice', files: copies, durationMs, waveform });
