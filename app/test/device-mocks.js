@@ -27,3 +27,4 @@ performance.markResourceTiming = () => undefined;
 
 // expo-audio patches native classes as it loads, and the preset has none.
 jest.mock('expo-audio', () => require('./voice/audio-hardware').expoAudio);
+jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));

@@ -7,10 +7,6 @@ import { dana, VoicePhone, wait } from '../../../test/voice/voice-phone';
 jest.mock('@react-navigation/native', () => ({
   useFocusEffect: (effect: () => void) => require('react').useEffect(effect, [effect]),
 }));
-jest.mock('expo-intent-launcher', () => ({
-  ActivityAction: { APPLICATION_DETAILS_SETTINGS: 'details' },
-  startActivityAsync: jest.fn(),
-}));
 
 // Loaded only now, after the fake hardware has taken expo-audio's place.
 const { UserSessionContext, WorkspaceSessionContext } = require('../../auth/contexts');
