@@ -48,7 +48,7 @@ test('acceptance 5: holding record for 3 s sends that speech, and it plays back'
   const [heard, spoken] = [await loudnessOf(page, bytes!), await loudnessOf(page, speech)];
   expect(heard.length * LOUDNESS_STEP_MS).toBeGreaterThan(2600);
   expect(heard.length * LOUDNESS_STEP_MS).toBeLessThan(4500);
-  expect(likeness(heard, spoken)).toBeGreaterThan(0.9);
+  expect(likeness(heard, spoken)).toBeGreaterThan(0.95);
 
   await expect(notes(page).getByRole('img', { name: 'Sent' })).toBeVisible();
   await button(page, 'Play voice note').click();
