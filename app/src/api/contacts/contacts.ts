@@ -13,13 +13,16 @@ import {
 } from '@staff-messaging/contract/contacts';
 import type { Http } from '../http';
 
+/** A page of the book is about a megabyte, which a weak signal can't bring in the usual time. */
+const BOOK_PAGE_TIMEOUT_MS = 60_000;
+
 interface PageRequest {
   workspaceId: string;
   cursor?: string | undefined;
 }
 
 export function getBookChanges(http: Http, request: PageRequest, signal: AbortSignal): Promise<SyncPage> {
-  return http.get('/contacts/sync', request, signal);
+  return http.request({ url: '/contacts/sync', params: request, timeout: BOOK_PAGE_TIMEOUT_MS, signal });
 }
 
 export function findContacts(

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { may } from '@staff-messaging/contract/roles';
+import { may, type Ability } from '@staff-messaging/contract/roles';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -15,7 +15,7 @@ import type { Selection } from '../../hooks/contacts/useSelection';
 import { useMembership } from '../../hooks/useMembership';
 import { useOffline } from '../../hooks/useOffline';
 import type { BookEntry } from '../../lib/contacts/book-entry';
-import { Button, Card, Header, IconButton, ListRow, Sheet } from '../../ui';
+import { Button, Card, Header, IconButton, ListRow, Sheet, type Glyph } from '../../ui';
 import { ExportSheet } from '../contact-import/ExportSheet';
 
 interface ContactsHeaderProps {
@@ -53,6 +53,33 @@ export function ContactsHeader({ selection, found }: ContactsHeaderProps): React
       close();
       navigation.navigate(screen);
     };
+  const menu: { icon: Glyph; title: string; onPress: () => void; needs?: Ability }[] = [
+    {
+      icon: Tags,
+      title: t('contacts.tags.manage'),
+      onPress: open('ContactTags'),
+      needs: 'editTagsEverywhere',
+    },
+    {
+      icon: Merge,
+      title: t('contacts.duplicates.title'),
+      onPress: open('DuplicateContacts'),
+      needs: 'mergeContacts',
+    },
+    { icon: Trash, title: t('contacts.deleted.title'), onPress: open('DeletedContacts') },
+    {
+      icon: Download,
+      title: t('contactImport.title'),
+      onPress: open('ContactImport'),
+      needs: 'importContacts',
+    },
+    {
+      icon: Upload,
+      title: t('contactImport.export.title'),
+      onPress: () => setSheet('export'),
+      needs: 'exportContacts',
+    },
+  ];
   return (
     <>
       <Header
@@ -90,39 +117,11 @@ export function ContactsHeader({ selection, found }: ContactsHeaderProps): React
       />
       <Sheet open={sheet === 'menu'} onClose={close} title={t('common.tabs.contacts')}>
         <Card flush>
-          {may(role, 'editTagsEverywhere') && (
-            <ListRow chevron icon={Tags} title={t('contacts.tags.manage')} onPress={open('ContactTags')} />
-          )}
-          {may(role, 'mergeContacts') && (
-            <ListRow
-              chevron
-              icon={Merge}
-              title={t('contacts.duplicates.title')}
-              onPress={open('DuplicateContacts')}
-            />
-          )}
-          <ListRow
-            chevron
-            icon={Trash}
-            title={t('contacts.deleted.title')}
-            onPress={open('DeletedContacts')}
-          />
-          {may(role, 'importContacts') && (
-            <ListRow
-              chevron
-              icon={Download}
-              title={t('contactImport.title')}
-              onPress={open('ContactImport')}
-            />
-          )}
-          {may(role, 'exportContacts') && (
-            <ListRow
-              chevron
-              icon={Upload}
-              title={t('contactImport.export.title')}
-              onPress={() => setSheet('export')}
-            />
-          )}
+          {menu
+            .filter(({ needs }) => !needs || may(role, needs))
+            .map(({ needs, ...row }) => (
+              <ListRow chevron key={row.title} {...row} />
+            ))}
         </Card>
       </Sheet>
       <ExportSheet open={sheet === 'export'} onClose={close} />

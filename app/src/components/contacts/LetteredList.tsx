@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { BookEntry, BookSection } from '../../lib/contacts/book-entry';
-import { bookViews } from '../../state/contacts/book-views';
+import { sectionsOf, type BookEntry, type BookSection } from '../../lib/contacts/book-entry';
 import { space, themedStyles } from '../../theme';
 import { Txt } from '../../ui';
 import { ContactRow, type RowActions } from './ContactRow';
@@ -31,7 +30,7 @@ export function LetteredList({
 }: LetteredListProps): ReactElement {
   const styles = useStyles();
   const list = useRef<FlashListRef<Item>>(null);
-  const sections = bookViews.sections(entries);
+  const sections = useMemo(() => sectionsOf(entries), [entries]);
   const items = useMemo(
     () =>
       ([] as Item[]).concat(

@@ -9,8 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKnownTags } from '../../hooks/contacts/useKnownTags';
 import type { Selection } from '../../hooks/contacts/useSelection';
 import { useOffline } from '../../hooks/useOffline';
-import { shownTags, withAllTags } from '../../lib/contacts/tags';
-import { bookViews } from '../../state/contacts/book-views';
+import { countTags, shownTags, withAllTags } from '../../lib/contacts/tags';
 import { radius, space, themedStyles } from '../../theme';
 import { Button, IconButton, Txt } from '../../ui';
 import { DeleteDialog } from './DeleteDialog';
@@ -28,6 +27,7 @@ export function SelectionBar({ selection: { chosen, end } }: { selection: Select
   const [asking, setAsking] = useState<'tag' | 'delete' | null>(null);
   const idle = useOffline() || chosen.length === 0;
   const total = chosen.length;
+  const counts = useMemo(() => countTags(chosen), [chosen]);
   const tagged = useMemo(() => new Set(tag ? withAllTags(chosen, [tag]) : []), [chosen, tag]);
 
   function tagButton(name: string, action: 'tag' | 'untag'): ReactElement | null {
@@ -55,7 +55,7 @@ export function SelectionBar({ selection: { chosen, end } }: { selection: Select
         <Button variant="link" icon={Plus} label={t('contacts.tags.new')} onPress={() => setAsking('tag')} />
       </View>
       <TagStrip>
-        {shownTags(known, bookViews.tags(chosen), tag ? [tag] : []).map(({ name, count }) => (
+        {shownTags(known, counts, tag ? [tag] : []).map(({ name, count }) => (
           <TagChoice
             key={name}
             label={name}

@@ -21,11 +21,6 @@ export function useBookEntry(id: string | undefined): BookEntry | undefined {
   return useStore(book.store, () => (id ? book.entry(id) : undefined));
 }
 
-export function usePhoneOwner(e164: string | null): BookEntry | undefined {
-  const book = useBook();
-  return useStore(book.store, () => (e164 ? book.ownerOf(e164) : undefined));
-}
-
 export function useContactWrites(): ContactWrites {
   return contactWritesOf(useWorkspaceSession());
 }

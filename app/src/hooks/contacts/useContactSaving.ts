@@ -29,16 +29,18 @@ export function useContactSaving(opened: Contact | undefined, phones: ContactFor
   const writes = useContactWrites();
   const [base, setBase] = useState(opened);
   const book = useBook();
+  // A number can gain or lose its owner while the form is open.
   const { entries } = useBookState();
   const { country } = useMembership().workspace;
-  const [refusedPhones, setRefusedPhones] = useState<Record<string, PhoneClash>>({});
+  const [refusal, setRefusal] = useState({ entries, phones: {} as Record<string, PhoneClash> });
+  const refusedPhones = refusal.entries === entries ? refusal.phones : {};
   /** Once saved, the book holds the typed numbers too, and they are no clash. */
   const [sending, setSending] = useState(false);
 
   function clashOf({ typed }: ContactForm['phones'][number]): PhoneClash | undefined {
     const reading = readPhone(typed, country);
     if (!reading.ok || sending) return undefined;
-    const owner = entries.length > 0 ? book.ownerOf(reading.e164) : undefined;
+    const owner = book.ownerOf(reading.e164);
     return owner && owner.id !== opened?.id
       ? { ownerId: owner.id }
       : refusedPhones[phoneMatchKey(reading.e164)];
@@ -51,7 +53,8 @@ export function useContactSaving(opened: Contact | undefined, phones: ContactFor
       phoneMatchKey(phone),
       { ownerId: nth ? undefined : details.contactId },
     ]);
-    setRefusedPhones(Object.fromEntries(owners));
+    setRefusal({ entries: book.store.getState().entries, phones: Object.fromEntries(owners) });
+    void book.catchUp();
     return { duplicate: true };
   }
 

@@ -1,4 +1,4 @@
-import { sectionsOf, type BookEntry } from '../../lib/contacts/book-entry';
+import type { BookEntry } from '../../lib/contacts/book-entry';
 import { vocabularyOf } from '../../lib/contacts/near-spellings';
 import { createSearchIndex } from '../../lib/contacts/search-index';
 import { countTags } from '../../lib/contacts/tags';
@@ -7,7 +7,6 @@ import { attached } from '../attached';
 /** What is worked out from a list of entries, once for each list and only when first needed. */
 export const bookViews = {
   index: attached(createSearchIndex<BookEntry>),
-  sections: attached(sectionsOf),
   tags: attached(countTags),
   vocabulary: attached(vocabularyOf),
 };

@@ -1,0 +1,17 @@
+import type { CountryNames } from '@staff-messaging/contract/countries';
+import { getCountries } from 'libphonenumber-js';
+
+function namer(locale: string): Intl.DisplayNames {
+  try {
+    return new Intl.DisplayNames([locale.replaceAll('_', '-'), 'en'], { type: 'region' });
+  } catch {
+    // Intl is stricter about a tag's shape than `languageTag` is.
+    return new Intl.DisplayNames('en', { type: 'region' });
+  }
+}
+
+/** Every country that has a dialling code, named in `locale`, or in English where that is not known. */
+export function countryNamesIn(locale: string): CountryNames {
+  const names = namer(locale);
+  return Object.fromEntries(getCountries().map((code) => [code, names.of(code) ?? code]));
+}
