@@ -1,5 +1,4 @@
-import type { CountryNames } from '@staff-messaging/contract/countries';
-import { getCountries } from 'libphonenumber-js';
+import { dialledCountries, type CountryNames } from '@staff-messaging/contract/countries';
 
 function namer(locale: string): Intl.DisplayNames {
   try {
@@ -13,5 +12,5 @@ function namer(locale: string): Intl.DisplayNames {
 /** Every country that has a dialling code, named in `locale`, or in English where that is not known. */
 export function countryNamesIn(locale: string): CountryNames {
   const names = namer(locale);
-  return Object.fromEntries(getCountries().map((code) => [code, names.of(code) ?? code]));
+  return Object.fromEntries(dialledCountries.map((code) => [code, names.of(code) ?? code]));
 }

@@ -1,6 +1,7 @@
+import { dialledCountries } from '@staff-messaging/contract/countries';
 import { foldText } from '@staff-messaging/contract/fold';
 import { useQuery } from '@tanstack/react-query';
-import { getCountries, getCountryCallingCode } from 'libphonenumber-js';
+import { getCountryCallingCode } from 'libphonenumber-js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCountryNames } from '../../api/contacts/countries';
@@ -28,7 +29,7 @@ export function useCountries(typed: string): Country[] {
   });
   const countries = useMemo(
     () =>
-      getCountries()
+      dialledCountries
         .map((code) => {
           const name = names?.[code] ?? code;
           const flag = code.replace(/./g, (letter) =>
