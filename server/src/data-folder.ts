@@ -1,0 +1,48 @@
+import { randomBytes } from 'node:crypto';
+import {
+  closeSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  openSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { tryLock } from 'fs-native-extensions';
+import type { Settings } from './settings';
+
+export interface DataFolder {
+  path: string;
+  temporary: boolean;
+  close: () => void;
+}
+
+export function openDataFolder(settings: Settings): DataFolder {
+  if (settings.DATA_DIR === ':memory:') {
+    const path = mkdtempSync(join(tmpdir(), 'staff-messaging-'));
+    return { path, temporary: true, close: () => rmSync(path, { recursive: true, force: true }) };
+  }
+  const path = resolve(settings.DATA_DIR);
+  mkdirSync(path, { recursive: true, mode: 0o700 });
+  // The kernel drops this lock when its holder dies, so a restart after a crash never waits for it.
+  // Servers on PostgreSQL keep only files here, and may share them.
+  const lock = openSync(join(path, 'lock'), 'a+');
+  if (!tryLock(lock, { shared: settings.DATABASE_URL !== undefined })) {
+    throw new Error(`Another server is already using the data folder ${path}.`);
+  }
+  return { path, temporary: false, close: () => closeSync(lock) };
+}
+
+export function storedAdminToken(folder: DataFolder): string {
+  const file = join(folder.path, 'admin-token');
+  if (!existsSync(file)) {
+    const draft = `${file}.${process.pid}`;
+    writeFileSync(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
+    renameSync(draft, file);
+  }
+  return readFileSync(file, 'utf8').trim();
+}

@@ -1,0 +1,14 @@
+import { bigserial, customType, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { createdAt } from './columns';
+
+export const serverKeys = pgTable('server_keys', {
+  name: text('name').primaryKey(),
+  secret: text('secret').notNull(),
+});
+
+/** Socket.IO's PostgreSQL adapter passes events that are too large for NOTIFY through this table. */
+export const largeEvents = pgTable('socket_io_attachments', {
+  id: bigserial('id', { mode: 'number' }).primaryKey(),
+  createdAt: createdAt(),
+  payload: customType<{ data: Buffer }>({ dataType: () => 'bytea' })('payload'),
+});

@@ -1,0 +1,58 @@
+import { isIP } from 'node:net';
+import { z } from 'zod';
+import { httpUrl } from '@staff-messaging/contract/common';
+
+const wholeNumber = (min: number, max: number): z.ZodType<number> => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+};
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'must list IP addresses or ranges',
+});
+
+export function isLoopback(host: string): boolean {
+  return ['localhost', '::1', '[::1]'].includes(host) || (isIP(host) === 4 && host.startsWith('127.'));
+}
+
+const schema = z
+  .object({
+    PORT: wholeNumber(0, 65_535).default(4000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: httpUrl.optional(),
+    DATA_DIR: z.string().default('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
+    ADMIN_TOKEN: z.string().optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+    MAIL_FROM: z.string().optional(),
+    CUSTOMER_SERVICE_URL: httpUrl.optional(),
+    TLS_CERT_FILE: z.string().optional(),
+    TLS_KEY_FILE: z.string().optional(),
+    TLS_PROXY: z
+      .string()
+      .transform((list) => list.split(',').map((entry) => entry.trim()))
+      .pipe(z.array(proxyAddress))
+      .optional(),
+    ACCESS_TOKEN_SECONDS: wholeNumber(1, 3600).default(900),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  })
+  .refine((set) => Boolean(set.TLS_CERT_FILE) === Boolean(set.TLS_KEY_FILE), {
+    path: ['TLS_KEY_FILE'],
+    error: 'goes together with TLS_CERT_FILE',
+  })
+  .refine((set) => isLoopback(set.HOST) || set.TLS_CERT_FILE || set.TLS_PROXY, {
+    path: ['HOST'],
+    error: 'beyond loopback needs TLS_CERT_FILE and TLS_KEY_FILE, or the address of a TLS proxy in TLS_PROXY',
+  });
+export type Settings = z.infer<typeof schema>;
+
+/** An empty variable counts as unset. A refusal never repeats the value, which may be a secret. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const result = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  if (result.success) return result.data;
+  throw new Error(
+    result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`).join('; '),
+  );
+}
