@@ -1,0 +1,73 @@
+import { eq } from 'drizzle-orm';
+import type { Socket } from 'socket.io';
+import { z } from 'zod';
+import { workspaceQuery } from '@staff-messaging/contract/common';
+import type { Acknowledgement, ClientEvents, ServerEvents } from '@staff-messaging/contract/events';
+import { availability } from '@staff-messaging/contract/users';
+import { authenticate, loadCaller, type Caller } from '../access/scope';
+import type { Context } from '../context';
+import { asApiError } from '../http/error-reply';
+import { users } from '../users/tables';
+import { announceList } from './announce';
+import { memberRoom, signInRoom, userRoom } from './rooms';
+
+const MAX_WAITING_REQUESTS = 50;
+const presence = z.object({ availability });
+
+function serve(ctx: Context, socket: Socket<ClientEvents, ServerEvents>, signedIn: Caller): void {
+  const { userId, signInId } = signedIn;
+  let joined = '';
+  let waiting = 0;
+  void socket.join([userRoom(userId), signInRoom(signInId)]);
+  // A revocation between the handshake and joining those rooms would otherwise miss this socket.
+  let turn: Promise<unknown> = loadCaller(ctx, signedIn).catch(() => socket.conn.close());
+
+  /** One request at a time, so that the last workspace asked for is the one joined. */
+  function answer(acknowledge: unknown, work: (caller: Caller) => Promise<void>): void {
+    if (++waiting > MAX_WAITING_REQUESTS) return void socket.conn.close();
+    turn = turn
+      .then(async (): Promise<Acknowledgement> => {
+        await work(await loadCaller(ctx, signedIn));
+        return { ok: true, serverTime: new Date().toISOString() };
+      })
+      .catch((thrown: unknown): Acknowledgement => {
+        const { code, message } = asApiError(thrown, ctx.log);
+        return { ok: false, error: { code, message } };
+      })
+      .then((result) => {
+        waiting--;
+        if (typeof acknowledge === 'function') acknowledge(result);
+      });
+  }
+
+  socket.on('workspace:join', (request, acknowledge) =>
+    answer(acknowledge, async (caller) => {
+      const { workspaceId } = caller.scope(workspaceQuery.parse(request).workspaceId);
+      void socket.leave(joined);
+      joined = memberRoom(workspaceId, userId);
+      void socket.join(joined);
+    }),
+  );
+  socket.on('presence:set', (request, acknowledge) =>
+    answer(acknowledge, ({ scopes }) =>
+      ctx.write(async (tx) => {
+        await tx.update(users).set(presence.parse(request)).where(eq(users.id, userId));
+        for (const { workspaceId } of scopes) announceList(tx, workspaceId, 'teammates');
+      }),
+    ),
+  );
+}
+
+export function acceptSockets(ctx: Context): void {
+  ctx.live.use((socket, next) => {
+    const { token } = socket.handshake.auth;
+    authenticate(ctx, typeof token === 'string' ? token : '').then(
+      (caller) => {
+        socket.data = caller;
+        next();
+      },
+      (thrown: unknown) => next(new Error(asApiError(thrown, ctx.log).code)),
+    );
+  });
+  ctx.live.on('connection', (socket) => serve(ctx, socket, socket.data as Caller));
+}

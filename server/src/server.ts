@@ -1,0 +1,59 @@
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { Server } from 'socket.io';
+import type { Context } from './context';
+import { openDataFolder, storedAdminToken } from './data-folder';
+import { openDatabase } from './db/open';
+import { writeThenAnnounce } from './db/write';
+import { buildApp } from './http/app';
+import { allJobs } from './jobs/catalogue';
+import { JobRunner } from './jobs/runner';
+import { shareEvents } from './live/across-processes';
+import { acceptSockets } from './live/sockets';
+import { createLog } from './log';
+import type { Settings } from './settings';
+import { loadSigner } from './signer';
+
+/** Each part hands `onClose` its way of stopping as soon as it has started, so a failed start cleans up too. */
+export async function runServer(settings: Settings, onClose: Context['onClose']): Promise<void> {
+  const log = createLog(settings.LOG_LEVEL);
+  const folder = openDataFolder(settings);
+  onClose(folder.close);
+  const pool = await openDatabase({ settings, log, onClose }, folder);
+  const db = drizzle(pool);
+  let ownUrl = '';
+
+  const ctx: Context = {
+    settings,
+    log,
+    db,
+    onClose,
+    live: new Server({ serveClient: false, maxHttpBufferSize: 10_000 }),
+    signer: await loadSigner(db),
+    filesDir: join(folder.path, 'files'),
+    publicUrl: () => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? ownUrl,
+    write: (work) => writeThenAnnounce(ctx, pool, work),
+    wakeJobs: () => jobs.wake(),
+  };
+  const jobs = new JobRunner(ctx, allJobs);
+  const app = await buildApp(ctx, settings.ADMIN_TOKEN ?? storedAdminToken(folder));
+  if (settings.DATABASE_URL) shareEvents(ctx);
+  acceptSockets(ctx);
+  ctx.live.attach(app.server);
+
+  await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new Error(`Port ${settings.PORT} is already in use. Choose another with PORT.`)
+      : error;
+  });
+  onClose(async () => {
+    ctx.live.engine.close();
+    await app.close();
+  });
+  const host = settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST;
+  ownUrl = `${settings.TLS_CERT_FILE ? 'https' : 'http'}://${host}:${(app.server.address() as AddressInfo).port}`;
+  await jobs.start();
+  onClose(() => jobs.stop());
+  log.info({ url: ownUrl }, 'ready');
+}
