@@ -27,6 +27,10 @@ export class ServerProcess {
     this.settings = { PORT: '0', DATA_DIR: this.scratch, ...settings, ADMIN_TOKEN: this.adminToken };
   }
 
+  get dataDir(): string | undefined {
+    return this.settings.DATA_DIR;
+  }
+
   get pid(): number | undefined {
     return this.child?.pid;
   }

@@ -1,3 +1,4 @@
+import { attachmentCleanUp } from '../attachments/clean-up';
 import type { Job } from './job';
 
-export const allJobs: Job<never>[] = [];
+export const allJobs: Job<never>[] = [attachmentCleanUp];

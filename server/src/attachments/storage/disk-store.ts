@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { constants, copyFile, mkdir, open, rename, rm } from 'node:fs/promises';
+import { constants, copyFile, mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { ByteRange, FileStore } from './file-store';
@@ -7,6 +7,11 @@ import type { ByteRange, FileStore } from './file-store';
 async function sync(path: string): Promise<void> {
   const handle = await open(path);
   await handle.sync().finally(() => handle.close());
+}
+
+export function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
 }
 
 export function createDiskStore(root: string): FileStore {
@@ -26,14 +31,9 @@ export function createDiskStore(root: string): FileStore {
       }
       await Promise.all([sync(dirname(path)), sync(root)]);
     },
-    async read(key: string, range?: ByteRange): Promise<Readable | null> {
-      try {
-        return (await open(pathOf(key))).createReadStream(range);
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-        throw error;
-      }
-    },
+    read: (key: string, range?: ByteRange): Promise<Readable | null> =>
+      open(pathOf(key)).then((handle) => handle.createReadStream(range), nullIfMissing),
+    size: (key: string): Promise<number | null> => stat(pathOf(key)).then(({ size }) => size, nullIfMissing),
     remove: (key: string): Promise<void> => rm(pathOf(key), { force: true }),
   };
 }

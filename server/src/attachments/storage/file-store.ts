@@ -12,6 +12,8 @@ export interface FileStore {
   put(key: string, sourcePath: string): Promise<void>;
   /** Null when there is no such file. */
   read(key: string, range?: ByteRange): Promise<Readable | null>;
+  /** Null when there is no such file. */
+  size(key: string): Promise<number | null>;
   /** Succeeds when there is no such file. */
   remove(key: string): Promise<void>;
 }

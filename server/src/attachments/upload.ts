@@ -1,0 +1,87 @@
+import { join } from 'node:path';
+import type { Attachment, AttachmentKind } from '@staff-messaging/contract/attachments';
+import { limits } from '@staff-messaging/contract/limits';
+import type { FastifyRequest } from 'fastify';
+import type { Scope } from '../access/scope';
+import type { Context } from '../context';
+import { ApiError } from '../errors';
+import { keepAttachment } from './keep';
+import { MediaFault } from './media-fault';
+import { prepare, type Received } from './prepare';
+import { saveStream } from './save-stream';
+import { converterOf, inScratch } from './workshop';
+
+const MAX_VOICE_PARTS = 100;
+/** Room for the form's boundaries and headers. */
+const FORM_BYTES = 64 * 1024;
+const SILENCE_MS = 60_000;
+
+function tooLarge(kind: AttachmentKind): ApiError {
+  const limitBytes = limits.attachmentBytes[kind];
+  return new ApiError('too_large', `This kind of file can be at most ${limitBytes / 2 ** 20} MB.`, {
+    limitBytes,
+  });
+}
+
+const badForm = (message: string, code: string): ApiError =>
+  new ApiError('invalid_request', message, { fields: { file: code } });
+
+async function readForm(request: FastifyRequest, kind: AttachmentKind, folder: string): Promise<Received> {
+  const maxParts = kind === 'voice' ? MAX_VOICE_PARTS : 1;
+  let room: number = limits.attachmentBytes[kind];
+  if (Number(request.headers['content-length']) > room + FORM_BYTES) throw tooLarge(kind);
+  // The parser's limits lie just past ours, so that the refusals are ours.
+  const parserLimits = { fileSize: room + 1, files: maxParts + 1, parts: maxParts + 10, fieldSize: 1024 };
+  let received: Received | undefined;
+  for await (const { file, fieldname, filename, mimetype } of request.files({ limits: parserLimits })) {
+    const count = received?.parts.length ?? 0;
+    if (fieldname !== 'file') throw badForm('The form’s files must be named "file".', 'required');
+    if (count === maxParts) throw badForm(`This upload takes at most ${maxParts} file(s).`, 'too_many');
+    const part = `part-${count}`;
+    const bytes = await saveStream(file, join(folder, part), room);
+    if (bytes === null) throw tooLarge(kind);
+    if (bytes === 0) throw new ApiError('unreadable_media', 'The file is empty.');
+    room -= bytes;
+    if (received) received.parts.push(part);
+    else received = { folder, parts: [part], fileName: filename, mime: mimetype };
+  }
+  if (!received) throw badForm('The form holds no file.', 'required');
+  return received;
+}
+
+async function receive(request: FastifyRequest, kind: AttachmentKind, folder: string): Promise<Received> {
+  const { socket } = request.raw;
+  const usualTimeout = socket.timeout ?? 0;
+  socket.setTimeout(SILENCE_MS);
+  try {
+    return await readForm(request, kind, folder);
+  } catch (error) {
+    // A client that is still sending reads the refusal only if the rest of its body is taken.
+    request.raw.unpipe().resume();
+    if (error instanceof ApiError || isDiskFault(error)) throw error;
+    throw badForm('The upload must be a whole multipart form.', 'invalid');
+  } finally {
+    socket.setTimeout(usualTimeout);
+  }
+}
+
+const isDiskFault = (error: unknown): boolean =>
+  ['open', 'write'].includes((error as NodeJS.ErrnoException).syscall ?? '');
+
+export function acceptUpload(
+  ctx: Context,
+  { workspaceId, userId }: Scope,
+  kind: AttachmentKind,
+  request: FastifyRequest,
+): Promise<Attachment> {
+  if (kind === 'voice') converterOf(ctx).quick.engine.warm();
+  return inScratch(ctx, async (folder) => {
+    const received = await receive(request, kind, folder);
+    const prepared = await prepare(ctx, kind, received, 'staff').catch((error: unknown) => {
+      throw error instanceof MediaFault ? new ApiError(error.code, error.message) : error;
+    });
+    // Re-encoding can grow a photo past what channels take.
+    if (prepared.facts.sizeBytes > limits.attachmentBytes[kind]) throw tooLarge(kind);
+    return keepAttachment(ctx, { workspaceId, uploadedBy: userId }, prepared);
+  });
+}
