@@ -1,7 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
-import pg from 'pg';
+import type { Tx } from '../context';
+import { violates, type Db } from '../db/query';
+import { announceContacts } from '../live/announce';
 import type { StoredValues } from './stored-values';
-import type { Db } from './surroundings';
 
 /**
  * Every write to a workspace's contacts takes its next numbers from one counter, whose row stays locked until
@@ -35,18 +36,12 @@ function given(rows: readonly ContactWrite[]): SQL {
 export class PhoneTaken extends Error {}
 
 function asPhoneTaken(error: Error): never {
-  const { cause } = error;
-  const clashed =
-    cause instanceof pg.DatabaseError && cause.code === '23505' && cause.table === 'contact_phones';
-  throw clashed ? new PhoneTaken() : error;
+  throw violates(error, 'contact_phones_workspace_id_match_key_pk') ? new PhoneTaken() : error;
 }
 
-/**
- * Adds all or none, in one statement that needs no transaction. It looks for a taken number first, because a
- * failed statement costs the pool a connection; in a race, the key of `contact_phones` decides.
- */
+/** Adds all or none, and tells those who can see them. In a race for a number, the key of `contact_phones` decides. */
 export async function insertContacts(
-  db: Db,
+  tx: Tx,
   workspaceId: string,
   createdBy: string | null,
   rows: readonly ContactWrite[],
@@ -71,8 +66,13 @@ export async function insertContacts(
       select ${workspaceId}, unnest("phoneKeys"), id from given, book where not exists (select from taken)
     )
     select from taken limit 1`;
-  const taken = await db.execute(statement).catch(asPhoneTaken);
+  const taken = await tx.execute(statement).catch(asPhoneTaken);
   if (taken.rows.length > 0) throw new PhoneTaken();
+  announceContacts(
+    tx,
+    workspaceId,
+    rows.map(({ id }) => id),
+  );
 }
 
 /** `deleted` can be restored. `erased` is a tombstone: only its id is left, for phones that have yet to hear. */

@@ -7,12 +7,14 @@ import {
 } from '@staff-messaging/contract/contacts';
 import { phoneMatchKey } from '@staff-messaging/contract/phones';
 import { and } from 'drizzle-orm';
+import type { Scope } from '../access/scope';
+import type { Context } from '../context';
 import { changeBook, type BookChange } from './change-book';
 import { contactsWithIds, liveContacts, type ContactRow } from './contact-rows';
 import { deletableBy, recentlyDeleted } from './deleted';
+import { showInConversations } from './history';
 import { phoneOwners } from './phone-owners';
 import { spelledAsInUse, spellingsInUse } from './tag-spelling';
-import type { Scope, Services } from './surroundings';
 
 type Outcome = Pick<BulkResult, 'done'> & Partial<BulkResult>;
 
@@ -32,7 +34,7 @@ async function retag(
 
 async function remove(book: BookChange, rows: ContactRow[]): Promise<Outcome> {
   await book.rewrite(rows, 'deleted');
-  await book.showInConversations(idsOf(rows));
+  await showInConversations(book.tx, idsOf(rows));
   return { done: idsOf(rows) };
 }
 
@@ -56,7 +58,7 @@ async function restore(book: BookChange, scope: Scope, rows: ContactRow[]): Prom
     return { ...row, phones, tags, notes: noted.length <= contactLimits.notesChars ? noted : row.notes };
   });
   await book.rewrite(restored);
-  await book.showInConversations(idsOf(rows));
+  await showInConversations(book.tx, idsOf(rows));
   return { done: idsOf(rows), takenPhones };
 }
 
@@ -76,11 +78,11 @@ async function apply(
   return retag(book, rows, (tags) => distinctTags([...tags, ...added]));
 }
 
-export function changeMany(services: Services, scope: Scope, change: BulkChange): Promise<BulkResult> {
+export function changeMany(ctx: Context, scope: Scope, change: BulkChange): Promise<BulkResult> {
   const ids = [...new Set(change.ids)];
   const visible = change.action === 'restore' ? recentlyDeleted(scope) : liveContacts(scope);
   const allowed = 'tags' in change ? visible : and(visible, deletableBy(scope));
-  return changeBook(services, scope.workspaceId, async (book) => {
+  return changeBook(ctx, scope.workspaceId, async (book) => {
     const rows = await contactsWithIds(book.tx, ids, allowed);
     const found = new Set(idsOf(rows));
     const missing = ids.filter((id) => !found.has(id));

@@ -1,9 +1,11 @@
 import type { ContactValues } from '@staff-messaging/contract/contacts';
+import type { Context, Tx } from '../context';
+import { announceContacts } from '../live/announce';
 import { lockBook, rewriteContacts } from './book-writes';
 import { storedValues } from './stored-values';
-import type { Services, Write } from './surroundings';
 
-export interface BookChange extends Write {
+export interface BookChange {
+  tx: Tx;
   rewrite(rows: readonly (ContactValues & { id: string })[], standing?: 'live' | 'deleted'): Promise<void>;
   erase(ids: string[]): Promise<void>;
 }
@@ -12,23 +14,27 @@ const BLANK = storedValues({ name: '', phones: [], email: null, company: null, t
 
 /** Runs `work` as the only writer of a workspace's contacts. */
 export function changeBook<Result>(
-  services: Services,
+  ctx: Context,
   workspaceId: string,
   work: (book: BookChange) => Promise<Result>,
 ): Promise<Result> {
-  return services.write(workspaceId, async (write) => {
-    await lockBook(write.tx, workspaceId);
+  return ctx.write(async (tx) => {
+    await lockBook(tx, workspaceId);
     return work({
-      ...write,
+      tx,
       async rewrite(rows, standing = 'live') {
         if (rows.length === 0) return;
         const writes = rows.map((row) => ({ id: row.id, ...storedValues(row) }));
-        await rewriteContacts(write.tx, workspaceId, writes, standing);
-        await write.notifyViewersOf(rows.map(({ id }) => id));
+        await rewriteContacts(tx, workspaceId, writes, standing);
+        announceContacts(
+          tx,
+          workspaceId,
+          rows.map(({ id }) => id),
+        );
       },
       erase: (ids) =>
         rewriteContacts(
-          write.tx,
+          tx,
           workspaceId,
           ids.map((id) => ({ id, ...BLANK })),
           'erased',

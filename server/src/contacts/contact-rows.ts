@@ -1,7 +1,10 @@
 import type { Contact } from '@staff-messaging/contract/contacts';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import type { Caller, Scope } from '../access/scope';
+import { seesContact } from '../access/visibility';
+import type { Db } from '../db/query';
+import { notFound } from '../errors';
 import { contacts } from './book-tables';
-import { Refusal, type Db, type Scope } from './surroundings';
 
 const { id, workspaceId, rev, name, phones, email, company, tags, notes, createdBy, updatedAt } = contacts;
 export const contactColumns = {
@@ -24,9 +27,14 @@ export function asContact(row: ContactRow): Contact {
   return { ...row, updatedAt: row.updatedAt.toISOString() };
 }
 
+/** Deleted or not. */
+export function visibleContacts(scope: Scope): SQL | undefined {
+  return and(eq(contacts.workspaceId, scope.workspaceId), seesContact(scope));
+}
+
 /** The contacts that this person may see and that are not deleted. */
 export function liveContacts(scope: Scope): SQL | undefined {
-  return and(scope.visibleContacts, isNull(contacts.deletedAt));
+  return and(visibleContacts(scope), isNull(contacts.deletedAt));
 }
 
 export function contactsWithIds(db: Db, ids: string[], within: SQL | undefined): Promise<ContactRow[]> {
@@ -38,11 +46,14 @@ export function contactsWithIds(db: Db, ids: string[], within: SQL | undefined):
 
 export async function readContact(db: Db, scope: Scope, contactId: string): Promise<Contact> {
   const [row] = await contactsWithIds(db, [contactId], liveContacts(scope));
-  if (!row) throw new Refusal('not_found');
+  if (!row) throw notFound('contact');
   return asContact(row);
 }
 
-export async function workspaceOfContact(db: Db, contactId: string): Promise<string | undefined> {
+/** To somebody outside its workspace, a contact does not exist. */
+export async function scopeOfContact(db: Db, caller: Caller, contactId: string): Promise<Scope> {
   const [row] = await db.select({ workspaceId }).from(contacts).where(eq(contacts.id, contactId));
-  return row?.workspaceId;
+  const scope = caller.scopes.find((held) => held.workspaceId === row?.workspaceId);
+  if (!scope) throw notFound('contact');
+  return scope;
 }

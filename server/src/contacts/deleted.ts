@@ -3,24 +3,28 @@ import { contactLimits, type DeletedContact } from '@staff-messaging/contract/co
 import { may } from '@staff-messaging/contract/roles';
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Scope } from '../access/scope';
+import type { Context } from '../context';
+import type { Db } from '../db/query';
+import { defineJob } from '../jobs/job';
 import { changeBook } from './change-book';
-import { asContact, contactColumns } from './contact-rows';
+import { asContact, contactColumns, visibleContacts } from './contact-rows';
+import { hasHiddenHistory } from './history';
 import { pageFrom, readCursor } from './keyset';
 import { contacts } from './book-tables';
-import type { Db, Scope, Services } from './surroundings';
 
 const restorableSince = sql`now() - make_interval(days => ${contactLimits.restoreDays})`;
 const position = z.tuple([instant, id]);
 
 export function deletableBy(scope: Scope): SQL | undefined {
   if (may(scope.role, 'deleteAnyContact')) return undefined;
-  return and(eq(contacts.createdBy, scope.userId), not(scope.hasHiddenHistory));
+  return and(eq(contacts.createdBy, scope.userId), not(hasHiddenHistory(scope)));
 }
 
 /** The deleted contacts that this person may restore. To anyone else a deleted contact is simply gone. */
 export function recentlyDeleted(scope: Scope): SQL | undefined {
   return and(
-    scope.visibleContacts,
+    visibleContacts(scope),
     deletableBy(scope),
     not(contacts.erased),
     sql`${contacts.deletedAt} > ${restorableSince}`,
@@ -53,16 +57,16 @@ export async function listDeleted(
 }
 
 /** Blanks every contact whose time for restoring has run out. */
-export async function eraseExpired(services: Services): Promise<void> {
+async function eraseExpired(ctx: Context): Promise<void> {
   const expired = and(not(contacts.erased), sql`${contacts.deletedAt} <= ${restorableSince}`);
   for (;;) {
-    const [next] = await services.db
+    const [next] = await ctx.db
       .select({ workspaceId: contacts.workspaceId })
       .from(contacts)
       .where(expired)
       .limit(1);
     if (!next) return;
-    await changeBook(services, next.workspaceId, async (book) => {
+    await changeBook(ctx, next.workspaceId, async (book) => {
       const rows = await book.tx
         .select({ id: contacts.id })
         .from(contacts)
@@ -72,3 +76,10 @@ export async function eraseExpired(services: Services): Promise<void> {
     });
   }
 }
+
+export const eraseDeletedContacts = defineJob({
+  kind: 'erase-deleted-contacts',
+  concurrency: 1,
+  everyMs: 3_600_000,
+  run: eraseExpired,
+});

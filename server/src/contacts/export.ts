@@ -1,7 +1,8 @@
 import type { ExportFormat } from '@staff-messaging/contract/contact-import';
+import type { Scope } from '../access/scope';
+import type { Db } from '../db/query';
 import { fileWriters } from './files/write-file';
 import { searchContacts } from './search';
-import type { Db, Scope } from './surroundings';
 
 const PAGE_ROWS = 500;
 

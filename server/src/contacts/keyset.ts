@@ -1,12 +1,14 @@
 import type { Page } from '@staff-messaging/contract/common';
 import type { z } from 'zod';
-import { Refusal } from './surroundings';
+import { ApiError } from '../errors';
 
 export function readCursor<Key>(cursor: string, shape: z.ZodType<Key>): Key {
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new Refusal('invalid_request', { fields: { cursor: 'invalid' } });
+    throw new ApiError('invalid_request', 'The cursor is not one that this list gave.', {
+      fields: { cursor: 'invalid' },
+    });
   }
 }
 

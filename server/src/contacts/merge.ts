@@ -1,36 +1,44 @@
 import { mergeContacts, type MergeRequest } from '@staff-messaging/contract/contact-merge';
 import type { Contact } from '@staff-messaging/contract/contacts';
 import { inArray } from 'drizzle-orm';
+import type { Scope } from '../access/scope';
+import type { Context } from '../context';
+import { ApiError } from '../errors';
+import { memberRoom } from '../live/rooms';
 import { changeBook } from './change-book';
 import { readContact } from './contact-rows';
+import { moveHistory, showInConversations } from './history';
 import { checkedValues, refuseTakenPhones } from './save';
 import { contacts } from './book-tables';
-import { Refusal, type Scope, type Services } from './surroundings';
 
 /** The contact `id` survives with the fields and history of both, and the source is erased. */
 export async function mergeInto(
-  services: Services,
+  ctx: Context,
   scope: Scope,
   id: string,
   { sourceId, rev, sourceRev, fields }: MergeRequest,
 ): Promise<Contact> {
-  if (sourceId === id) throw new Refusal('invalid_request', { fields: { sourceId: 'invalid' } });
-  return changeBook(services, scope.workspaceId, async (book) => {
+  if (sourceId === id)
+    throw new ApiError('invalid_request', 'A contact cannot be merged with itself.', {
+      fields: { sourceId: 'invalid' },
+    });
+  return changeBook(ctx, scope.workspaceId, async (book) => {
     const { tx } = book;
     const survivor = await readContact(tx, scope, id);
     const source = await readContact(tx, scope, sourceId);
     if ((rev ?? survivor.rev) !== survivor.rev || (sourceRev ?? source.rev) !== source.rev) {
-      throw new Refusal('edit_conflict');
+      throw new ApiError('edit_conflict', 'Somebody has changed the contact since it was read.');
     }
     const { values, overflow } = mergeContacts(survivor, source, fields);
     if (overflow.length > 0) {
       const codes = overflow.map((field) => [field, field === 'notes' ? 'too_long' : 'too_many'] as const);
-      throw new Refusal('merge_overflow', { fields: Object.fromEntries(codes) });
+      throw new ApiError('merge_overflow', 'Together they hold more than one contact can.', {
+        fields: Object.fromEntries(codes),
+      });
     }
     const merged = await checkedValues(tx, scope, values);
     await refuseTakenPhones(tx, scope, values.phones, [id, sourceId]);
 
-    await book.notifyViewersOf([id, sourceId]);
     await book.erase([sourceId]);
     await book.rewrite([{ id, ...merged }]);
     // A partner who made one of the two must not gain what the other held.
@@ -38,8 +46,15 @@ export async function mergeInto(
       .update(contacts)
       .set({ createdBy: null })
       .where(inArray(contacts.id, [id, sourceId]));
-    await book.moveHistory(sourceId, id);
-    await book.showInConversations([id]);
+    await moveHistory(tx, sourceId, id);
+    await showInConversations(tx, [id]);
+    const { workspaceId } = scope;
+    const creatorRooms = [survivor, source].flatMap(({ createdBy }) =>
+      createdBy ? memberRoom(workspaceId, createdBy) : [],
+    );
+    tx.afterCommit(({ live }) => {
+      for (const room of creatorRooms) live.to(room).emit('contacts:changed', { workspaceId });
+    });
     return readContact(tx, scope, id);
   });
 }

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../db/query';
 import { contactPhones } from './book-tables';
-import type { Db } from './surroundings';
 
 /** The id of the contact that holds each of these match keys, for those that are held. */
 export async function phoneOwners(db: Db, workspaceId: string, keys: string[]): Promise<Map<string, string>> {

@@ -8,13 +8,17 @@ import {
 } from '@staff-messaging/contract/contacts';
 import { fieldCodes } from '@staff-messaging/contract/errors';
 import { phoneMatchKey, readPhone } from '@staff-messaging/contract/phones';
+import type { Scope } from '../access/scope';
+import type { Context } from '../context';
+import type { Db } from '../db/query';
+import { ApiError } from '../errors';
 import { insertContacts, PhoneTaken } from './book-writes';
 import { changeBook } from './change-book';
 import { contactsWithIds, liveContacts, readContact } from './contact-rows';
+import { showInConversations } from './history';
 import { phoneOwners } from './phone-owners';
 import { storedValues } from './stored-values';
 import { spelledAsInUse } from './tag-spelling';
-import { Refusal, type Db, type Scope, type Services } from './surroundings';
 
 const schemas = new Map<string, ReturnType<typeof contactFieldsIn>>();
 
@@ -23,7 +27,8 @@ export async function checkedValues(db: Db, scope: Scope, typed: ContactFields):
   const schema = schemas.get(scope.country) ?? contactFieldsIn(scope.country);
   schemas.set(scope.country, schema);
   const { data, error } = schema.safeParse(typed, { reportInput: true });
-  if (error) throw new Refusal('invalid_request', { fields: fieldCodes(error.issues) });
+  if (error)
+    throw new ApiError('invalid_request', 'Some fields are not valid.', { fields: fieldCodes(error.issues) });
   return { ...data, tags: await spelledAsInUse(db, scope, data.tags) };
 }
 
@@ -44,45 +49,44 @@ export async function refuseTakenPhones(
     if (ownerId === undefined || ownIds.includes(ownerId)) continue;
     const [visible] = await contactsWithIds(db, [ownerId], liveContacts(scope));
     const fields = { [`phones.${index}`]: 'duplicate_phone' };
-    throw new Refusal('duplicate_phone', { fields, contactId: visible?.id });
+    throw new ApiError('duplicate_phone', 'Another contact has this number.', {
+      fields,
+      contactId: visible?.id,
+    });
   }
 }
 
-export async function createContact(
-  services: Services,
-  scope: Scope,
-  typed: ContactFields,
-): Promise<Contact> {
-  const { db } = services;
+export async function createContact(ctx: Context, scope: Scope, typed: ContactFields): Promise<Contact> {
+  const { db } = ctx;
   const { workspaceId, userId } = scope;
   const values = await checkedValues(db, scope, typed);
   const id = randomUUID();
   const at = new Date();
   try {
-    await insertContacts(db, workspaceId, userId, [{ id, ...storedValues(values) }], at);
+    await ctx.write((tx) => insertContacts(tx, workspaceId, userId, [{ id, ...storedValues(values) }], at));
   } catch (error) {
     if (!(error instanceof PhoneTaken)) throw error;
     await refuseTakenPhones(db, scope, typed.phones);
     // Its holder has let the number go since.
-    return createContact(services, scope, typed);
+    return createContact(ctx, scope, typed);
   }
-  await services.announceCreated(scope);
   return { id, workspaceId, rev: 1, ...values, createdBy: userId, updatedAt: at.toISOString() };
 }
 
 export async function editContact(
-  services: Services,
+  ctx: Context,
   scope: Scope,
   id: string,
   edit: ContactEdit,
 ): Promise<Contact> {
-  return changeBook(services, scope.workspaceId, async (book) => {
+  return changeBook(ctx, scope.workspaceId, async (book) => {
     const before = await readContact(book.tx, scope, id);
     const values = await checkedValues(book.tx, scope, edit);
-    if (before.rev !== edit.rev) throw new Refusal('edit_conflict');
+    if (before.rev !== edit.rev)
+      throw new ApiError('edit_conflict', 'Somebody has changed the contact since it was read.');
     await refuseTakenPhones(book.tx, scope, edit.phones, [id]);
     await book.rewrite([{ id, ...values }]);
-    await book.showInConversations([id]);
+    await showInConversations(book.tx, [id]);
     return readContact(book.tx, scope, id);
   });
 }

@@ -3,10 +3,11 @@ import { contactQuery, type ContactQuery, type SearchTest } from '@staff-messagi
 import { tagKey, type Contact, type ContactListQuery } from '@staff-messaging/contract/contacts';
 import { and, arrayContains, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Scope } from '../access/scope';
+import type { Db } from '../db/query';
 import { asContact, contactColumns, liveContacts } from './contact-rows';
 import { pageFrom, readCursor } from './keyset';
 import { contacts } from './book-tables';
-import type { Db, Scope } from './surroundings';
 
 const position = z.tuple([z.int32(), z.string().regex(/^[^\0]*$/), id]);
 

@@ -5,12 +5,13 @@ import { emailAddress } from '@staff-messaging/contract/common';
 import { contactLimits, distinctPhones, oneLine } from '@staff-messaging/contract/contacts';
 import { displayPhone, phoneMatchKey, readPhone } from '@staff-messaging/contract/phones';
 import { and, eq, isNull } from 'drizzle-orm';
+import type { Tx } from '../context';
+import type { Db } from '../db/query';
 import { insertContacts, lockBook } from './book-writes';
 import { cutText } from './cut-text';
 import { phoneOwners } from './phone-owners';
 import { storedValues } from './stored-values';
 import { contacts } from './book-tables';
-import type { Db } from './surroundings';
 
 /** Only with its "+": digits alone may be a channel's own id for the customer. */
 function numberIn(text: string | null | undefined): string[] {
@@ -34,7 +35,7 @@ async function withEmail(tx: Db, workspaceId: string, email: string | undefined)
  * it names nobody.
  */
 export async function contactForSender(
-  tx: Db,
+  tx: Tx,
   workspaceId: string,
   sender: Sender,
   channelType: ChannelKind,

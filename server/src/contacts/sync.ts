@@ -1,8 +1,10 @@
 import type { SyncPage, SyncRow } from '@staff-messaging/contract/contact-sync';
+import { may } from '@staff-messaging/contract/roles';
 import { and, count, eq, gt, isNull, lte, or, type SQL } from 'drizzle-orm';
+import type { Scope } from '../access/scope';
+import type { Db } from '../db/query';
 import { liveContacts } from './contact-rows';
 import { contactBooks, contacts } from './book-tables';
-import type { Db, Scope } from './surroundings';
 
 const PAGE_ROWS = 5000;
 /** The epoch, the last change held, and the change at which the first load began. */
@@ -29,7 +31,8 @@ async function countOf(db: Db, where: SQL | undefined): Promise<number> {
 /** The changes after a cursor, oldest first. */
 export async function syncContacts(db: Db, scope: Scope, cursor = ''): Promise<SyncPage> {
   const [book] = await db.select().from(contactBooks).where(eq(contactBooks.workspaceId, scope.workspaceId));
-  if (!book || !scope.seesAllContacts) return wholeBook(db, scope);
+  const seesAll = may(scope.role, 'seeAllContacts') || scope.partnersSeeAllContacts;
+  if (!book || !seesAll) return wholeBook(db, scope);
 
   const [, epoch, held, began] = CURSOR.exec(cursor) ?? [];
   // A cursor ahead of the counter was given out before the database went back to a backup.

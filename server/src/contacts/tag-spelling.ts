@@ -1,8 +1,9 @@
 import { tagKey } from '@staff-messaging/contract/contacts';
 import { sql } from 'drizzle-orm';
+import type { Scope } from '../access/scope';
+import type { Db } from '../db/query';
 import { liveContacts } from './contact-rows';
 import { contacts } from './book-tables';
-import type { Db, Scope } from './surroundings';
 
 /** How the contacts that this person can see already spell each tag, by its key. */
 export async function spellingsInUse(db: Db, scope: Scope, keys: string[]): Promise<Map<string, string>> {

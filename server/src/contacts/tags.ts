@@ -1,10 +1,12 @@
 import { contactLimits, distinctTags, tagKey, type TagCount } from '@staff-messaging/contract/contacts';
 import { and, arrayContains, eq, gt, isNull, sql } from 'drizzle-orm';
+import type { Scope } from '../access/scope';
+import type { Context } from '../context';
+import type { Db } from '../db/query';
 import { changeBook } from './change-book';
 import { contactColumns, liveContacts } from './contact-rows';
 import { contacts } from './book-tables';
 import { spelledAsInUse } from './tag-spelling';
-import type { Db, Scope, Services } from './surroundings';
 
 /** Most used first. */
 export async function countTags(db: Db, scope: Scope): Promise<TagCount[]> {
@@ -20,7 +22,7 @@ export async function countTags(db: Db, scope: Scope): Promise<TagCount[]> {
  * restoring one would bring the tag back. It goes in batches, so that other writers are not held up.
  */
 async function replaceTag(
-  services: Services,
+  ctx: Context,
   workspaceId: string,
   key: string,
   replacement: string[],
@@ -28,7 +30,7 @@ async function replaceTag(
   let changed = 0;
   let lastId: string | undefined;
   do {
-    lastId = await changeBook(services, workspaceId, async (book) => {
+    lastId = await changeBook(ctx, workspaceId, async (book) => {
       const rows = await book.tx
         .select({ ...contactColumns, live: isNull(contacts.deletedAt) })
         .from(contacts)
@@ -58,11 +60,11 @@ async function replaceTag(
   return changed;
 }
 
-export async function renameTag(services: Services, scope: Scope, from: string, to: string): Promise<number> {
-  const replacement = tagKey(from) === tagKey(to) ? [to] : await spelledAsInUse(services.db, scope, [to]);
-  return replaceTag(services, scope.workspaceId, tagKey(from), replacement);
+export async function renameTag(ctx: Context, scope: Scope, from: string, to: string): Promise<number> {
+  const replacement = tagKey(from) === tagKey(to) ? [to] : await spelledAsInUse(ctx.db, scope, [to]);
+  return replaceTag(ctx, scope.workspaceId, tagKey(from), replacement);
 }
 
-export function removeTag(services: Services, scope: Scope, name: string): Promise<number> {
-  return replaceTag(services, scope.workspaceId, tagKey(name), []);
+export function removeTag(ctx: Context, scope: Scope, name: string): Promise<number> {
+  return replaceTag(ctx, scope.workspaceId, tagKey(name), []);
 }

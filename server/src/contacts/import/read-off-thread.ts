@@ -6,8 +6,9 @@ import type {
   ImportReport,
   ReadingChoices,
 } from '@staff-messaging/contract/contact-import';
+import { ApiError } from '../../errors';
+import { workerFile } from '../../package-files';
 import type { StoredValues } from '../stored-values';
-import { Refusal } from '../surroundings';
 
 export interface Candidate {
   row: number;
@@ -40,9 +41,9 @@ const FAULT_MESSAGES: Record<FileFault, string> = {
   too_much_data: 'The file holds more than can be read at once.',
 };
 
-function refusalFor(fault: FileFault): Refusal {
+function refusalFor(fault: FileFault): ApiError {
   const code = fault.startsWith('too_') ? 'too_large' : 'unreadable_file';
-  return new Refusal(code, { fields: { file: fault } }, FAULT_MESSAGES[fault]);
+  return new ApiError(code, FAULT_MESSAGES[fault], { fields: { file: fault } });
 }
 
 /**
@@ -50,11 +51,10 @@ function refusalFor(fault: FileFault): Refusal {
  * whole file is parsed before the first batch is handed over; later ones are prepared while that is saved.
  */
 export async function readOffThread(
-  workerFile: string,
   task: ReadingTask,
   onBatch: (batch: Candidate[], total: number) => Promise<void>,
 ): Promise<FileOutline> {
-  const worker = new Worker(workerFile, {
+  const worker = new Worker(workerFile('contact-file'), {
     workerData: task,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
   });

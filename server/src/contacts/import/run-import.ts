@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { ImportQuery, ImportRow } from '@staff-messaging/contract/contact-import';
 import { tagKey } from '@staff-messaging/contract/contacts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Scope } from '../../access/scope';
+import type { Context } from '../../context';
+import type { Db } from '../../db/query';
 import { insertContacts, type ContactWrite } from '../book-writes';
 import { changeBook } from '../change-book';
 import { contactPhones, contacts } from '../book-tables';
 import { spellingsInUse } from '../tag-spelling';
 import { findKnown, remember, wouldAdd, type KnownIndex } from './known-contacts';
 import { readOffThread, type Candidate } from './read-off-thread';
-import type { Db, Scope, Services } from '../surroundings';
 
 /** What an import has settled so far, which its later rows must agree with. */
 interface Settled {
@@ -76,7 +78,7 @@ async function judgeBatch(
 
 /** Gives the JSON of an `ImportReport` in pieces: writing 100,000 rows at once would stall every other request. */
 export async function runImport(
-  services: Services,
+  ctx: Context,
   scope: Scope,
   bytes: Buffer,
   { dryRun, columns, encoding }: ImportQuery,
@@ -84,19 +86,18 @@ export async function runImport(
 ): Promise<string[]> {
   const settled: Settled = { created: new Map(), tagSpellings: new Map() };
   const save = (batch: Candidate[]): Promise<ImportRow[]> =>
-    changeBook(services, scope.workspaceId, async (book) => {
+    changeBook(ctx, scope.workspaceId, async (book) => {
       const { rows, writes } = await judgeBatch(book.tx, scope, batch, settled);
       if (writes.length === 0) return rows;
       await insertContacts(book.tx, scope.workspaceId, scope.userId, writes);
-      await book.notifyViewersOf(writes.map(({ id }) => id));
       return rows;
     });
 
   const pieces: string[] = [];
   let done = 0;
   const task = { bytes, country: scope.country, choices: { columns, encoding } };
-  const reading = await readOffThread(services.fileWorker, task, async (batch, total) => {
-    const rows = dryRun ? (await judgeBatch(services.db, scope, batch, settled)).rows : await save(batch);
+  const reading = await readOffThread(task, async (batch, total) => {
+    const rows = dryRun ? (await judgeBatch(ctx.db, scope, batch, settled)).rows : await save(batch);
     pieces.push((done > 0 ? ',' : '') + JSON.stringify(rows).slice(1, -1));
     done += rows.length;
     onProgress(done, total);

@@ -1,0 +1,63 @@
+import { Readable } from 'node:stream';
+import { exportMime, exportQuery, importLimits, importQuery } from '@staff-messaging/contract/contact-import';
+import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
+import { demand } from '../access/scope';
+import type { Context } from '../context';
+import { ApiError } from '../errors';
+import type { Api } from '../http/api';
+import { userRoom } from '../live/rooms';
+import { exportContacts } from './export';
+import { runImport } from './import/run-import';
+
+const IMPORTS_AT_ONCE = 2;
+
+async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
+  const limits = { fileSize: importLimits.fileBytes, files: 1 };
+  const part = request.isMultipart() ? await request.file({ limits }) : undefined;
+  if (!part)
+    throw new ApiError('invalid_request', 'Send the file as multipart form data.', {
+      fields: { file: 'required' },
+    });
+  return part.toBuffer().catch((error: unknown) => {
+    throw part.file.truncated
+      ? new ApiError('too_large', 'The file is over 20 MB.', { limitBytes: importLimits.fileBytes })
+      : error;
+  });
+}
+
+export function contactFileRoutes(api: Api, ctx: Context): void {
+  const inTurn = pLimit(IMPORTS_AT_ONCE);
+
+  api.post(
+    '/contacts/import',
+    { schema: { summary: 'Import a vCard, CSV or .xlsx file, or preview it', querystring: importQuery } },
+    async (request, reply) => {
+      const { workspaceId, progressId } = request.query;
+      const scope = request.caller.scope(workspaceId);
+      demand(scope, 'importContacts');
+      const bytes = await uploadedBytes(request);
+      const onProgress = (done: number, total: number): void => {
+        if (progressId)
+          ctx.live
+            .to(userRoom(scope.userId))
+            .emit('contacts:importing', { workspaceId, progressId, done, total });
+      };
+      const report = await inTurn(runImport, ctx, scope, bytes, request.query, onProgress);
+      return reply.type('application/json; charset=utf-8').send(Readable.from(report));
+    },
+  );
+  api.get(
+    '/contacts/export',
+    { schema: { summary: 'Export the contact book', querystring: exportQuery } },
+    async ({ caller, query }, reply) => {
+      const scope = caller.scope(query.workspaceId);
+      demand(scope, 'exportContacts');
+      return reply
+        .type(`${exportMime[query.format]}; charset=utf-8`)
+        .header('content-disposition', `attachment; filename="contacts.${query.format}"`)
+        .header('cache-control', 'no-store')
+        .send(Readable.from(exportContacts(ctx.db, scope, query.format), { objectMode: false }));
+    },
+  );
+}
