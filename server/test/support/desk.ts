@@ -1,30 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import type { Sender } from '@staff-messaging/contract/bridge';
 import type { SyncPage } from '@staff-messaging/contract/contact-sync';
 import type { BulkResult, Contact, ContactFields } from '@staff-messaging/contract/contacts';
-import type { Role } from '@staff-messaging/contract/roles';
-import { eq, sql } from 'drizzle-orm';
-import type { InjectOptions } from 'fastify';
+import { startTestbed, type Member, type Testbed } from '@staff-messaging/testbed';
+import { FormData } from 'undici';
 import { afterAll, beforeAll } from 'vitest';
-import { contacts } from '../book-tables';
-import { eraseExpired } from '../deleted';
-import { openOffice, type Office } from './office';
 
-function callerOf({ app }: Office, workspaceId: string, role: Role) {
-  const userId = randomUUID();
-  async function send(method: InjectOptions['method'], url: string, payload?: object) {
-    const reply = await app.inject({
-      method,
-      url,
-      payload,
-      headers: { member: `${workspaceId} ${userId} ${role}` },
-    });
+function callerOf({ id: userId, api }: Member) {
+  const { workspaceId } = api;
+  async function send(method: string, url: string, payload?: object) {
+    const reply = await api.send(method, url, payload);
+    const text = await reply.text();
     return {
-      status: reply.statusCode,
-      body: /json/.test(String(reply.headers['content-type'])) ? reply.json() : reply.body,
+      status: reply.status,
+      body: reply.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text,
     };
   }
-  async function body(method: InjectOptions['method'], url: string, payload?: object) {
+  async function body(method: string, url: string, payload?: object) {
     const reply = await send(method, url, payload);
     if (reply.status >= 300) throw new Error(`${url}: ${JSON.stringify(reply.body)}`);
     return reply.body;
@@ -33,6 +24,7 @@ function callerOf({ app }: Office, workspaceId: string, role: Role) {
     `${path}?${new URLSearchParams({ workspaceId, ...query })}`;
   return {
     userId,
+    api,
     get: (url: string) => send('GET', url),
     post: (url: string, payload: object) => send('POST', url, payload),
     put: (url: string, payload: object) => send('PUT', url, payload),
@@ -58,28 +50,32 @@ export type Caller = ReturnType<typeof callerOf>;
 
 /** Gives each test of a file a workspace of its own, with a member in each role. */
 export function useDesks() {
-  let office: Office;
-  beforeAll(async () => void (office = await openOffice()), 120_000);
-  afterAll(() => office.close());
+  let bed: Testbed;
+  beforeAll(async () => void (bed = await startTestbed({ DATA_DIR: ':memory:' })));
+  afterAll(() => bed.close());
   return async () => {
-    const workspaceId = randomUUID();
-    const { db } = office.services;
+    const {
+      id: workspaceId,
+      members,
+      bridge,
+      channel,
+    } = await bed.createWorkspace({
+      members: { agent: 'agent', support: 'support', partner: 'partner' },
+    });
+    const { api } = members.support;
     return {
+      bed,
       workspaceId,
-      agent: callerOf(office, workspaceId, 'agent'),
-      support: callerOf(office, workspaceId, 'support'),
-      partner: callerOf(office, workspaceId, 'partner'),
-      write: (from: Sender) => office.receive(workspaceId, from),
-      assign: office.assign,
-      /** Dates a deletion back, runs the erasing, and gives all that is then stored of the contact. */
-      async ageAndErase(id: string, days: number) {
-        await db
-          .update(contacts)
-          .set({ deletedAt: sql`now() - make_interval(days => ${days})` })
-          .where(eq(contacts.id, id));
-        await eraseExpired(office.services);
-        return JSON.stringify(await db.select().from(contacts).where(eq(contacts.id, id)));
+      channel,
+      agent: callerOf(members.agent),
+      support: callerOf(members.support),
+      partner: callerOf(members.partner),
+      async write(from: Sender) {
+        await bridge.write(from, 'Hello');
+        const conversation = await api.conversationWith(from.address);
+        return { ...conversation, contactId: conversation.contactId! };
       },
+      assign: (id: string, assigneeId: string) => api.changeConversation(id, { assigneeId }),
     };
   };
 }

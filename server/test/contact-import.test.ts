@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { workbookOf } from '../files/workbook.fixture';
-import { useDesks } from '../testing/desk';
+import { workbookOf } from '../src/contacts/files/workbook.fixture';
+import { useDesks } from './support/desk';
 
 const openDesk = useDesks();
 

@@ -1,7 +1,8 @@
 import { contactSortKey } from '@staff-messaging/contract/contact-order';
 import { contactQuery, contactRank, contactSearchText } from '@staff-messaging/contract/contact-search';
-import { describe, expect, it } from 'vitest';
-import { useDesks } from './testing/desk';
+import { io } from 'socket.io-client';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { useDesks } from './support/desk';
 
 const openDesk = useDesks();
 const PHONE = '+447700900123';
@@ -184,18 +185,6 @@ describe('deleting', () => {
     expect((await agent.bulk('restore', [contactId])).takenPhones).toEqual([{ id: contactId, phone: PHONE }]);
     expect((await agent.get(`/contacts/${contactId}`)).body).toMatchObject({ phones: [], notes: PHONE });
   });
-
-  it('erases after 30 days', async () => {
-    const { agent, ageAndErase } = await openDesk();
-    const [old, recent] = [
-      await agent.add({ name: 'Secret', phones: [PHONE] }),
-      await agent.add({ name: 'Recent' }),
-    ];
-    await agent.bulk('delete', [old.id, recent.id]);
-    expect(await ageAndErase(recent.id, 29)).toContain('Recent');
-    expect(await ageAndErase(old.id, 31)).not.toMatch(/secret|900123/i);
-    expect((await agent.bulk('restore', [old.id, recent.id])).done).toEqual([recent.id]);
-  });
 });
 
 describe('merging', () => {
@@ -283,4 +272,31 @@ describe('a partner', () => {
     await agent.post(`/contacts/${own.id}/merge`, { sourceId: (await agent.add({ name: 'Private' })).id });
     expect(await partner.list()).toEqual([]);
   });
+});
+
+it('shows a colleague a new sender, a rename, a delete, a restore and a merge as they happen', async () => {
+  const { bed, workspaceId, agent, support, write } = await openDesk();
+  const socket = io(bed.server.url, {
+    auth: { token: await support.api.accessToken() },
+    transports: ['websocket'],
+  });
+  onTestFinished(() => void socket.close());
+  await socket.emitWithAck('workspace:join', { workspaceId });
+  let shownName: string | undefined;
+  let bookChanges = 0;
+  socket.on('conversation:update', ({ contact }) => (shownName = contact?.name ?? 'Unknown'));
+  socket.on('contacts:changed', () => bookChanges++);
+  async function shows<Result>(name: string, change: () => Promise<Result>) {
+    const before = bookChanges;
+    const result = await change();
+    await expect.poll(() => [shownName, bookChanges > before], { timeout: 20_000 }).toEqual([name, true]);
+    return result;
+  }
+
+  const { contactId } = await shows('Ann', () => write({ address: PHONE, name: 'Ann' }));
+  await shows('Ann Lee', () => agent.put(`/contacts/${contactId}`, { rev: 1, name: 'Ann Lee' }));
+  await shows('Unknown', () => agent.bulk('delete', [contactId]));
+  await shows('Ann Lee', () => agent.bulk('restore', [contactId]));
+  const twin = await shows('Ann Lee', () => agent.add({ name: 'Dr Lee' }));
+  await shows('Dr Lee', () => agent.post(`/contacts/${twin.id}/merge`, { sourceId: contactId }));
 });

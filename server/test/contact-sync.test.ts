@@ -1,6 +1,6 @@
 import type { SyncRow } from '@staff-messaging/contract/contact-sync';
 import { expect, it } from 'vitest';
-import { useDesks, type Caller } from './testing/desk';
+import { useDesks, type Caller } from './support/desk';
 
 const openDesk = useDesks();
 
