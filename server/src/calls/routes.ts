@@ -29,7 +29,6 @@ export function callRoutes(api: Api, { db }: Context): void {
         .from(calls)
         .where(
           and(
-            eq(calls.workspaceId, workspaceId),
             seesCall(scope),
             contactId ? eq(calls.contactId, contactId) : undefined,
             last && sql`(${calls.startedAt}, ${calls.id}) < (${last[0]}, ${last[1]})`,

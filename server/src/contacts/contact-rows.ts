@@ -27,14 +27,9 @@ export function asContact(row: ContactRow): Contact {
   return { ...row, updatedAt: row.updatedAt.toISOString() };
 }
 
-/** Deleted or not. */
-export function visibleContacts(scope: Scope): SQL | undefined {
-  return and(eq(contacts.workspaceId, scope.workspaceId), seesContact(scope));
-}
-
 /** The contacts that this person may see and that are not deleted. */
 export function liveContacts(scope: Scope): SQL | undefined {
-  return and(visibleContacts(scope), isNull(contacts.deletedAt));
+  return and(seesContact(scope), isNull(contacts.deletedAt));
 }
 
 export function contactsWithIds(db: Db, ids: string[], within: SQL | undefined): Promise<ContactRow[]> {

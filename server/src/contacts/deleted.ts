@@ -4,11 +4,12 @@ import { may } from '@staff-messaging/contract/roles';
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Scope } from '../access/scope';
+import { seesContact } from '../access/visibility';
 import type { Context } from '../context';
 import type { Db } from '../db/query';
 import { defineJob } from '../jobs/job';
 import { changeBook } from './change-book';
-import { asContact, contactColumns, visibleContacts } from './contact-rows';
+import { asContact, contactColumns } from './contact-rows';
 import { hasHiddenHistory } from './history';
 import { pageFrom, readCursor } from './keyset';
 import { contacts } from './book-tables';
@@ -24,7 +25,7 @@ export function deletableBy(scope: Scope): SQL | undefined {
 /** The deleted contacts that this person may restore. To anyone else a deleted contact is simply gone. */
 export function recentlyDeleted(scope: Scope): SQL | undefined {
   return and(
-    visibleContacts(scope),
+    seesContact(scope),
     deletableBy(scope),
     not(contacts.erased),
     sql`${contacts.deletedAt} > ${restorableSince}`,

@@ -6,6 +6,7 @@ import { demand } from '../access/scope';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
 import type { Api } from '../http/api';
+import { emitTo } from '../live/emit';
 import { userRoom } from '../live/rooms';
 import { exportContacts } from './export';
 import { runImport } from './import/run-import';
@@ -39,9 +40,12 @@ export function contactFileRoutes(api: Api, ctx: Context): void {
       const bytes = await uploadedBytes(request);
       const onProgress = (done: number, total: number): void => {
         if (progressId)
-          ctx.live
-            .to(userRoom(scope.userId))
-            .emit('contacts:importing', { workspaceId, progressId, done, total });
+          emitTo(ctx, [userRoom(scope.userId)], 'contacts:importing', {
+            workspaceId,
+            progressId,
+            done,
+            total,
+          });
       };
       const report = await inTurn(runImport, ctx, scope, bytes, request.query, onProgress);
       return reply.type('application/json; charset=utf-8').send(Readable.from(report));

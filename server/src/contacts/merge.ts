@@ -4,6 +4,7 @@ import { inArray } from 'drizzle-orm';
 import type { Scope } from '../access/scope';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
+import { emitTo } from '../live/emit';
 import { memberRoom } from '../live/rooms';
 import { changeBook } from './change-book';
 import { readContact } from './contact-rows';
@@ -52,9 +53,7 @@ export async function mergeInto(
     const creatorRooms = [survivor, source].flatMap(({ createdBy }) =>
       createdBy ? memberRoom(workspaceId, createdBy) : [],
     );
-    tx.afterCommit(({ live }) => {
-      for (const room of creatorRooms) live.to(room).emit('contacts:changed', { workspaceId });
-    });
+    tx.afterCommit(() => emitTo(ctx, creatorRooms, 'contacts:changed', { workspaceId }));
     return readContact(tx, scope, id);
   });
 }
