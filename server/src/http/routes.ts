@@ -1,10 +1,26 @@
 import { attachmentRoutes, mediaLinkRoutes } from '../attachments/routes';
+import { callRoutes } from '../calls/routes';
+import { channelListRoutes } from '../channels/list-routes';
+import { contactFileRoutes } from '../contacts/file-routes';
+import { contactBookRoutes, oneContactRoutes } from '../contacts/routes';
+import { tagRoutes } from '../contacts/tag-routes';
+import { labelRoutes } from '../labels/routes';
 import { membershipCountRoutes } from '../live/routes';
 import type { Routes } from './api';
 
 /** No bearer token: each of these checks a password, code, signature or link of its own. */
 export const publicRoutes: Routes[] = [mediaLinkRoutes];
 
-export const staffRoutes: Routes[] = [attachmentRoutes, membershipCountRoutes];
+export const staffRoutes: Routes[] = [
+  attachmentRoutes,
+  membershipCountRoutes,
+  callRoutes,
+  channelListRoutes,
+  contactBookRoutes,
+  oneContactRoutes,
+  contactFileRoutes,
+  tagRoutes,
+  labelRoutes,
+];
 
 export const adminRoutes: Routes[] = [];
