@@ -44,7 +44,10 @@ export const newNumber = z
     assignedUserId: id.nullish(),
     bridgeUrl: bridgeUrl.nullish(),
   })
-  .refine((number) => number.kind === 'virtual' || !number.bridgeUrl, { path: ['bridgeUrl'], error: 'invalid' });
+  .refine((number) => number.kind === 'virtual' || !number.bridgeUrl, {
+    path: ['bridgeUrl'],
+    error: 'invalid',
+  });
 export type NewNumber = z.infer<typeof newNumber>;
 
 /** Only a virtual number has a secret. */

@@ -65,13 +65,16 @@ export const deliverMessage = defineJob<{ messageId: string }>({
   concurrency: 8,
   async run(ctx, { messageId }, { attempt, createdAt, signal }) {
     const queued = await readQueued(ctx, messageId);
-    if (!queued) return undefined;
+    if (!queued) return;
     const outcome = await attemptDelivery(ctx, queued, signal);
     if ('externalId' in outcome) return ctx.write((tx) => recordAcceptance(tx, queued, outcome.externalId));
     if ('errorCode' in outcome) return ctx.write((tx) => recordFailure(tx, queued, outcome));
 
-    ctx.log.warn({ messageId, channelId: queued.channelId, attempt, ...outcome }, 'a bridge did not take a message');
-    const againInMs = nextAttemptInMs(attempt, Date.now() - new Date(createdAt).getTime());
+    ctx.log.warn(
+      { messageId, channelId: queued.channelId, attempt, ...outcome },
+      'a bridge did not take a message',
+    );
+    const againInMs = nextAttemptInMs(attempt, Date.now() - createdAt.getTime());
     if (againInMs !== null) return { againInMs };
     return ctx.write((tx) => recordFailure(tx, queued, { errorCode: 'bridge_unreachable', refused: false }));
   },

@@ -104,11 +104,13 @@ export async function recordFailure(tx: Tx, delivery: Delivery, failure: Failure
 }
 
 /** A report whose message never turns up is for one sent some other way, or for a try since replaced. */
-export const forgetEarlyStatuses = defineJob<null>({
+export const forgetEarlyStatuses = defineJob({
   kind: 'forget-early-statuses',
   concurrency: 1,
   everyMs: 3_600_000,
   async run(ctx) {
-    await ctx.write((tx) => rows(tx, sql`delete from early_statuses where created_at < now() - interval '7 days'`));
+    await ctx.write((tx) =>
+      rows(tx, sql`delete from early_statuses where created_at < now() - interval '7 days'`),
+    );
   },
 });

@@ -1,5 +1,7 @@
 import { attachmentRoutes, mediaLinkRoutes } from '../attachments/routes';
+import { channelHookRoutes } from '../bridge/routes';
 import { callRoutes } from '../calls/routes';
+import { channelAdminRoutes } from '../channels/admin-routes';
 import { channelListRoutes } from '../channels/list-routes';
 import { contactFileRoutes } from '../contacts/file-routes';
 import { contactBookRoutes, oneContactRoutes } from '../contacts/routes';
@@ -9,7 +11,7 @@ import { membershipCountRoutes } from '../live/routes';
 import type { Routes } from './api';
 
 /** No bearer token: each of these checks a password, code, signature or link of its own. */
-export const publicRoutes: Routes[] = [mediaLinkRoutes];
+export const publicRoutes: Routes[] = [channelHookRoutes, mediaLinkRoutes];
 
 export const staffRoutes: Routes[] = [
   attachmentRoutes,
@@ -23,4 +25,4 @@ export const staffRoutes: Routes[] = [
   labelRoutes,
 ];
 
-export const adminRoutes: Routes[] = [];
+export const adminRoutes: Routes[] = [channelAdminRoutes];

@@ -1,5 +1,12 @@
 import { attachmentCleanUp } from '../attachments/clean-up';
 import { eraseDeletedContacts } from '../contacts/deleted';
+import { deliverMessage } from '../delivery/deliver';
+import { forgetEarlyStatuses } from '../delivery/statuses';
 import type { Job } from './job';
 
-export const allJobs: Job<never>[] = [attachmentCleanUp, eraseDeletedContacts];
+export const allJobs: Job<never>[] = [
+  deliverMessage,
+  forgetEarlyStatuses,
+  attachmentCleanUp,
+  eraseDeletedContacts,
+];
