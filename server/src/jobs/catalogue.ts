@@ -1,3 +1,4 @@
+import { mediaCopy } from '../attachments/inbound';
 import { attachmentCleanUp } from '../attachments/clean-up';
 import { eraseDeletedContacts } from '../contacts/deleted';
 import { deliverMessage } from '../delivery/deliver';
@@ -5,6 +6,7 @@ import { forgetEarlyStatuses } from '../delivery/statuses';
 import type { Job } from './job';
 
 export const allJobs: Job<never>[] = [
+  mediaCopy,
   deliverMessage,
   forgetEarlyStatuses,
   attachmentCleanUp,
