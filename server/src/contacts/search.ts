@@ -18,7 +18,7 @@ function occurs(within: SearchTest['within'], spelling: string): SQL {
   return sql`${contacts.searchText} like ${`%${spelling.replace(/[\\%_]/g, '\\$&')}%`}`;
 }
 
-function passing({ within, terms }: SearchTest): SQL | undefined {
+export function passing({ within, terms }: SearchTest): SQL | undefined {
   return and(...terms.map((term) => or(...term.map((spelling) => occurs(within, spelling)))));
 }
 

@@ -6,8 +6,10 @@ import { channelListRoutes } from '../channels/list-routes';
 import { contactFileRoutes } from '../contacts/file-routes';
 import { contactBookRoutes, oneContactRoutes } from '../contacts/routes';
 import { tagRoutes } from '../contacts/tag-routes';
+import { conversationRoutes } from '../conversations/routes';
 import { labelRoutes } from '../labels/routes';
 import { membershipCountRoutes } from '../live/routes';
+import { messageRoutes } from '../messages/routes';
 import type { Routes } from './api';
 
 /** No bearer token: each of these checks a password, code, signature or link of its own. */
@@ -23,6 +25,8 @@ export const staffRoutes: Routes[] = [
   contactFileRoutes,
   tagRoutes,
   labelRoutes,
+  conversationRoutes,
+  messageRoutes,
 ];
 
 export const adminRoutes: Routes[] = [channelAdminRoutes];
