@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { endProcess, endWithThisProcess } from './child';
 import { repoRoot } from './places';
+import { createDatabase } from './postgres';
 
 const KEPT_LOG_LINES = 2000;
 
@@ -89,8 +90,11 @@ export class ServerProcess {
   }
 }
 
-export async function startServer(settings?: ServerSettings): Promise<ServerProcess> {
-  const server = new ServerProcess(settings);
+/** With `TEST_DATABASE_URL`, it gets a new database there, unless the caller chose where its data goes. */
+export async function startServer(settings: ServerSettings = {}): Promise<ServerProcess> {
+  const postgres = settings.DATABASE_URL || settings.DATA_DIR ? undefined : process.env.TEST_DATABASE_URL;
+  const database: ServerSettings = postgres ? { DATABASE_URL: await createDatabase(postgres) } : {};
+  const server = new ServerProcess({ ...settings, ...database });
   try {
     await server.start();
     return server;
