@@ -17,9 +17,18 @@ export function toastSendFailure(error: unknown): void {
   toast({ kind: 'error', title: i18n.t('thread.tick.failed'), body: failureText(error) });
 }
 
-/** The outbox and the API have codes that we can word; a bridge's own are shown as they came. */
+const OWN_CODES = [
+  'gave_up',
+  'file_missing',
+  'bridge_unreachable',
+  'channel_refused',
+  'media_unprepared',
+] as const;
+
+/** The outbox, delivery and the API have codes that we can word; a bridge's own are shown as they came. */
 function reasonFor(code: string): string {
-  if (code === 'gave_up' || code === 'file_missing') return i18n.t(`thread.failure.${code}`);
+  const own = OWN_CODES.find((known) => known === code);
+  if (own) return i18n.t(`thread.failure.${own}`);
   return Object.hasOwn(errorStatus, code) ? errorText(code) : i18n.t('thread.failure.channel', { code });
 }
 
