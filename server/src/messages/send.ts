@@ -94,11 +94,6 @@ export async function requeueFailed(tx: Tx, caller: Caller, id: string): Promise
   if (requeued.length === 0) throw new ApiError('wrong_state', 'Only a failed message can be retried');
   demandOpenWindow(conversation, type);
 
-  // The inbox row shows the last message's status.
-  await rows(
-    tx,
-    sql`update conversations set rev = rev + 1 where id = ${conversationId} and last_message_id = ${id}`,
-  );
   await queueDelivery(tx, { id, conversationId, channelId: conversation.channelId });
   announceMessage(tx, id, 'message:status');
   return findMessage(tx, caller, thisMessage);
