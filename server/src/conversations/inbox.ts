@@ -1,5 +1,6 @@
 import { id, instant, type Page } from '@staff-messaging/contract/common';
 import type { InboxItem, InboxQuery, InboxTab } from '@staff-messaging/contract/conversations';
+import { limits } from '@staff-messaging/contract/limits';
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Scope } from '../access/scope';
@@ -43,12 +44,17 @@ function listed(scope: Scope, { tab, status, channelId, contactId, labelId, curs
   );
 }
 
-/** The page is cut before the joins, so that only its own rows pay for them. */
+const LARGEST_PAGE = sql.raw(String(limits.pageItems + 1));
+
+/**
+ * The page is cut before the joins, so that only its own rows pay for them. With nothing but a parameter for
+ * its limit, PostgreSQL would plan the statement afresh each time.
+ */
 function pageStatement(where: SQL, size: SQL): SQL {
   return sql`
     select ${conversationJson} as row
-    from (select c.* from conversations c where ${where} ${NEWEST_FIRST} limit ${size}) c ${conversationJoins}
-    ${NEWEST_FIRST}`;
+    from (select c.* from conversations c where ${where} ${NEWEST_FIRST} limit ${LARGEST_PAGE}) c
+    ${conversationJoins} ${NEWEST_FIRST} limit ${size}`;
 }
 
 export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<Page<InboxItem>> {
