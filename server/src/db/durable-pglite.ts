@@ -32,8 +32,7 @@ const hostSync: Extension = {
       ...options,
       preRun: [
         ...options.preRun,
-        (module: { FS: { filesystems: { NODEFS: HostFileSystem } } }): void => {
-          const host = module.FS.filesystems.NODEFS;
+        ({ NODEFS: host }: { NODEFS: HostFileSystem }): void => {
           host.stream_ops.fsync = ({ nfd, node }): number => {
             host.tryFSOperation(() =>
               nfd === undefined ? syncPath(host.realPath(node)) : fs.fsyncSync(nfd),
