@@ -1,6 +1,7 @@
 import type { InboundMessage, Sender } from '@staff-messaging/contract/bridge';
 import type { ChannelRow } from '@staff-messaging/contract/channels';
 import { sql } from 'drizzle-orm';
+import { queueMediaCopy } from '../attachments/inbound';
 import { lockBook } from '../contacts/book-writes';
 import { contactForSender } from '../contacts/sender-contact';
 import type { Tx } from '../context';
@@ -49,6 +50,7 @@ async function appendToThread(tx: Tx, channel: ReceivingChannel, hook: InboundMe
         where channel_id = ${channel.id} and direction = 'in' and external_message_id = ${hook.id})`,
   );
   if (outcome?.messageId) {
+    if (hook.media) await queueMediaCopy(tx, outcome.messageId, channel.id, hook.media);
     announceMessage(tx, outcome.messageId, 'message:new', { push: true });
   }
   return outcome !== undefined;
