@@ -11,6 +11,8 @@ export const signIns = pgTable(
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id),
+    /** Of the random part of its refresh tokens, which only the device holds. */
+    secretHash: text('secret_hash').notNull(),
     generation: integer('generation').notNull().default(1),
     /** When this generation's access token was first used. */
     generationUsedAt: instant('generation_used_at'),
@@ -42,4 +44,30 @@ export const deviceRegistrations = pgTable(
     locale: text('locale').notNull(),
   },
   (table) => [index('device_registrations_by_workspace').on(table.workspaceId, table.userId)],
+);
+
+/** One for every address that asked, with or without an account, so that both cost the same. */
+export const signInCodes = pgTable('sign_in_codes', {
+  emailKey: text('email_key').primaryKey(),
+  /** Also the id of the attempt that asked for it. */
+  id: uuid('id').notNull().unique(),
+  userId: uuid('user_id').references(() => users.id),
+  /** Null until the code is mailed. */
+  codeHash: text('code_hash'),
+  guesses: integer('guesses').notNull().default(0),
+  createdAt: createdAt(),
+});
+
+/** An attempt has a row for each limit that it counts against, until it succeeds or the row expires. */
+export const signInAttempts = pgTable(
+  'sign_in_attempts',
+  {
+    attemptId: uuid('attempt_id').notNull(),
+    limitKey: text('limit_key').notNull(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.attemptId, table.limitKey] }),
+    index('sign_in_attempts_by_limit').on(table.limitKey, table.expiresAt),
+  ],
 );

@@ -1,4 +1,4 @@
-import { boolean, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
 import { createdAt, instant, primaryId } from '../db/columns';
 
 /** A deleted account keeps only its id and `deletedAt`. */

@@ -1,0 +1,32 @@
+import { createTransport } from 'nodemailer';
+import { isLoopback, type Settings } from '../settings';
+
+const PATIENCE_MS = 15_000;
+
+export function canMail(settings: Settings): boolean {
+  return settings.SMTP_URL !== undefined;
+}
+
+export async function sendMail(
+  { SMTP_URL: url, MAIL_FROM: from }: Settings,
+  to: string,
+  { subject, body }: { subject: string; body: string },
+): Promise<void> {
+  if (!url) throw new Error('SMTP_URL is not set.');
+  const transport = createTransport({
+    url,
+    // Otherwise anyone on the path could strip STARTTLS from the greeting and read the mail.
+    requireTLS: !isLoopback(new URL(url).hostname),
+    connectionTimeout: PATIENCE_MS,
+    greetingTimeout: PATIENCE_MS,
+    socketTimeout: PATIENCE_MS,
+  });
+  await transport.sendMail({
+    from,
+    // As an object, so that nothing in it is read as a list or a comment.
+    to: { name: '', address: to },
+    subject,
+    text: body,
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  });
+}
