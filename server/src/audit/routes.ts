@@ -29,7 +29,12 @@ export function adminAuditRoutes(api: Api, ctx: Context): void {
             and ${matching(sql`a.workspace_id`, workspaceId)} and ${matching(sql`a.action`, action)}
           order by a.id desc limit ${limit + 1}`,
       );
-      return pageFrom(found, limit, (entry) => entry, (entry) => [entry.id]);
+      return pageFrom(
+        found,
+        limit,
+        (entry) => entry,
+        (entry) => [entry.id],
+      );
     },
   );
 }

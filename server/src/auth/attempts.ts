@@ -51,7 +51,10 @@ export async function countAttempt(
   by: { emailKey: string; networkAddress: string },
 ): Promise<string> {
   const subjects = { account: by.emailKey, network: networkOf(by.networkAddress) };
-  const limits = limitsOf[kind].map((limit) => ({ ...limit, key: limitKey(kind, limit, subjects[limit.per]) }));
+  const limits = limitsOf[kind].map((limit) => ({
+    ...limit,
+    key: limitKey(kind, limit, subjects[limit.per]),
+  }));
   const attemptId = randomUUID();
   await rows(
     tx,

@@ -66,16 +66,25 @@ export function signInByCode(
   return writeOrRefuse(ctx, async (tx) => {
     const attemptId = await countAttempt(tx, 'codeGuess', { ...origin, emailKey: key });
     // The account is locked before its code, in the order that changing the account takes them.
-    const [account] = await rows<{ id: string }>(tx, sql`select id from users where email = ${email} for share`);
+    const [account] = await rows<{ id: string }>(
+      tx,
+      sql`select id from users where email = ${email} for share`,
+    );
     const [issued] = await tx
       .update(signInCodes)
       .set({ guesses: sql`guesses + 1` })
       .where(sql`email_key = ${key} and guesses < ${GUESSES_PER_CODE} and ${codeIsFresh}`)
       .returning();
     const right = issued !== undefined && issued.codeHash === hashOfCode(ctx, issued.id, code);
-    const outcome = right && (await openSignIn(ctx, tx, attempt, sql`id = ${issued.userId} and email = ${email}`));
+    const outcome =
+      right && (await openSignIn(ctx, tx, attempt, sql`id = ${issued.userId} and email = ${email}`));
     if (!outcome)
-      return refuseSignIn(tx, attempt, account?.id, new ApiError('invalid_code', 'That code is wrong or has expired.'));
+      return refuseSignIn(
+        tx,
+        attempt,
+        account?.id,
+        new ApiError('invalid_code', 'That code is wrong or has expired.'),
+      );
     await tx.delete(signInCodes).where(eq(signInCodes.emailKey, key));
     if (!(outcome instanceof ApiError)) await uncountAttempts(tx, [attemptId, issued.id]);
     return outcome;

@@ -27,9 +27,15 @@ export function signInByPassword(
     const right = await passwordMatches(hash, password);
 
     return writeOrRefuse(ctx, async (tx) => {
-      const outcome = right && (await openSignIn(ctx, tx, attempt, sql`email = ${email} and password_hash = ${hash}`));
+      const outcome =
+        right && (await openSignIn(ctx, tx, attempt, sql`email = ${email} and password_hash = ${hash}`));
       if (!outcome)
-        return refuseSignIn(tx, attempt, account?.id, new ApiError('invalid_credentials', 'Wrong e-mail or password.'));
+        return refuseSignIn(
+          tx,
+          attempt,
+          account?.id,
+          new ApiError('invalid_credentials', 'Wrong e-mail or password.'),
+        );
       if (!(outcome instanceof ApiError)) await uncountAttempts(tx, [attemptId]);
       return outcome;
     });

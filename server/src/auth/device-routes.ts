@@ -47,7 +47,11 @@ export function deviceRoutes(api: Api, ctx: Context): void {
     async ({ caller, body }, reply) => {
       const { userId } = caller.scope(body.workspaceId);
       await ctx.write(async (tx) => {
-        const [signIn] = await tx.select().from(signIns).where(eq(signIns.id, caller.signInId)).for('key share');
+        const [signIn] = await tx
+          .select()
+          .from(signIns)
+          .where(eq(signIns.id, caller.signInId))
+          .for('key share');
         if (!signIn) throw new ApiError('access_revoked', 'This sign-in has been ended.');
         await tx
           .insert(deviceRegistrations)

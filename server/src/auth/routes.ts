@@ -19,7 +19,10 @@ export function signInRoutes(api: Api, ctx: Context): void {
   api.get(
     '/auth/options',
     { schema: { summary: 'What the sign-in screen offers', response: { 200: signInOptions } } },
-    () => ({ emailCode: canMail(ctx.settings), customerServiceUrl: ctx.settings.CUSTOMER_SERVICE_URL ?? null }),
+    () => ({
+      emailCode: canMail(ctx.settings),
+      customerServiceUrl: ctx.settings.CUSTOMER_SERVICE_URL ?? null,
+    }),
   );
 
   api.post(
@@ -47,7 +50,13 @@ export function signInRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/auth/refresh',
-    { schema: { summary: 'Exchange a refresh token for new tokens', body: refreshRequest, response: { 200: tokenPair } } },
+    {
+      schema: {
+        summary: 'Exchange a refresh token for new tokens',
+        body: refreshRequest,
+        response: { 200: tokenPair },
+      },
+    },
     (request) => refreshSignIn(ctx, byUser(request), request.body.refreshToken),
   );
 

@@ -9,7 +9,13 @@ import { endSockets } from '../live/announce';
 import { signInRoom } from '../live/rooms';
 import { profile } from '../users/profile';
 import { users } from '../users/tables';
-import { hashOfSecret, newSecret, readRefreshToken, writeRefreshToken, type RefreshToken } from './refresh-token';
+import {
+  hashOfSecret,
+  newSecret,
+  readRefreshToken,
+  writeRefreshToken,
+  type RefreshToken,
+} from './refresh-token';
 import { signIns } from './tables';
 
 /** A sign-in expires after this long without a refresh. */
@@ -66,7 +72,11 @@ export async function openSignIn(
   attempt: SignInAttempt,
   proven: SQL,
 ): Promise<SignedIn | ApiError | null> {
-  const [found] = await tx.select({ user: profile, disabled: users.disabled }).from(users).where(proven).for('share');
+  const [found] = await tx
+    .select({ user: profile, disabled: users.disabled })
+    .from(users)
+    .where(proven)
+    .for('share');
   if (!found) return null;
   const { user } = found;
   if (found.disabled) {

@@ -24,5 +24,10 @@ export async function sortedPage<Item>(db: Db, list: SQL, { cursor, limit }: Pag
     sql`select to_jsonb(list) - 'sort_key' as item, sort_key as key from (${list}) list
       where sort_key > ${after} order by sort_key limit ${limit + 1}`,
   );
-  return pageFrom(found, limit, (row) => row.item, (row) => [row.key]);
+  return pageFrom(
+    found,
+    limit,
+    (row) => row.item,
+    (row) => [row.key],
+  );
 }

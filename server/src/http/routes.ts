@@ -1,4 +1,7 @@
 import { attachmentRoutes, mediaLinkRoutes } from '../attachments/routes';
+import { adminAuditRoutes } from '../audit/routes';
+import { deviceRoutes } from '../auth/device-routes';
+import { signInRoutes } from '../auth/routes';
 import { channelHookRoutes } from '../bridge/routes';
 import { callRoutes } from '../calls/routes';
 import { channelAdminRoutes } from '../channels/admin-routes';
@@ -10,12 +13,18 @@ import { conversationRoutes } from '../conversations/routes';
 import { labelRoutes } from '../labels/routes';
 import { membershipCountRoutes } from '../live/routes';
 import { messageRoutes } from '../messages/routes';
+import { adminUserRoutes, profileRoutes } from '../users/routes';
+import { adminTeamRoutes, adminWorkspaceRoutes } from '../workspaces/admin-routes';
+import { teamRoutes } from '../workspaces/routes';
 import type { Routes } from './api';
 
 /** No bearer token: each of these checks a password, code, signature or link of its own. */
-export const publicRoutes: Routes[] = [channelHookRoutes, mediaLinkRoutes];
+export const publicRoutes: Routes[] = [signInRoutes, channelHookRoutes, mediaLinkRoutes];
 
 export const staffRoutes: Routes[] = [
+  profileRoutes,
+  deviceRoutes,
+  teamRoutes,
   attachmentRoutes,
   membershipCountRoutes,
   callRoutes,
@@ -29,4 +38,10 @@ export const staffRoutes: Routes[] = [
   messageRoutes,
 ];
 
-export const adminRoutes: Routes[] = [channelAdminRoutes];
+export const adminRoutes: Routes[] = [
+  adminWorkspaceRoutes,
+  adminTeamRoutes,
+  adminUserRoutes,
+  adminAuditRoutes,
+  channelAdminRoutes,
+];

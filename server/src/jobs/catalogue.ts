@@ -1,11 +1,17 @@
 import { mediaCopy } from '../attachments/inbound';
 import { attachmentCleanUp } from '../attachments/clean-up';
+import { trimAuditTrail } from '../audit/trail';
+import { mailSignInCode } from '../auth/by-code';
+import { sweepSignIns } from '../auth/sweep';
 import { eraseDeletedContacts } from '../contacts/deleted';
 import { deliverMessage } from '../delivery/deliver';
 import { forgetEarlyStatuses } from '../delivery/statuses';
 import type { Job } from './job';
 
 export const allJobs: Job<never>[] = [
+  mailSignInCode,
+  sweepSignIns,
+  trimAuditTrail,
   mediaCopy,
   deliverMessage,
   forgetEarlyStatuses,

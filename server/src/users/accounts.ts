@@ -37,7 +37,11 @@ function refuseTakenEmail(error: unknown): never {
   });
 }
 
-export async function createAccount(ctx: Context, origin: Origin, { password, ...fields }: NewAccount): Promise<Account> {
+export async function createAccount(
+  ctx: Context,
+  origin: Origin,
+  { password, ...fields }: NewAccount,
+): Promise<Account> {
   const passwordHash = password && (await hashPassword(password));
   const id = randomUUID();
   return ctx
@@ -64,7 +68,10 @@ export async function changeAccount(
       const before = await lockAccount(tx, userId);
       const changed = Object.keys(change);
       if (changed.length === 0) return before;
-      await tx.update(users).set({ ...fields, passwordHash }).where(eq(users.id, userId));
+      await tx
+        .update(users)
+        .set({ ...fields, passwordHash })
+        .where(eq(users.id, userId));
       const after = await lockAccount(tx, userId);
       if (password || after.disabled || after.email !== before.email) await signOutEverywhere(tx, userId);
       if (password || change.disabled === false) await liftAccountLimits(tx, emailKey(ctx, after.email));

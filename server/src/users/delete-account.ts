@@ -20,7 +20,10 @@ async function handBackWork(tx: Tx, userId: string): Promise<void> {
     .set({ assigneeId: null, rev: sql`rev + 1` })
     .where(eq(conversations.assigneeId, userId))
     .returning({ id: conversations.id });
-  announceConversations(tx, unassigned.map(({ id }) => id));
+  announceConversations(
+    tx,
+    unassigned.map(({ id }) => id),
+  );
   const freed = await tx
     .update(phoneNumbers)
     .set({ assignedUserId: null })
@@ -38,7 +41,10 @@ export async function deleteAccount(tx: Tx, origin: Origin, userId: string): Pro
   await tx.delete(quickReplies).where(eq(quickReplies.ownerUserId, userId));
   await handBackWork(tx, userId);
   // Phones replace a cached message only with a higher revision.
-  await tx.update(messages).set({ rev: sql`rev + 1` }).where(eq(messages.senderUserId, userId));
+  await tx
+    .update(messages)
+    .set({ rev: sql`rev + 1` })
+    .where(eq(messages.senderUserId, userId));
   await tx
     .update(users)
     .set({
@@ -54,5 +60,8 @@ export async function deleteAccount(tx: Tx, origin: Origin, userId: string): Pro
     })
     .where(eq(users.id, userId));
   await audit(tx, origin, 'account_deleted', { userId });
-  await tx.update(auditEntries).set({ networkAddress: null }).where(sql`user_id = ${userId} and actor = 'user'`);
+  await tx
+    .update(auditEntries)
+    .set({ networkAddress: null })
+    .where(sql`user_id = ${userId} and actor = 'user'`);
 }

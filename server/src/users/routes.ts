@@ -1,5 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { account, accountChange, accountsQuery, newAccount, type Account } from '@staff-messaging/contract/admin';
+import {
+  account,
+  accountChange,
+  accountsQuery,
+  newAccount,
+  type Account,
+} from '@staff-messaging/contract/admin';
 import { idParams, pageOf } from '@staff-messaging/contract/common';
 import { profileChange, user } from '@staff-messaging/contract/users';
 import { audit, byAdministrator, byUser } from '../audit/trail';
@@ -30,7 +36,13 @@ export function profileRoutes(api: Api, ctx: Context): void {
 export function adminUserRoutes(api: Api, ctx: Context): void {
   api.get(
     '/admin/users',
-    { schema: { summary: 'List accounts by name', querystring: accountsQuery, response: { 200: pageOf(account) } } },
+    {
+      schema: {
+        summary: 'List accounts by name',
+        querystring: accountsQuery,
+        response: { 200: pageOf(account) },
+      },
+    },
     ({ query }) =>
       sortedPage<Account>(
         ctx.db,
@@ -43,7 +55,8 @@ export function adminUserRoutes(api: Api, ctx: Context): void {
   api.post(
     '/admin/users',
     { schema: { summary: 'Create an account', body: newAccount, response: { 201: account } } },
-    async (request, reply) => reply.code(201).send(await createAccount(ctx, byAdministrator(request), request.body)),
+    async (request, reply) =>
+      reply.code(201).send(await createAccount(ctx, byAdministrator(request), request.body)),
   );
 
   api.patch(

@@ -22,22 +22,42 @@ import { changeWorkspace, createWorkspace, workspaceColumns } from './workspaces
 export function adminWorkspaceRoutes(api: Api, ctx: Context): void {
   api.get(
     '/admin/workspaces',
-    { schema: { summary: 'List workspaces by name', querystring: pageQuery, response: { 200: pageOf(workspace) } } },
+    {
+      schema: {
+        summary: 'List workspaces by name',
+        querystring: pageQuery,
+        response: { 200: pageOf(workspace) },
+      },
+    },
     ({ query }) =>
-      sortedPage<Workspace>(ctx.db, sql`select ${workspaceColumns}, ${byName(sql`name`, sql`id`)} from workspaces`, query),
+      sortedPage<Workspace>(
+        ctx.db,
+        sql`select ${workspaceColumns}, ${byName(sql`name`, sql`id`)} from workspaces`,
+        query,
+      ),
   );
 
   api.post(
     '/admin/workspaces',
     { schema: { summary: 'Create a workspace', body: newWorkspace, response: { 201: workspace } } },
     async (request, reply) =>
-      reply.code(201).send(await ctx.write((tx) => createWorkspace(tx, byAdministrator(request), request.body))),
+      reply
+        .code(201)
+        .send(await ctx.write((tx) => createWorkspace(tx, byAdministrator(request), request.body))),
   );
 
   api.patch(
     '/admin/workspaces/:id',
-    { schema: { summary: 'Change a workspace', params: idParams, body: workspaceChange, response: { 200: workspace } } },
-    (request) => ctx.write((tx) => changeWorkspace(tx, byAdministrator(request), request.params.id, request.body)),
+    {
+      schema: {
+        summary: 'Change a workspace',
+        params: idParams,
+        body: workspaceChange,
+        response: { 200: workspace },
+      },
+    },
+    (request) =>
+      ctx.write((tx) => changeWorkspace(tx, byAdministrator(request), request.params.id, request.body)),
   );
 
   api.get(
@@ -54,7 +74,13 @@ export function adminWorkspaceRoutes(api: Api, ctx: Context): void {
 
   api.put(
     '/admin/memberships',
-    { schema: { summary: 'Grant, change or end a membership', body: membershipGrant, response: { 200: membershipGrant } } },
+    {
+      schema: {
+        summary: 'Grant, change or end a membership',
+        body: membershipGrant,
+        response: { 200: membershipGrant },
+      },
+    },
     (request) => ctx.write((tx) => setMembership(tx, byAdministrator(request), request.body)),
   );
 }
@@ -76,11 +102,16 @@ export function adminTeamRoutes(api: Api, ctx: Context): void {
   api.patch(
     '/admin/teams/:id',
     { schema: { summary: 'Rename a team', params: idParams, body: teamChange, response: { 200: team } } },
-    (request) => ctx.write((tx) => renameTeam(tx, byAdministrator(request), request.params.id, request.body.name)),
+    (request) =>
+      ctx.write((tx) => renameTeam(tx, byAdministrator(request), request.params.id, request.body.name)),
   );
 
-  api.delete('/admin/teams/:id', { schema: { summary: 'Delete a team', params: idParams } }, async (request, reply) => {
-    await ctx.write((tx) => deleteTeam(tx, byAdministrator(request), request.params.id));
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/admin/teams/:id',
+    { schema: { summary: 'Delete a team', params: idParams } },
+    async (request, reply) => {
+      await ctx.write((tx) => deleteTeam(tx, byAdministrator(request), request.params.id));
+      return reply.code(204).send();
+    },
+  );
 }

@@ -14,7 +14,11 @@ import { users } from '../users/tables';
 import { memberships, teams } from './tables';
 import { badReference, checkWorkspaceId } from './workspaces';
 
-export async function setMembership(tx: Tx, origin: Origin, asked: MembershipGrant): Promise<MembershipGrant> {
+export async function setMembership(
+  tx: Tx,
+  origin: Origin,
+  asked: MembershipGrant,
+): Promise<MembershipGrant> {
   const { userId, workspaceId, ...rest } = asked;
   const terms = { ...rest, teamIds: [...new Set(asked.teamIds)].sort() };
   // The locks keep the account and the teams from being deleted in between.

@@ -59,7 +59,14 @@ export async function deleteTeam(tx: Tx, origin: Origin, teamId: string): Promis
     .set({ teamId: null, rev: sql`rev + 1` })
     .where(eq(conversations.teamId, teamId))
     .returning({ id: conversations.id });
-  announceMemberships(tx, workspaceId, members.map(({ userId }) => userId));
-  announceConversations(tx, released.map(({ id }) => id));
+  announceMemberships(
+    tx,
+    workspaceId,
+    members.map(({ userId }) => userId),
+  );
+  announceConversations(
+    tx,
+    released.map(({ id }) => id),
+  );
   announceList(tx, workspaceId, 'teammates');
 }

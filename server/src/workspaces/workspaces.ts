@@ -13,7 +13,9 @@ export const workspaceColumns = sql`id, name, timezone, country,
   partners_see_all_contacts as "partnersSeeAllContacts"`;
 
 async function findWorkspace(tx: Tx, workspaceId: string): Promise<Workspace | undefined> {
-  return (await rows<Workspace>(tx, sql`select ${workspaceColumns} from workspaces where id = ${workspaceId}`))[0];
+  return (
+    await rows<Workspace>(tx, sql`select ${workspaceColumns} from workspaces where id = ${workspaceId}`)
+  )[0];
 }
 
 export function badReference(field: string): ApiError {
