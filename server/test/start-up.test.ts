@@ -70,9 +70,16 @@ test('malformed requests get an error that names the cause', async () => {
     return { status: reply.status, ...(await reply.json()).error };
   };
   const fields = { timezone: 'Europe/London', country: 'GB' };
-  expect(await post('{')).toMatchObject({ status: 400, code: 'invalid_request', message: expect.stringContaining('JSON') });
+  expect(await post('{')).toMatchObject({
+    status: 400,
+    code: 'invalid_request',
+    message: expect.stringContaining('JSON'),
+  });
   expect(await post(JSON.stringify(fields))).toMatchObject({ status: 400, fields: { name: 'required' } });
-  expect(await post(JSON.stringify({ ...fields, name: 'a\0b' }))).toMatchObject({ status: 400, message: expect.stringContaining('NUL') });
+  expect(await post(JSON.stringify({ ...fields, name: 'a\0b' }))).toMatchObject({
+    status: 400,
+    message: expect.stringContaining('NUL'),
+  });
   expect(await post(`"${'x'.repeat(1_048_576)}"`)).toMatchObject({ status: 413, code: 'too_large' });
 });
 

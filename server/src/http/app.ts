@@ -2,7 +2,7 @@ import { hash, timingSafeEqual } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import { limits } from '@staff-messaging/contract/limits';
@@ -31,7 +31,7 @@ function createFastify({ settings, log }: Context): FastifyInstance {
     https,
     loggerInstance: log,
     // Fastify's own lines hold the address, and with it search words and signed links.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: TLS_PROXY ?? false,
     bodyLimit: limits.jsonBodyBytes,
     routerOptions: { maxParamLength: 1000 },
