@@ -1,33 +1,27 @@
-import { channel } from '@staff-messaging/contract/channels';
-import { id, pageOf, workspaceQuery } from '@staff-messaging/contract/common';
-import { template } from '@staff-messaging/contract/templates';
-import { phoneNumber } from '@staff-messaging/contract/workspaces';
-import { and, eq, getTableColumns, or } from 'drizzle-orm';
+import { channel, type ChannelRow } from '@staff-messaging/contract/channels';
+import { id, pageOf, pageQuery } from '@staff-messaging/contract/common';
+import { template, type Template } from '@staff-messaging/contract/templates';
+import { phoneNumber, type PhoneNumber } from '@staff-messaging/contract/workspaces';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { byName, matching, sortedPage } from '../db/sorted-page';
 import type { Api } from '../http/api';
-import { channels, phoneNumbers, templates } from './tables';
 
-const templateQuery = workspaceQuery.extend({ channelId: id.optional() });
+const querystring = pageQuery.extend({ workspaceId: id });
+const templateQuery = querystring.extend({ channelId: id.optional() });
 
-/** Short lists that come whole. Columns are named one by one, which keeps bridge addresses and secrets out. */
+/** Columns are named one by one, which keeps bridge addresses and secrets out. */
 export function channelListRoutes(api: Api, { db }: Context): void {
   api.get(
     '/channels',
-    {
-      schema: {
-        summary: "List a workspace's channels",
-        querystring: workspaceQuery,
-        response: { 200: pageOf(channel) },
-      },
-    },
-    async ({ caller, query }) => {
-      const { id, workspaceId, type, externalId, displayName } = channels;
-      const items = await db
-        .select({ id, workspaceId, type, externalId, displayName })
-        .from(channels)
-        .where(eq(workspaceId, caller.scope(query.workspaceId).workspaceId))
-        .orderBy(displayName, id);
-      return { items, nextCursor: null };
+    { schema: { summary: "List a workspace's channels", querystring, response: { 200: pageOf(channel) } } },
+    ({ caller, query }) => {
+      const { workspaceId } = caller.scope(query.workspaceId);
+      const list = sql`
+      select id, workspace_id as "workspaceId", type, external_id as "externalId", display_name as "displayName",
+        ${byName(sql`display_name`, sql`id`)}
+      from channels where workspace_id = ${workspaceId}`;
+      return sortedPage<ChannelRow>(db, list, query);
     },
   );
 
@@ -40,20 +34,13 @@ export function channelListRoutes(api: Api, { db }: Context): void {
         response: { 200: pageOf(template) },
       },
     },
-    async ({ caller, query }) => {
+    ({ caller, query }) => {
       const { workspaceId } = caller.scope(query.workspaceId);
-      const items = await db
-        .select(getTableColumns(templates))
-        .from(templates)
-        .innerJoin(channels, eq(channels.id, templates.channelId))
-        .where(
-          and(
-            eq(channels.workspaceId, workspaceId),
-            query.channelId ? eq(channels.id, query.channelId) : undefined,
-          ),
-        )
-        .orderBy(templates.name, templates.language, templates.id);
-      return { items, nextCursor: null };
+      const list = sql`
+      select t.id, t.channel_id as "channelId", t.name, t.language, t.body, ${byName(sql`t.name`, sql`t.id`)}
+      from templates t join channels on channels.id = t.channel_id
+      where channels.workspace_id = ${workspaceId} and ${matching(sql`t.channel_id`, query.channelId)}`;
+      return sortedPage<Template>(db, list, query);
     },
   );
 
@@ -62,21 +49,17 @@ export function channelListRoutes(api: Api, { db }: Context): void {
     {
       schema: {
         summary: "List the virtual numbers, and the caller's own personal ones",
-        querystring: workspaceQuery,
+        querystring,
         response: { 200: pageOf(phoneNumber) },
       },
     },
-    async ({ caller, query }) => {
-      const scope = caller.scope(query.workspaceId);
-      const { id, workspaceId, e164, kind, assignedUserId } = phoneNumbers;
-      const items = await db
-        .select({ id, workspaceId, e164, kind, assignedUserId })
-        .from(phoneNumbers)
-        .where(
-          and(eq(workspaceId, scope.workspaceId), or(eq(kind, 'virtual'), eq(assignedUserId, scope.userId))),
-        )
-        .orderBy(e164);
-      return { items, nextCursor: null };
+    ({ caller, query }) => {
+      const { workspaceId, userId } = caller.scope(query.workspaceId);
+      const list = sql`
+      select id, workspace_id as "workspaceId", e164, kind, assigned_user_id as "assignedUserId",
+        ${byName(sql`e164`, sql`id`)}
+      from phone_numbers where workspace_id = ${workspaceId} and (kind = 'virtual' or assigned_user_id = ${userId})`;
+      return sortedPage<PhoneNumber>(db, list, query);
     },
   );
 }

@@ -1,10 +1,12 @@
-import { idParams, pageOf, workspaceQuery } from '@staff-messaging/contract/common';
-import { label, labelFields, newLabel } from '@staff-messaging/contract/labels';
-import { eq, sql } from 'drizzle-orm';
+import { id, idParams, pageOf, pageQuery } from '@staff-messaging/contract/common';
+import { label, labelFields, newLabel, type Label } from '@staff-messaging/contract/labels';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { byName, sortedPage } from '../db/sorted-page';
 import type { Api } from '../http/api';
 import { addLabel, changeLabel, dropLabel } from './changes';
-import { labels } from './tables';
+
+const labelQuery = pageQuery.extend({ workspaceId: id });
 
 export function labelRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -12,18 +14,16 @@ export function labelRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: "List a workspace's labels",
-        querystring: workspaceQuery,
+        querystring: labelQuery,
         response: { 200: pageOf(label) },
       },
     },
-    async ({ caller, query }) => {
+    ({ caller, query }) => {
       const { workspaceId } = caller.scope(query.workspaceId);
-      const items = await ctx.db
-        .select()
-        .from(labels)
-        .where(eq(labels.workspaceId, workspaceId))
-        .orderBy(sql`lower(${labels.name})`);
-      return { items, nextCursor: null };
+      const list = sql`
+        select id, workspace_id as "workspaceId", name, color, ${byName(sql`name`, sql`id`)}
+        from labels where workspace_id = ${workspaceId}`;
+      return sortedPage<Label>(ctx.db, list, query);
     },
   );
   api.post(
