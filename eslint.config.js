@@ -5,7 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'app/test/**', '**/testing/**', '**/__mocks__/**'];
+const tests = ['**/*.test.{ts,tsx}', 'e2e/**', '{app,server}/test/**', '**/testing/**', '**/__mocks__/**'];
 
 // Browsers and Jest have all of these, so nothing but a phone would notice.
 const hermesGaps = [
