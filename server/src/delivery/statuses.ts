@@ -31,6 +31,17 @@ async function findSent(tx: Tx, channelId: string, externalId: string): Promise<
   return found?.id;
 }
 
+/** The inbox shows the last message's tick, so that conversation's row has changed too. */
+async function showStatus(tx: Tx, messageId: string): Promise<void> {
+  await rows(
+    tx,
+    sql`
+      update conversations c set rev = c.rev + 1 from messages m
+      where m.id = ${messageId} and c.id = m.conversation_id and c.last_message_id = m.id`,
+  );
+  announceMessage(tx, messageId, 'message:status');
+}
+
 /** True if the report was a step forward. */
 async function advance(tx: Tx, messageId: string, { status, errorCode }: Report): Promise<boolean> {
   const refused = status === 'failed';
@@ -57,7 +68,7 @@ export async function recordStatus(tx: Tx, channelId: string, report: StatusRepo
         on conflict do nothing`,
     );
   } else if (await advance(tx, messageId, report)) {
-    announceMessage(tx, messageId, 'message:status');
+    await showStatus(tx, messageId);
   }
 }
 
@@ -82,7 +93,7 @@ export async function recordAcceptance(tx: Tx, delivery: Delivery, externalId: s
       returning status, error_code as "errorCode"`,
   );
   for (const report of early) await advance(tx, messageId, report);
-  announceMessage(tx, messageId, 'message:status');
+  await showStatus(tx, messageId);
 }
 
 export interface Failure {
@@ -100,7 +111,7 @@ export async function recordFailure(tx: Tx, delivery: Delivery, failure: Failure
       where id = ${delivery.messageId} and delivery_id = ${delivery.deliveryId} and status = 'queued'
       returning id`,
   );
-  if (failed.length > 0) announceMessage(tx, delivery.messageId, 'message:status');
+  if (failed.length > 0) await showStatus(tx, delivery.messageId);
 }
 
 /** A report whose message never turns up is for one sent some other way, or for a try since replaced. */
