@@ -186,4 +186,15 @@ test('a conversation is started once, with the contact’s own address, and the 
 
   await bridge.write('+551187654321', 'Oi');
   expect(await maya.api.inbox()).toMatchObject([{ contactId: contact.id, lastMessage: { seq: 1 } }]);
+
+  await maya.api.delete(`/contacts/${contact.id}`);
+  const { id: contactId } = await maya.api.post<{ id: string }>('/contacts', {
+    workspaceId,
+    name: 'Beatriz',
+    phones: [address],
+  });
+  expect(await (await start(maya, { contactId })).json()).toMatchObject({
+    contact: { name: 'Beatriz' },
+    lastMessage: { body: 'Oi' },
+  });
 });

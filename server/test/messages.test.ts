@@ -101,15 +101,43 @@ test('acceptance 3: after 25 hours only the channel’s own template goes, fille
   });
 });
 
-test('a repeat is answered with the first message after the window has closed', async () => {
-  const { id: workspaceId, bridge, maya, send } = await danaWrote(2 * REPLY_WINDOW_MS);
+test('the window closes on an unanswered message: a repeat still gets it, and a retry keeps its id', async () => {
+  const { bridge, maya, conversationId, send } = await danaWrote(2 * REPLY_WINDOW_MS);
+  const stored = async () =>
+    (await maya.api.thread(conversationId)).find(({ direction }) => direction === 'out');
   const clientId = randomUUID();
+  bridge.behave({ fault: { status: 503 } });
   await bridge.write(dana, { text: 'Late', sentAt: new Date(Date.now() - REPLY_WINDOW_MS + 5000) });
-  const first = await send(maya, { clientId });
-  expect(first).toMatchObject({ status: 201, body: { workspaceId } });
+  const { id } = (await send(maya, { clientId })).body;
+  await expect.poll(stored, PATIENCE).toMatchObject({ status: 'failed', errorCode: 'reply_window_closed' });
 
-  await expect.poll(async () => (await send(maya)).status, { ...PATIENCE, interval: 500 }).toBe(422);
-  expect(await send(maya, { clientId })).toMatchObject({ status: 200, body: { id: first.body.id } });
+  expect(await send(maya, { clientId })).toMatchObject({ status: 200, body: { id } });
+  expect((await maya.api.send('POST', `/messages/${id}/retry`)).status).toBe(422);
+  expect(await stored()).toMatchObject({ status: 'failed' });
+
+  bridge.behave({ fault: null });
+  await bridge.write(dana, 'Still there?');
+  await maya.api.post(`/messages/${id}/retry`);
+  await expect.poll(stored, PATIENCE).toMatchObject({ status: 'sent' });
+  expect(new Set(bridge.attempts.all.map(({ message }) => message.id)).size).toBe(1);
+});
+
+test('text that the database can’t hold is no server error', async () => {
+  const { id: workspaceId, channel, maya, send } = await danaWrote();
+  const { id } = await bed.admin.createTemplate({
+    channelId: channel.id,
+    name: 'hi',
+    language: 'en',
+    body: 'Hi {{1}}',
+  });
+  for (const text of ['a\0b', 'a\ud83d', '\ufdfa'.repeat(1000)]) {
+    expect((await send(maya, { body: text })).status).toBeLessThan(500);
+    expect((await send(maya, { type: 'template', template: { id, values: [text] } })).status).toBeLessThan(
+      500,
+    );
+    const query = new URLSearchParams({ workspaceId, q: text.slice(0, 200) });
+    expect((await maya.api.send('GET', `/conversations?${query}`)).status).toBeLessThan(500);
+  }
 });
 
 test('a refused message is retried once, under a new id', async () => {
@@ -122,6 +150,6 @@ test('a refused message is retried once, under a new id', async () => {
   const retries = await Promise.all([1, 2].map(() => maya.api.send('POST', `/messages/${id}/retry`)));
   expect(retries.map(({ status }) => status).sort()).toEqual([200, 409]);
   await expect.poll(latest, PATIENCE).toMatchObject({ id, seq: 2, status: 'sent', errorCode: null });
-  expect(new Set(bridge.attempts.all.map((attempt) => attempt.id)).size).toBe(2);
+  expect(new Set(bridge.attempts.all.map(({ message }) => message.id)).size).toBe(2);
   expect(bridge.arrivals.all).toHaveLength(1);
 });

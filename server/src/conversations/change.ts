@@ -9,7 +9,7 @@ import { conversationWhere, findConversation, lockConversation } from './find';
 import { holdReferences } from './references';
 import { conversations } from './tables';
 
-const NEXT_REV = sql`${conversations.rev} + 1`;
+export const NEXT_REV = sql`${conversations.rev} + 1`;
 
 /** Answers with the new row even when the change has put it out of the caller's sight. */
 export async function changeConversation(

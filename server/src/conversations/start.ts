@@ -7,8 +7,9 @@ import { channels } from '../channels/tables';
 import { contacts } from '../contacts/book-tables';
 import type { Tx } from '../context';
 import { ApiError } from '../errors';
-import { announceConversations } from '../live/announce';
+import { announceContacts, announceConversations } from '../live/announce';
 import { addressKey } from './address';
+import { NEXT_REV } from './change';
 import { conversationWhere } from './find';
 import { badReference } from './references';
 import { conversations } from './tables';
@@ -21,6 +22,14 @@ interface Reachable {
 /** A web visitor can't be written to first. */
 function addressesOn(channelType: ChannelKind, { phones, email }: Reachable): string[] {
   return { external_chat: phones, sms: phones, email: email ? [email] : [], web: [] }[channelType];
+}
+
+/** The address's last contact was deleted, so its history passes to the contact that has it now. */
+async function relink(tx: Tx, { id, workspaceId }: Conversation, contactId: string): Promise<Conversation> {
+  await tx.update(conversations).set({ contactId, rev: NEXT_REV }).where(eq(conversations.id, id));
+  announceConversations(tx, [id]);
+  announceContacts(tx, workspaceId, [contactId]);
+  return (await conversationWhere(tx, sql`c.id = ${id}`))!;
 }
 
 export async function openConversation(
@@ -59,6 +68,9 @@ export async function openConversation(
   if (!own && conversation?.contactId !== contactId) throw badReference('address');
   if (!conversation) throw new ApiError('forbidden', 'Someone else has the conversation with this address');
 
+  if (conversation.contact === null) {
+    return { conversation: await relink(tx, conversation, contactId), created: false };
+  }
   const created = inserted.length > 0;
   if (created) announceConversations(tx, [conversation.id]);
   return { conversation, created };

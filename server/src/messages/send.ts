@@ -3,6 +3,7 @@ import { replyWindowLeftMs } from '@staff-messaging/contract/reply-window';
 import { eq, sql } from 'drizzle-orm';
 import type { Caller } from '../access/scope';
 import type { Tx } from '../context';
+import { NEXT_REV } from '../conversations/change';
 import { lockConversation, type LockedConversation } from '../conversations/find';
 import { conversations } from '../conversations/tables';
 import { rows } from '../db/query';
@@ -64,7 +65,7 @@ export async function storeReply(
         lastMessageId: stored.id,
         lastMessageAt: sql`greatest(${conversations.lastMessageAt}, now())`,
         assigneeId: assigneeId ?? caller.userId,
-        rev: sql`${conversations.rev} + 1`,
+        rev: NEXT_REV,
       })
       .where(eq(conversations.id, conversationId));
     await queueDelivery(tx, { id: stored.id, conversationId, channelId });
