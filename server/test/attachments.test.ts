@@ -91,6 +91,16 @@ describe('attachments', { timeout: 90_000 }, () => {
     expect((await arrivalAt(other)).bytes.includes('OpusHead')).toBe(true);
   });
 
+  test('a channel that takes MP3 gets MP3', async () => {
+    const { channel, bridge, members } = await bed.createWorkspace({ members: { ana: 'agent' } });
+    await bed.admin.patch(`/admin/channels/${channel.id}`, { voiceFormat: 'mp3' });
+    await bridge.write('dana', 'Hello');
+    const { api } = members.ana;
+    await api.replyWithMedia((await api.conversationWith('dana')).id, 'voice', tone(1));
+    const { media, bytes } = await bridge.arrivals.waitFor(({ kind }) => kind === 'voice');
+    expect([media.mime, bytes.toString('latin1', 0, 3)]).toEqual(['audio/mpeg', 'ID3']);
+  });
+
   test('a customer’s note that can’t be converted arrives as a file, and lost media says so', async () => {
     const conversation = await newConversation();
     const media = { kind: 'voice', mime: 'audio/ogg', fileName: 'note.ogg' } as const;

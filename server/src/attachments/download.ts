@@ -4,6 +4,7 @@ import parseRange from 'range-parser';
 import type { Context } from '../context';
 import { ApiError, notFound } from '../errors';
 import type { StoredFile } from './renditions';
+import { countSpentBuffer } from './spent-buffers';
 import type { ByteRange } from './storage/file-store';
 import { storeOf } from './workshop';
 
@@ -38,6 +39,8 @@ export async function sendFile(
   const range = rangeAsked(request, reply, size);
   const bytes = await store.read(storageKey, range);
   if (!bytes) throw notFound('attachment');
+  // Paused first, or listening would start the flow before the reply is attached.
+  bytes.pause().on('data', countSpentBuffer);
   if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
   return reply
     .headers({

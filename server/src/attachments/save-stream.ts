@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { countSpentBuffer } from './spent-buffers';
 
 /** Writes a stream to a file and returns its size, or null as soon as it passes `maxBytes`. */
 export async function saveStream(source: Readable, path: string, maxBytes: number): Promise<number | null> {
@@ -10,6 +11,7 @@ export async function saveStream(source: Readable, path: string, maxBytes: numbe
       bytes += chunk.length;
       if (bytes > maxBytes) return;
       yield chunk;
+      countSpentBuffer(chunk);
     }
   }
   await pipeline(capped, createWriteStream(path));
