@@ -15,11 +15,16 @@ beforeAll(async () => {
 afterAll(() => bed.close());
 
 /** Reads two at a time, to cross the edges of pages. */
-async function everyItem<Item = Record<string, unknown>>(api: ApiClient, path: string, query = {}): Promise<Item[]> {
+async function everyItem<Item = Record<string, unknown>>(
+  api: ApiClient,
+  path: string,
+  query = {},
+): Promise<Item[]> {
   const { items, nextCursor: cursor } = await api.get<Page<Item>>(path, { ...query, limit: 2 });
   return cursor ? [...items, ...(await everyItem<Item>(api, path, { ...query, cursor }))] : items;
 }
-const trailOf = async (userId: string) => (await everyItem<AuditEntry>(bed.admin, '/admin/audit', { userId })).reverse();
+const trailOf = async (userId: string) =>
+  (await everyItem<AuditEntry>(bed.admin, '/admin/audit', { userId })).reverse();
 
 test('a sign-in revoked from another device loses its socket and its push', async () => {
   const { id: workspaceId, members, bridge } = await bed.createWorkspace({ members: { maya: 'agent' } });
@@ -27,12 +32,20 @@ test('a sign-in revoked from another device loses its socket and its push', asyn
   const tablet = await signInAt(url, members.maya, { name: 'Tablet', platform: 'android' });
   const [lost, kept] = [await listenAt(url, phone.accessToken), await listenAt(url, tablet.accessToken)];
   for (const { api } of [phone, tablet, tablet])
-    await api.put('/devices/current/push', { workspaceId, platform: 'ios', pushHandle: randomUUID(), locale: 'en' });
+    await api.put('/devices/current/push', {
+      workspaceId,
+      platform: 'ios',
+      pushHandle: randomUUID(),
+      locale: 'en',
+    });
   await bridge.write(DANA, 'One');
   await eventually(() => expect(lost.heard('push')).toHaveLength(1));
 
   const devices = await everyItem(tablet.api, '/devices');
-  expect(devices).toMatchObject([{ name: 'Phone', current: false }, { name: 'Tablet', current: true }]);
+  expect(devices).toMatchObject([
+    { name: 'Phone', current: false },
+    { name: 'Tablet', current: true },
+  ]);
   await tablet.api.delete(`/devices/${devices[0]!.id}`);
   await bridge.write(DANA, 'Two');
   await eventually(() => expect([lost.socket.connected, kept.heard('push').length]).toEqual([false, 2]));
@@ -64,22 +77,32 @@ test.each([
 test('no sign-in outlives a password change that it raced', async () => {
   const maya = await bed.createAccount('Maya');
   const racing = () => Array.from({ length: 4 }, () => frontDoor(url).login(maya));
-  const [early, change, late] = [racing(), bed.admin.changeUser(maya.id, { password: 'a new password' }), racing()];
+  const [early, change, late] = [
+    racing(),
+    bed.admin.changeUser(maya.id, { password: 'a new password' }),
+    racing(),
+  ];
   await change;
   for (const { body } of await Promise.all([...early, ...late]))
-    if (body.refreshToken) expect((await frontDoor(url).refresh(body.refreshToken)).outcome).toBe('access_revoked');
+    if (body.refreshToken)
+      expect((await frontDoor(url).refresh(body.refreshToken)).outcome).toBe('access_revoked');
     else expect(body.error.code).toBe('invalid_credentials');
 });
 
 test('a change of team, contact book or membership counts at the next request, and reaches the socket', async () => {
-  const { id: workspaceId, members, bridge } = await bed.createWorkspace({ members: { omar: 'support', priya: 'partner' } });
+  const {
+    id: workspaceId,
+    members,
+    bridge,
+  } = await bed.createWorkspace({ members: { omar: 'support', priya: 'partner' } });
   const { omar, priya } = members;
   const team = await bed.admin.createTeam({ workspaceId, name: 'Returns' });
   await bridge.write(DANA, 'Hello');
   const { id } = await omar.api.conversationWith(DANA);
   await omar.api.changeConversation(id, { teamId: team.id });
   const { heard, join } = await listenAt(url, await priya.api.accessToken(), workspaceId);
-  const told = (news: object) => eventually(() => expect(heard('membership:update').at(-1)).toMatchObject(news));
+  const told = (news: object) =>
+    eventually(() => expect(heard('membership:update').at(-1)).toMatchObject(news));
   const grant = { workspaceId, userId: priya.id, role: 'partner' } as const;
   const contacts = () => everyItem(priya.api, '/contacts', { workspaceId });
 
@@ -104,7 +127,9 @@ test('a change of team, contact book or membership counts at the next request, a
 });
 
 test('colleagues see a new name and availability', async () => {
-  const { id: workspaceId, members } = await bed.createWorkspace({ members: { maya: 'agent', omar: 'support' } });
+  const { id: workspaceId, members } = await bed.createWorkspace({
+    members: { maya: 'agent', omar: 'support' },
+  });
   const { maya, omar } = members;
   const watcher = await listenAt(url, await omar.api.accessToken(), workspaceId);
   const { socket } = await listenAt(url, await maya.api.accessToken());
@@ -121,27 +146,55 @@ test('colleagues see a new name and availability', async () => {
 });
 
 test('acceptance 12: a deleted account cannot sign in, and its messages stay without its name', async () => {
-  const { id: workspaceId, members, bridge } = await bed.createWorkspace({ members: { maya: 'agent', omar: 'support' } });
+  const {
+    id: workspaceId,
+    members,
+    bridge,
+  } = await bed.createWorkspace({ members: { maya: 'agent', omar: 'support' } });
   const { maya, omar } = members;
-  await bed.admin.createNumber({ workspaceId, e164: '+447700900555', kind: 'personal', assignedUserId: maya.id });
+  await bed.admin.createNumber({
+    workspaceId,
+    e164: '+447700900555',
+    kind: 'personal',
+    assignedUserId: maya.id,
+  });
   await bridge.write(DANA, 'Hello');
   const { id } = await maya.api.conversationWith(DANA);
   await maya.api.reply(id, 'On its way');
   const phone = await signInAt(url, maya);
-  const [own, colleague] = [await listenAt(url, phone.accessToken), await listenAt(url, await omar.api.accessToken(), workspaceId)];
+  const [own, colleague] = [
+    await listenAt(url, phone.accessToken),
+    await listenAt(url, await omar.api.accessToken(), workspaceId),
+  ];
   await phone.api.delete('/me');
 
   expect((await frontDoor(url).login(maya)).outcome).toBe('invalid_credentials');
   expect((await frontDoor(url).refresh(phone.refreshToken)).outcome).toBe('access_revoked');
   await eventually(() => expect(own.socket.connected).toBe(false));
-  await eventually(() => expect(colleague.heard('conversation:update').at(-1)).toMatchObject({ id, assigneeId: null }));
-  expect((await omar.api.thread(id))[0]).toMatchObject({ body: 'On its way', senderUserId: maya.id, senderName: null });
-  expect(await everyItem(bed.admin, '/admin/memberships', { workspaceId })).toMatchObject([{ userId: omar.id }]);
-  expect(await everyItem(omar.api, '/numbers', { workspaceId })).not.toContainEqual(expect.objectContaining({ assignedUserId: maya.id }));
-  expect((await trailOf(maya.id)).at(-1)).toMatchObject({ action: 'account_deleted', email: null, networkAddress: null });
+  await eventually(() =>
+    expect(colleague.heard('conversation:update').at(-1)).toMatchObject({ id, assigneeId: null }),
+  );
+  expect((await omar.api.thread(id))[0]).toMatchObject({
+    body: 'On its way',
+    senderUserId: maya.id,
+    senderName: null,
+  });
+  expect(await everyItem(bed.admin, '/admin/memberships', { workspaceId })).toMatchObject([
+    { userId: omar.id },
+  ]);
+  expect(await everyItem(omar.api, '/numbers', { workspaceId })).not.toContainEqual(
+    expect.objectContaining({ assignedUserId: maya.id }),
+  );
+  expect((await trailOf(maya.id)).at(-1)).toMatchObject({
+    action: 'account_deleted',
+    email: null,
+    networkAddress: null,
+  });
 
   await expect(bed.admin.changeUser(maya.id, { disabled: false })).rejects.toThrow('404');
-  await expect(bed.admin.setMembership({ workspaceId, userId: maya.id, role: 'agent' })).rejects.toThrow('422');
+  await expect(bed.admin.setMembership({ workspaceId, userId: maya.id, role: 'agent' })).rejects.toThrow(
+    '422',
+  );
   expect((await bed.createAccount('Maya', { email: maya.email })).id).not.toBe(maya.id);
 });
 
@@ -165,28 +218,61 @@ test('the audit trail has sign-ins, failures and access changes, and believes no
 
 test('the administrator’s lists page through namesakes, and no character is a wildcard', async () => {
   const { id: workspaceId } = await bed.createWorkspace();
-  const namesakes = await Promise.all(Array.from({ length: 5 }, () => bed.createAccount('100% Ålvar', { password: undefined })));
+  const namesakes = await Promise.all(
+    Array.from({ length: 5 }, () => bed.createAccount('100% Ålvar', { password: undefined })),
+  );
   const found = await everyItem(bed.admin, '/admin/users', { q: '% Ål' });
   expect(found.map(({ id }) => id)).toEqual(namesakes.map(({ id }) => id).sort());
-  expect(Object.keys(found[0]!).sort()).toEqual(['createdAt', 'disabled', 'displayName', 'email', 'hasPassword', 'id', 'locale']);
+  expect(Object.keys(found[0]!).sort()).toEqual([
+    'createdAt',
+    'disabled',
+    'displayName',
+    'email',
+    'hasPassword',
+    'id',
+    'locale',
+  ]);
   expect(await everyItem(bed.admin, '/admin/users', { q: '1%r' })).toEqual([]);
-  expect(await everyItem(bed.admin, '/admin/workspaces')).toContainEqual(expect.objectContaining({ id: workspaceId }));
+  expect(await everyItem(bed.admin, '/admin/workspaces')).toContainEqual(
+    expect.objectContaining({ id: workspaceId }),
+  );
 
-  const [first] = await Promise.all(['a', 'B', 'c'].map((name) => bed.admin.createTeam({ workspaceId, name })));
+  const [first] = await Promise.all(
+    ['a', 'B', 'c'].map((name) => bed.admin.createTeam({ workspaceId, name })),
+  );
   await bed.admin.patch(`/admin/teams/${first!.id}`, { name: 'D' });
-  expect((await everyItem(bed.admin, '/admin/teams', { workspaceId })).map(({ name }) => name)).toEqual(['B', 'c', 'D']);
+  expect((await everyItem(bed.admin, '/admin/teams', { workspaceId })).map(({ name }) => name)).toEqual([
+    'B',
+    'c',
+    'D',
+  ]);
 });
 
 test('the administrator’s mistakes are refused by field', async () => {
-  const [here, there] = [await bed.createWorkspace({ members: { maya: 'agent' } }), await bed.createWorkspace()];
+  const [here, there] = [
+    await bed.createWorkspace({ members: { maya: 'agent' } }),
+    await bed.createWorkspace(),
+  ];
   const { id: userId, email } = here.members.maya;
   const foreignTeam = await bed.admin.createTeam({ workspaceId: there.id, name: 'Theirs' });
   const mistakes: [string, string, object | undefined, number, string[]][] = [
-    ['POST', '/admin/workspaces', { name: ' ', timezone: 'Mars/Base', country: 'XX' }, 400, ['name', 'timezone', 'country']],
+    [
+      'POST',
+      '/admin/workspaces',
+      { name: ' ', timezone: 'Mars/Base', country: 'XX' },
+      400,
+      ['name', 'timezone', 'country'],
+    ],
     ['POST', '/admin/users', { email: email.toUpperCase(), displayName: 'Twin' }, 409, ['email']],
     ['PATCH', `/admin/users/${userId}`, { password: 'short' }, 400, ['password']],
     ['POST', '/admin/teams', { workspaceId: randomUUID(), name: 'Lost' }, 422, ['workspaceId']],
-    ['PUT', '/admin/memberships', { userId, workspaceId: here.id, role: 'agent', teamIds: [foreignTeam.id] }, 422, ['teamIds']],
+    [
+      'PUT',
+      '/admin/memberships',
+      { userId, workspaceId: here.id, role: 'agent', teamIds: [foreignTeam.id] },
+      422,
+      ['teamIds'],
+    ],
     ['GET', '/admin/audit?cursor=nonsense', undefined, 400, ['cursor']],
   ];
   for (const [method, path, body, status, fields] of mistakes) {

@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { startTestbed, type Testbed } from '@staff-messaging/testbed';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { eventually, frontDoor, holding, listenAt, mailedCode, otherThan, signInAt, tally } from './support/people';
+import {
+  eventually,
+  frontDoor,
+  holding,
+  listenAt,
+  mailedCode,
+  otherThan,
+  signInAt,
+  tally,
+} from './support/people';
 
 let bed: Testbed;
 let door: ReturnType<typeof frontDoor>;
@@ -16,25 +25,38 @@ const stranger = () => ({ email: `${randomUUID()}@example.com`, password: 'not t
 describe('by password', () => {
   test('ignores case and spaces in the address, and how an accent was typed', async () => {
     const maya = await bed.createAccount('Maya', { password: 'caf\u00e9 au lait' });
-    const { body } = await door.login({ email: ` ${maya.email.toUpperCase()} `, password: 'cafe\u0301 au lait' });
+    const { body } = await door.login({
+      email: ` ${maya.email.toUpperCase()} `,
+      password: 'cafe\u0301 au lait',
+    });
     expect(body.user).toEqual((await holding(bed.server.url, body.accessToken).ask('GET', '/me')).body);
     expect(body.user).toMatchObject({ id: maya.id, email: maya.email });
-    expect(await bed.admin.get('/auth/options')).toEqual({ emailCode: true, customerServiceUrl: 'https://example.com/help' });
+    expect(await bed.admin.get('/auth/options')).toEqual({
+      emailCode: true,
+      customerServiceUrl: 'https://example.com/help',
+    });
   });
 
   test('answers alike for an unknown, a passwordless and a disabled account, until the password is right', async () => {
-    const [maya, omar] = [await bed.createAccount('Maya'), await bed.createAccount('Omar', { password: undefined })];
+    const [maya, omar] = [
+      await bed.createAccount('Maya'),
+      await bed.createAccount('Omar', { password: undefined }),
+    ];
     await bed.admin.changeUser(maya.id, { disabled: true });
     const unknown = await door.login(stranger());
     expect([unknown.status, unknown.outcome]).toEqual([401, 'invalid_credentials']);
-    for (const { email } of [maya, omar]) expect((await door.login({ ...stranger(), email })).text).toBe(unknown.text);
+    for (const { email } of [maya, omar])
+      expect((await door.login({ ...stranger(), email })).text).toBe(unknown.text);
     expect((await door.login(maya)).outcome).toBe('account_disabled');
   });
 
   test('judges ten of many parallel guesses, account or not, and leaves the code open', async () => {
     const maya = await bed.createAccount('Maya');
     for (const { email } of [maya, stranger()])
-      expect(await tally(25, () => door.login({ email, password: 'a guess' }))).toEqual({ invalid_credentials: 10, rate_limited: 15 });
+      expect(await tally(25, () => door.login({ email, password: 'a guess' }))).toEqual({
+        invalid_credentials: 10,
+        rate_limited: 15,
+      });
     const { status, body, headers } = await door.login(maya);
     expect(status).toBe(429);
     expect(body.error.retryAfterSec).toBeGreaterThan(600);
@@ -79,7 +101,10 @@ describe('by e-mail code', () => {
 
   test('a locked code leaves the password open', async () => {
     const maya = await bed.createAccount('Maya');
-    expect(await tally(25, () => door.otp(maya.email, '123456'))).toEqual({ invalid_code: 10, rate_limited: 15 });
+    expect(await tally(25, () => door.otp(maya.email, '123456'))).toEqual({
+      invalid_code: 10,
+      rate_limited: 15,
+    });
     expect((await door.login(maya)).status).toBe(200);
   });
 
@@ -97,13 +122,17 @@ describe('by e-mail code', () => {
     await door.otp(maya.email);
     const [code, { email }] = [await mailedCode(bed, maya.email), stranger()];
     await bed.admin.patch(`/admin/users/${maya.id}`, { email });
-    for (const address of [maya.email, email]) expect((await door.otp(address, code)).outcome).toBe('invalid_code');
+    for (const address of [maya.email, email])
+      expect((await door.otp(address, code)).outcome).toBe('invalid_code');
   });
 });
 
 test('a network gets 200 failures, with a whole IPv6 /64 as one, whatever it claims in front of the proxy', async () => {
   const from = (address: string) => frontDoor(bed.server.url, address).otp(stranger().email, '123456');
-  expect(await tally(210, (index) => from(`192.0.2.${index}, 2001:db8::${index}`))).toEqual({ invalid_code: 200, rate_limited: 10 });
+  expect(await tally(210, (index) => from(`192.0.2.${index}, 2001:db8::${index}`))).toEqual({
+    invalid_code: 200,
+    rate_limited: 10,
+  });
   expect((await from('2001:db8:0:1::1')).outcome).toBe('invalid_code');
 });
 
@@ -111,7 +140,8 @@ describe('refresh tokens', () => {
   test('ten refreshes together, or one whose reply was lost, get the same successor', async () => {
     const { refreshToken } = await signInAt(bed.server.url, await bed.createAccount('Maya'));
     const replies = await Promise.all(Array.from({ length: 10 }, () => door.refresh(refreshToken)));
-    for (const { body } of replies) expect((await holding(bed.server.url, body.accessToken).ask('GET', '/me')).status).toBe(200);
+    for (const { body } of replies)
+      expect((await holding(bed.server.url, body.accessToken).ask('GET', '/me')).status).toBe(200);
     replies.push(await door.refresh(refreshToken));
     const successors = new Set(replies.map(({ body }) => body.refreshToken));
     expect(successors.size).toBe(1);
@@ -145,6 +175,8 @@ describe('refresh tokens', () => {
     const maya = await bed.createAccount('Maya');
     const [phone, tablet] = [await signInAt(bed.server.url, maya), await signInAt(bed.server.url, maya)];
     expect(await tally(2, () => door.logout(phone.refreshToken))).toEqual({ 204: 2 });
-    expect([(await phone.ask('GET', '/me')).status, (await tablet.ask('GET', '/me')).status]).toEqual([401, 200]);
+    expect([(await phone.ask('GET', '/me')).status, (await tablet.ask('GET', '/me')).status]).toEqual([
+      401, 200,
+    ]);
   });
 });

@@ -9,7 +9,7 @@ export const steps = ({ inWorkspace: query, workspaceId, contactId: id, taggedCo
   'GET /contacts/{id}': { id, ...hidden },
   'PUT /contacts/{id}': { id, body: { name: 'Renamed', rev: 1 }, ...hidden },
   'DELETE /contacts/{id}': { id, ...hidden },
-  'POST /contacts/{id}/merge': { id, body: { sourceId: taggedContactId }, partner: 403, outsider: 404 },
+  'POST /contacts/{id}/merge': { id, body: { sourceId: taggedContactId }, ...hidden },
   'POST /contacts/import': { query, ...staffOnly },
   'GET /contacts/export': { query: `${query}&format=csv`, ...staffOnly },
   'GET /tags': { query, ...membersOnly },

@@ -13,7 +13,9 @@ const steps: Steps = {};
 beforeAll(async () => {
   bed = await startTestbed();
   scene = await setScene(bed);
-  const { paths } = await bed.admin.get<{ paths: Record<string, Record<string, { tags?: string[] }>> }>('/docs/json');
+  const { paths } = await bed.admin.get<{ paths: Record<string, Record<string, { tags?: string[] }>> }>(
+    '/docs/json',
+  );
   routes = Object.entries(paths).flatMap(([address, operations]) =>
     Object.entries(operations).map(([verb, { tags }]) => {
       const [method, path] = [verb.toUpperCase(), address.replace(/^\/api/, '')];
@@ -29,7 +31,10 @@ const inGroup = (wanted: string) => routes.filter(({ group }) => group === wante
 const namesOf = (some: typeof routes) => some.map(({ name }) => name).sort();
 
 test('every route is known: add a new one to a .steps.ts file in this folder', () => {
-  const listed = (open: boolean) => Object.keys(steps).filter((name) => 'guardedBy' in steps[name]! === open).sort();
+  const listed = (open: boolean) =>
+    Object.keys(steps)
+      .filter((name) => 'guardedBy' in steps[name]! === open)
+      .sort();
   expect(listed(false)).toEqual(namesOf(inGroup('staff')));
   expect(listed(true)).toEqual(namesOf(inGroup('public')));
   expect(namesOf(inGroup('admin'))).toEqual(namesOf(routes.filter(({ path }) => path.startsWith('/admin/'))));
@@ -49,11 +54,15 @@ test('a guarded route refuses no token, and a token of the other kind', async ()
 test('neither a partner nor an outsider reads or changes what is not theirs', async () => {
   const owned = () =>
     Promise.all(
-      ['/tags', '/labels', `/contacts/${scene.contactId}`, `/conversations/${scene.conversationId}`].map(async (path) => {
-        // The delivery of the scene's own message moves these.
-        const { rev, lastMessage, ...rest } = await scene.support.api.get<Record<string, unknown>>(path + scene.inWorkspace);
-        return rest;
-      }),
+      ['/tags', '/labels', `/contacts/${scene.contactId}`, `/conversations/${scene.conversationId}`].map(
+        async (path) => {
+          // The delivery of the scene's own message moves these.
+          const { rev, lastMessage, ...rest } = await scene.support.api.get<Record<string, unknown>>(
+            path + scene.inWorkspace,
+          );
+          return rest;
+        },
+      ),
     );
   const before = await owned();
   const walk = inGroup('staff')
@@ -70,7 +79,12 @@ test('neither a partner nor an outsider reads or changes what is not theirs', as
       expect.soft(status, `${name} as ${who}: ${text.slice(0, 200)}`).toBe(expected[who]);
       const asked = address + JSON.stringify(body);
       const secrets = [HIDDEN, scene.address, ...scene.hiddenIds.filter((each) => !asked.includes(each))];
-      expect.soft(secrets.filter((secret) => text.includes(secret)), `${name} as ${who}`).toEqual([]);
+      expect
+        .soft(
+          secrets.filter((secret) => text.includes(secret)),
+          `${name} as ${who}`,
+        )
+        .toEqual([]);
     }
   expect(await owned()).toEqual(before);
 });

@@ -12,7 +12,13 @@ export async function answerTo(request: ReturnType<ApiClient['send']> | Promise<
   const reply = await request;
   const text = await reply.text();
   const body = reply.headers.get('content-type')?.includes('json') ? JSON.parse(text) : undefined;
-  return { status: reply.status, outcome: body?.error?.code ?? reply.status, headers: reply.headers, text, body };
+  return {
+    status: reply.status,
+    outcome: body?.error?.code ?? reply.status,
+    headers: reply.headers,
+    text,
+    body,
+  };
 }
 
 /** The routes that need no token, asked directly or as a proxy would for someone at `forwardedFor`. */
@@ -21,12 +27,16 @@ export function frontDoor(serverUrl: string, forwardedFor?: string) {
     answerTo(
       fetch(`${serverUrl}/api/auth/${path}`, {
         method: 'POST',
-        headers: { 'content-type': 'application/json', ...(forwardedFor && { 'x-forwarded-for': forwardedFor }) },
+        headers: {
+          'content-type': 'application/json',
+          ...(forwardedFor && { 'x-forwarded-for': forwardedFor }),
+        },
         body: JSON.stringify(body),
       }),
     );
   return {
-    login: ({ email, password }: Credentials, device?: DeviceLabel) => post('login', { email, password, device }),
+    login: ({ email, password }: Credentials, device?: DeviceLabel) =>
+      post('login', { email, password, device }),
     otp: (email: string, code?: string) => post('otp', { email, code }),
     refresh: (refreshToken: string) => post('refresh', { refreshToken }),
     logout: (refreshToken: string) => post('logout', { refreshToken }),
@@ -35,7 +45,10 @@ export function frontDoor(serverUrl: string, forwardedFor?: string) {
 
 export function holding(serverUrl: string, token: string) {
   const api = new ApiClient(serverUrl, async () => token);
-  return { api, ask: (method: string, path: string, body?: object) => answerTo(api.send(method, path, body)) };
+  return {
+    api,
+    ask: (method: string, path: string, body?: object) => answerTo(api.send(method, path, body)),
+  };
 }
 
 export async function signInAt(serverUrl: string, account: Credentials, device?: DeviceLabel) {
@@ -45,7 +58,12 @@ export async function signInAt(serverUrl: string, account: Credentials, device?:
 
 /** A socket that keeps every event, and closes with the test. */
 export async function listenAt(serverUrl: string, token: string, workspaceId?: string) {
-  const socket = io(serverUrl, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+  const socket = io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+  });
   onTestFinished(() => void socket.disconnect());
   const events: { name: string; payload: Record<string, unknown> }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
