@@ -54,7 +54,7 @@ export async function loadCaller(ctx: Context, { signInId, generation }: AccessC
             from memberships mb join workspaces w on w.id = mb.workspace_id
             where mb.user_id = s.user_id and mb.active) as scopes
         from sign_ins s join users u on u.id = s.user_id
-        where s.id = ${signInId} and s.revoked_at is null and not u.disabled and u.deleted_at is null`,
+        where s.id = ${signInId} and not u.disabled and u.deleted_at is null`,
   );
   if (!found) throw new ApiError('unauthenticated', 'This sign-in has ended.');
   if (found.firstUse) {

@@ -22,7 +22,6 @@ export const signIns = pgTable(
     lastUsedAt: instant('last_used_at')
       .notNull()
       .default(sql`now()`),
-    revokedAt: instant('revoked_at'),
   },
   (table) => [index('sign_ins_by_user').on(table.userId)],
 );

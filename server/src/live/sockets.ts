@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import type { Socket } from 'socket.io';
 import { z } from 'zod';
 import { workspaceQuery } from '@staff-messaging/contract/common';
@@ -7,8 +6,7 @@ import { availability } from '@staff-messaging/contract/users';
 import { authenticate, loadCaller, type Caller } from '../access/scope';
 import type { Context } from '../context';
 import { asApiError } from '../http/error-reply';
-import { users } from '../users/tables';
-import { announceList } from './announce';
+import { changeProfile } from '../users/profile';
 import { memberRoom, signInRoom, userRoom } from './rooms';
 
 const MAX_WAITING_REQUESTS = 50;
@@ -49,12 +47,9 @@ function serve(ctx: Context, socket: Socket<ClientEvents, ServerEvents>, signedI
     }),
   );
   socket.on('presence:set', (request, acknowledge) =>
-    answer(acknowledge, ({ scopes }) =>
-      ctx.write(async (tx) => {
-        await tx.update(users).set(presence.parse(request)).where(eq(users.id, userId));
-        for (const { workspaceId } of scopes) announceList(tx, workspaceId, 'teammates');
-      }),
-    ),
+    answer(acknowledge, async () => {
+      await ctx.write((tx) => changeProfile(tx, userId, presence.parse(request)));
+    }),
   );
 }
 
