@@ -97,6 +97,10 @@ export const auditAction = z.enum([
   'team_created',
   'team_renamed',
   'team_deleted',
+  'channel_created',
+  'channel_changed',
+  'template_created',
+  'number_created',
 ]);
 export type AuditAction = z.infer<typeof auditAction>;
 

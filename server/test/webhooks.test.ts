@@ -219,4 +219,11 @@ test('setting up shows a secret once, and refuses unknown references and repeats
   expect(await statusOf('/admin/numbers', number)).toBe(409);
   const personal = await bed.admin.createNumber({ ...number, e164: '+447700900002', kind: 'personal' });
   expect(personal).not.toHaveProperty('secret');
+
+  expect(await bed.admin.get('/admin/audit', { workspaceId, action: 'channel_changed' })).toMatchObject({
+    items: [
+      { details: { fields: [] } },
+      { details: { channelId: channel.id, fields: ['displayName', 'voiceFormat'] } },
+    ],
+  });
 });

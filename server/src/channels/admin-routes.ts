@@ -9,6 +9,7 @@ import {
 } from '@staff-messaging/contract/admin-channels';
 import { idParams } from '@staff-messaging/contract/common';
 import { template } from '@staff-messaging/contract/templates';
+import { byAdministrator } from '../audit/trail';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { addChannel, addNumber, addTemplate, changeChannel } from './set-up';
@@ -23,7 +24,8 @@ export function channelAdminRoutes(api: Api, ctx: Context): void {
         response: { 201: createdChannel },
       },
     },
-    async ({ body }, reply) => reply.code(201).send(await ctx.write((tx) => addChannel(tx, body))),
+    async (request, reply) =>
+      reply.code(201).send(await ctx.write((tx) => addChannel(tx, byAdministrator(request), request.body))),
   );
 
   api.patch(
@@ -36,13 +38,15 @@ export function channelAdminRoutes(api: Api, ctx: Context): void {
         response: { 200: adminChannel },
       },
     },
-    ({ params, body }) => ctx.write((tx) => changeChannel(tx, params.id, body)),
+    (request) =>
+      ctx.write((tx) => changeChannel(tx, byAdministrator(request), request.params.id, request.body)),
   );
 
   api.post(
     '/admin/templates',
     { schema: { summary: 'List an approved template', body: newTemplate, response: { 201: template } } },
-    async ({ body }, reply) => reply.code(201).send(await ctx.write((tx) => addTemplate(tx, body))),
+    async (request, reply) =>
+      reply.code(201).send(await ctx.write((tx) => addTemplate(tx, byAdministrator(request), request.body))),
   );
 
   api.post(
@@ -54,6 +58,7 @@ export function channelAdminRoutes(api: Api, ctx: Context): void {
         response: { 201: createdNumber },
       },
     },
-    async ({ body }, reply) => reply.code(201).send(await ctx.write((tx) => addNumber(tx, body))),
+    async (request, reply) =>
+      reply.code(201).send(await ctx.write((tx) => addNumber(tx, byAdministrator(request), request.body))),
   );
 }
