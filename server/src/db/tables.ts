@@ -1,4 +1,4 @@
-import { bigserial, customType, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { bigserial, customType, pgTable, text } from 'drizzle-orm/pg-core';
 import { createdAt } from './columns';
 
 export const serverKeys = pgTable('server_keys', {
