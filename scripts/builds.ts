@@ -16,12 +16,6 @@ interface Build {
 
 const builds = {
   server: { title: 'the server', workspace: 'server', script: 'build', product: 'server/dist/cli.js' },
-  console: {
-    title: 'the console',
-    workspace: 'console',
-    script: 'build',
-    product: 'console/dist/index.html',
-  },
   web: { title: 'the web app', workspace: 'app', script: 'build:web', product: 'app/dist/web/index.html' },
 } satisfies Record<string, Build>;
 export type BuildName = keyof typeof builds;
@@ -54,7 +48,7 @@ export async function build(name: BuildName, onStart?: () => void): Promise<Outc
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp()) return { ok: true, output: '' };
 
   onStart?.();
-  const outcome = await shell(`npm run ${script} -w ${workspace} --if-present`);
+  const outcome = await shell(`npm run ${script} -w ${workspace}`);
   mkdirSync(STAMPS, { recursive: true });
   writeFileSync(stampFile, outcome.ok ? stamp() : '');
   return outcome;

@@ -51,9 +51,8 @@ const typedFolders = [...workspaces, 'standin/src/page', 'scripts'].filter((fold
 /** In the order in which they start: the longest chains first. */
 export const steps: Step[] = [
   { name: 'build:server', quick: true, run: () => build('server') },
-  { name: 'build:console', run: () => build('console') },
   { name: 'build:web', run: () => build('web') },
-  { name: 'e2e', needs: ['build:server', 'build:console', 'build:web'], run: browserTests },
+  { name: 'e2e', needs: ['build:server', 'build:web'], run: browserTests },
   {
     name: 'server:pglite',
     needs: ['build:server'],

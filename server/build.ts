@@ -14,9 +14,7 @@ const { outputFiles } = await build({
   format: 'esm',
   target: 'node20',
   // The contract is TypeScript source, so it goes into the bundle; Node loads everything else.
-  external: [...Object.keys(manifest.dependencies), 'libphonenumber-js'].filter(
-    (name) => !name.startsWith('@staff-messaging/'),
-  ),
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@staff-messaging/')),
   write: false,
 });
 
