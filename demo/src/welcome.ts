@@ -16,7 +16,7 @@ Staff Messaging is running.
 
   App        ${server.url}/
   Stand-in   ${standin.url}/   (play a customer; sign-in codes arrive in its mailbox)
-  Console    ${server.url}/console/   (token: ${server.adminToken})
+  API        ${server.url}/api/docs   (admin token: ${server.adminToken})
 
 Demo accounts, all invented. Password: ${password}
 
