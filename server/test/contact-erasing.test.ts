@@ -1,23 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
-import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
 import type { SyncPage } from '@staff-messaging/contract/contact-sync';
 import type { Contact } from '@staff-messaging/contract/contacts';
-import { startTestbed } from '@staff-messaging/testbed';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
+import { startAgeingTestbed } from './support/ageing';
 
 it('erases a deleted contact after 30 days, and not before', async () => {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'erasing-'));
-  const bed = await startTestbed({ DATA_DIR, DATABASE_URL: '' });
-  onTestFinished(() => bed.close().then(() => rmSync(DATA_DIR, { recursive: true })));
-  async function whileStopped(statements: string) {
-    await bed.server.stop();
-    const db = await PGlite.create(join(DATA_DIR, 'database'), { extensions: { pg_trgm } });
-    return JSON.stringify(await db.exec(statements).finally(() => db.close()));
-  }
-
+  const { bed, whileStopped } = await startAgeingTestbed();
   const { id: workspaceId, members } = await bed.createWorkspace({ members: { maya: 'agent' } });
   const { api } = members.maya;
   const old = await api.post<Contact>('/contacts', {
