@@ -73,7 +73,7 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
       const bridge = standin.addBridge(channel.externalId);
       bridge.join({ serverUrl: server.url, channelId: channel.id, secret: channel.secret });
       site.show(channel, bridge);
-      // The stand-in's port may have changed. A channel that was removed in the console answers 404.
+      // The stand-in's port may have changed.
       await bed.admin.send('PATCH', `/admin/channels/${channel.id}`, { bridgeUrl: bridge.url });
     }
   }
