@@ -15,6 +15,7 @@ export interface UnsentItem {
   files: LocalFile[];
   /** Set for a voice note. */
   voiceMs: number | null;
+  waveform: number[] | undefined;
   discard(): Promise<void>;
 }
 
@@ -22,18 +23,31 @@ export interface UnsentItem {
 export function unsentItems(session: UserSession, drafts: Draft[], queued: OutboxItem[]): UnsentItem[] {
   const drafted = drafts
     .filter(({ kind, body }) => kind === 'voice' || body?.trim())
-    .map(({ id, workspaceId, conversationId, kind, savedAt, body, files, durationMs }): UnsentItem => ({
-      id,
-      workspaceId,
-      conversationId,
-      state: 'draft',
-      errorCode: null,
-      at: savedAt,
-      body: body ?? null,
-      files: files ?? [],
-      voiceMs: kind === 'voice' ? (durationMs ?? 0) : null,
-      discard: () => session.drafts.discard(conversationId, kind),
-    }));
+    .map(
+      ({
+        id,
+        workspaceId,
+        conversationId,
+        kind,
+        savedAt,
+        body,
+        files,
+        durationMs,
+        waveform,
+      }): UnsentItem => ({
+        id,
+        workspaceId,
+        conversationId,
+        state: 'draft',
+        errorCode: null,
+        at: savedAt,
+        body: body ?? null,
+        files: files ?? [],
+        voiceMs: kind === 'voice' ? (durationMs ?? 0) : null,
+        waveform,
+        discard: () => session.drafts.discard(conversationId, kind),
+      }),
+    );
   const waiting = queued.map(
     ({ clientId, workspaceId, conversationId, createdAt, body, media, errorCode }): UnsentItem => ({
       id: clientId,
@@ -45,6 +59,7 @@ export function unsentItems(session: UserSession, drafts: Draft[], queued: Outbo
       at: createdAt,
       files: media?.files ?? [],
       voiceMs: media?.kind === 'voice' ? (media.durationMs ?? 0) : null,
+      waveform: media?.waveform,
       discard: () => session.outbox.discard(clientId),
     }),
   );

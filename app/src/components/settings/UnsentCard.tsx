@@ -12,6 +12,7 @@ import type { UnsentItem } from '../../state/unsent';
 import { space } from '../../theme';
 import { Card, FieldError, IconButton, Pill, toast, Txt } from '../../ui';
 import { AskFirst } from './AskFirst';
+import { UnsentRecording } from './UnsentRecording';
 
 interface UnsentCardProps {
   item: UnsentItem;
@@ -41,6 +42,7 @@ export function UnsentCard({ item }: UnsentCardProps): ReactElement {
         </Txt>
       </View>
       {attached ? <Txt weight={600}>{attached}</Txt> : null}
+      {voiceMs !== null && <UnsentRecording item={item} durationMs={voiceMs} />}
       {body ? <Txt numberOfLines={8}>{body}</Txt> : null}
       <FieldError error={problem} />
       <View style={styles.row}>

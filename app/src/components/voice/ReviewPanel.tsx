@@ -2,16 +2,14 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDraftPlayback } from '../../hooks/voice/useDraftPlayback';
 import { useVoice } from '../../hooks/voice/useVoice';
 import type { Draft } from '../../state/drafts';
-import { radius, space, themedStyles } from '../../theme';
 import { Button } from '../../ui';
+import { NotePlayer } from './NotePlayer';
 import { Panel } from './Panel';
-import { PlayButton } from './PlayButton';
 import { positionText } from './position-text';
-import { Scrubber } from './Scrubber';
 
 interface ReviewPanelProps {
   draft: Draft;
@@ -21,7 +19,6 @@ interface ReviewPanelProps {
 
 export function ReviewPanel({ draft, windowClosed }: ReviewPanelProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { recorder } = useVoice();
   const { workspaceId, conversationId, durationMs = 0, waveform } = draft;
   const playback = useDraftPlayback(draft);
@@ -46,29 +43,9 @@ export function ReviewPanel({ draft, windowClosed }: ReviewPanelProps): ReactEle
         />
       }
     >
-      <View style={styles.player}>
-        <PlayButton playback={playback} />
-        <Scrubber
-          waveform={waveform}
-          durationMs={durationMs}
-          positionMs={playback.positionMs}
-          tone="accent"
-          onSeek={playback.seek}
-        />
-      </View>
+      <NotePlayer playback={playback} durationMs={durationMs} waveform={waveform} />
     </Panel>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  player: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    padding: space.xs,
-    paddingEnd: space.md,
-    borderRadius: radius.round,
-    backgroundColor: palette.accentWash,
-  },
-  more: { flexShrink: 1 },
-}));
+const styles = StyleSheet.create({ more: { flexShrink: 1 } });

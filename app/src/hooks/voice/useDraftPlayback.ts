@@ -5,8 +5,8 @@ import { localNote } from '../../state/voice/playables';
 import { usePlayback, type Playback } from './usePlayback';
 import { useVoice } from './useVoice';
 
-/** Plays a draft for as long as it is on screen. */
-export function useDraftPlayback({ id, files = [] }: Draft): Playback {
+/** Plays a draft, or a note that waits in the outbox, for as long as it is on screen. */
+export function useDraftPlayback({ id, files = [] }: Pick<Draft, 'id' | 'files'>): Playback {
   const { player } = useVoice();
   useEffect(
     () => (): void => {
