@@ -46,6 +46,63 @@ test('acceptance 1: the picker lists both workspaces, and the choice is remember
   await expect(page.getByText('No conversations yet')).toBeVisible();
 });
 
+test('a switch carries over no row, search, scroll position or screen, even for one frame', async ({
+  page,
+  testbed,
+  workspace,
+}) => {
+  const { maya } = workspace.members;
+  const kestrel = await testbed.createWorkspace({ name: 'Kestrel Travel' });
+  await testbed.addMember(kestrel.id, maya, 'agent');
+  for (let count = 10; count < 26; count += 1) {
+    await workspace.bridge.write({ address: `+4477009001${count}`, name: `Buyer ${count}` }, 'A lamp');
+    await kestrel.bridge.write({ address: `+4477009002${count}`, name: `Flyer ${count}` }, 'A seat');
+  }
+  const rows = page.getByTestId('conversation');
+  const search = page.getByRole('searchbox');
+  async function switchTo(name: RegExp) {
+    await button(page, 'Switch workspace').click();
+    await button(page, name).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await signIn(page, maya);
+  await button(page, /^Harbour/).click();
+  await page.getByRole('tab', { name: 'Contacts' }).click();
+  await expect(button(page, /Buyer 10/)).toBeVisible();
+  await page.getByRole('tab', { name: /^Inbox/ }).click();
+  await search.fill('lamp');
+  const watch = await page.evaluateHandle(() => {
+    const seen = { mixed: false };
+    new MutationObserver(() => {
+      const shown = document.getElementById('root')!.textContent;
+      seen.mixed ||= shown.includes('Kestrel') && /Buyer|lamp/.test(shown);
+    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+    return seen;
+  });
+  await switchTo(/^Kestrel/);
+  await expect(rows.filter({ hasText: 'Flyer 25' })).toBeInViewport();
+  await expect(search).toHaveValue('');
+  expect(await watch.jsonValue()).toEqual({ mixed: false });
+
+  await rows.filter({ hasText: 'Flyer 25' }).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(rows.filter({ hasText: 'Flyer 10' })).toBeInViewport();
+  await switchTo(/^Harbour/);
+  await expect(rows.filter({ hasText: 'Buyer 25' })).toBeInViewport();
+  await expect(page.locator('#root')).not.toContainText('Flyer');
+
+  await rows.filter({ hasText: 'Buyer 25' }).click();
+  await expect(composer(page)).toBeVisible();
+  await testbed.admin.setMembership({
+    workspaceId: workspace.id,
+    userId: maya.id,
+    role: 'agent',
+    active: false,
+  });
+  await expect(rows.filter({ hasText: 'Flyer 25' })).toBeInViewport();
+  await expect(page.locator('#root')).not.toContainText('Buyer');
+});
+
 test('acceptance 12: a deleted account cannot sign in again', async ({ page, workspace }) => {
   const { maya } = workspace.members;
   await signIn(page, maya);

@@ -1,17 +1,21 @@
 import { useCallback, useRef, useState } from 'react';
 
-/** Runs one load at a time and says whether it is under way. A failed load can simply be asked for again. */
-export function useBusy(load: () => Promise<unknown>): [busy: boolean, start: () => void] {
-  const [busy, setBusy] = useState(false);
-  const running = useRef(false);
+type Load = () => Promise<unknown>;
+
+/** Runs a load once at a time and says whether it is under way. Another `load`, such as the next workspace's, is not. */
+export function useBusy(load: Load): [busy: boolean, start: () => void] {
+  const [shown, setShown] = useState<{ load: Load } | null>(null);
+  const running = useRef<Load | null>(null);
   const start = useCallback(() => {
-    if (running.current) return;
-    const mark = (value: boolean): void => setBusy((running.current = value));
-    mark(true);
-    load().then(
-      () => mark(false),
-      () => mark(false),
-    );
+    if (running.current === load) return;
+    running.current = load;
+    setShown({ load });
+    const finish = (): void => {
+      if (running.current !== load) return;
+      running.current = null;
+      setShown(null);
+    };
+    load().then(finish, finish);
   }, [load]);
-  return [busy, start];
+  return [shown?.load === load, start];
 }

@@ -1,5 +1,4 @@
 import type { InboxFilter, InboxItem } from '@staff-messaging/contract/conversations';
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { failureCode } from '../api/failure';
 import { useWorkspaceSession } from '../auth/contexts';
@@ -8,9 +7,11 @@ import { inboxKey, isPlainTab } from '../state/queries';
 import { useBusy } from './useBusy';
 import { useOffline } from './useOffline';
 import { useSettled } from './useSettled';
+import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 const SEARCH_DELAY_MS = 200;
 const FILTER_KEPT_MS = 60_000;
+const WHOLE_INBOX = { queryKey: inboxKey({ tab: 'all' }) };
 
 export interface InboxView {
   items: InboxItem[];
@@ -37,16 +38,19 @@ export function useInbox({ tab, channelId, labelId, contactId, status, q: typed 
   );
 
   // The whole inbox is always kept, since every other list falls back on it.
-  const everything = useQuery<InboxList>({ queryKey: inboxKey({ tab: 'all' }) }).data;
-  const queryKey = inboxKey(filter);
+  const everything = useWorkspaceQuery<InboxList>(WHOLE_INBOX).data;
   const typing = Boolean(words) && !settledWords;
-  const { data, error, refetch } = useQuery<InboxList>({
-    queryKey,
-    enabled: !typing,
-    gcTime: isPlainTab(queryKey) ? Infinity : FILTER_KEPT_MS,
-    // Events cannot tell whether a new message matches a search.
-    ...(q && { staleTime: 0 }),
-  });
+  const options = useMemo(() => {
+    const queryKey = inboxKey(filter);
+    return {
+      queryKey,
+      enabled: !typing,
+      gcTime: isPlainTab(queryKey) ? Infinity : FILTER_KEPT_MS,
+      // Events cannot tell whether a new message matches a search.
+      ...(filter.q && { staleTime: 0 }),
+    };
+  }, [filter, typing]);
+  const { data, error, refetch } = useWorkspaceQuery<InboxList>(options);
 
   // Until the server answers, the phone's own rows are shown, so that a tab or a search responds at once.
   const items = useMemo(

@@ -10,6 +10,7 @@ import { DuplicateContactsScreen } from '../screens/contacts/DuplicateContactsSc
 import { ThreadScreen } from '../screens/inbox/ThreadScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { workspaceLayout } from './workspace-layout';
 
 const Screens = createNativeStackNavigator<RootRoutes>();
 
@@ -17,14 +18,16 @@ export function RootNavigator(): ReactElement {
   return (
     <Screens.Navigator screenOptions={{ headerShown: false }}>
       <Screens.Screen name="Tabs" component={TabNavigator} />
-      <Screens.Screen name="Conversation" component={ThreadScreen} />
-      <Screens.Screen name="Contact" component={ContactScreen} />
-      <Screens.Screen name="ContactEdit" component={ContactEditScreen} />
-      <Screens.Screen name="ContactMerge" component={ContactMergeScreen} />
-      <Screens.Screen name="ContactTags" component={ContactTagsScreen} />
-      <Screens.Screen name="DeletedContacts" component={DeletedContactsScreen} />
-      <Screens.Screen name="DuplicateContacts" component={DuplicateContactsScreen} />
-      <Screens.Screen name="ContactImport" component={ContactImportScreen} />
+      <Screens.Group screenLayout={workspaceLayout}>
+        <Screens.Screen name="Conversation" component={ThreadScreen} />
+        <Screens.Screen name="Contact" component={ContactScreen} />
+        <Screens.Screen name="ContactEdit" component={ContactEditScreen} />
+        <Screens.Screen name="ContactMerge" component={ContactMergeScreen} />
+        <Screens.Screen name="ContactTags" component={ContactTagsScreen} />
+        <Screens.Screen name="DeletedContacts" component={DeletedContactsScreen} />
+        <Screens.Screen name="DuplicateContacts" component={DuplicateContactsScreen} />
+        <Screens.Screen name="ContactImport" component={ContactImportScreen} />
+      </Screens.Group>
     </Screens.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import InboxTray from 'lucide-react-native/icons/inbox';
 import Cog from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWorkspaceSession } from '../auth/contexts';
 import { useBookWarmUp } from '../hooks/contacts/useBook';
 import { useMembership } from '../hooks/useMembership';
 import { ContactsNavigator } from './ContactsNavigator';
@@ -11,12 +12,14 @@ import { InboxNavigator } from './InboxNavigator';
 import type { TabRoutes } from './routes';
 import { SettingsNavigator } from './SettingsNavigator';
 import { TabBar, tabOptions } from './TabBar';
+import { workspaceLayout } from './workspace-layout';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { unreadCount } = useMembership();
+  const { key } = useWorkspaceSession();
   useBookWarmUp();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -25,16 +28,19 @@ export function TabNavigator(): ReactElement {
         component={InboxNavigator}
         options={tabOptions(t('common.tabs.inbox'), InboxTray, unreadCount)}
       />
-      <Tabs.Screen
-        name="ContactsTab"
-        component={ContactsNavigator}
-        options={tabOptions(t('common.tabs.contacts'), AddressCard)}
-      />
-      <Tabs.Screen
-        name="SettingsTab"
-        component={SettingsNavigator}
-        options={tabOptions(t('common.tabs.settings'), Cog)}
-      />
+      {/* With a new key these tabs are unmounted until they are next opened. */}
+      <Tabs.Group navigationKey={key} screenLayout={workspaceLayout}>
+        <Tabs.Screen
+          name="ContactsTab"
+          component={ContactsNavigator}
+          options={tabOptions(t('common.tabs.contacts'), AddressCard)}
+        />
+        <Tabs.Screen
+          name="SettingsTab"
+          component={SettingsNavigator}
+          options={tabOptions(t('common.tabs.settings'), Cog)}
+        />
+      </Tabs.Group>
     </Tabs.Navigator>
   );
 }

@@ -1,9 +1,10 @@
 import { inboxTab, type InboxFilter } from '@staff-messaging/contract/conversations';
 import Funnel from 'lucide-react-native/icons/funnel';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
+import { useWorkspaceState } from '../../hooks/useWorkspaceState';
 import { space } from '../../theme';
 import { Header, IconButton, SearchField, Segments } from '../../ui';
 import { WorkspaceButton } from '../workspaces/WorkspaceButton';
@@ -18,7 +19,7 @@ interface InboxHeaderProps {
 export function InboxHeader({ filter, onChange }: InboxHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { workspace } = useMembership();
-  const [filtering, setFiltering] = useState(false);
+  const [filtering, setFiltering] = useWorkspaceState(false);
   const { tab, q, ...narrowing } = filter;
   const narrowed = Object.values(narrowing).some(Boolean);
   const filters = { value: narrowing, onChange: (next: Narrowing) => onChange({ tab, q, ...next }) };

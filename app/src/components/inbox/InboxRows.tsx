@@ -1,8 +1,9 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { InboxItem } from '@staff-messaging/contract/conversations';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
+import { useWorkspaceSession } from '../../auth/contexts';
 import type { InboxView } from '../../hooks/useInbox';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
@@ -29,6 +30,10 @@ export function InboxRows({ inbox, query, empty }: InboxRowsProps): ReactElement
   const teams = useWorkspaceList('teams');
   const list = useRef<FlashListRef<InboxItem>>(null);
   useScrollToTop(list as Parameters<typeof useScrollToTop>[0]);
+  const workspace = useWorkspaceSession();
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
+  }, [workspace]);
 
   const open = useCallback(
     ({ id, match }: InboxItem) =>

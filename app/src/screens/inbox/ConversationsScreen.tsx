@@ -1,20 +1,21 @@
 import type { InboxFilter } from '@staff-messaging/contract/conversations';
 import InboxTray from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxHeader } from '../../components/inbox/InboxHeader';
 import { InboxRows } from '../../components/inbox/InboxRows';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { failureText } from '../../hooks/failure-text';
 import { useInbox } from '../../hooks/useInbox';
+import { useWorkspaceState } from '../../hooks/useWorkspaceState';
 import { Empty, LoadError, RowsSkeleton, Screen } from '../../ui';
 
 const EVERYTHING: InboxFilter = { tab: 'all' };
 
 export function ConversationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(EVERYTHING);
+  const [filter, setFilter] = useWorkspaceState(EVERYTHING);
   const inbox = useInbox(filter);
   const { tab, q, channelId, labelId, status } = filter;
   const searching = Boolean(q?.trim());

@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import {
@@ -25,12 +24,7 @@ function WorkspaceGate({ children }: GateProps): ReactElement {
   useVoice();
   const workspace = useStore(useUserSession().workspaces.store, ({ current }) => current);
   if (!workspace) return <WorkspacePickerScreen />;
-  // The key remounts everything below, so no screen can carry a row from one workspace to the next.
-  return (
-    <WorkspaceSessionContext key={workspace.key} value={workspace}>
-      <QueryClientProvider client={workspace.queryClient}>{children}</QueryClientProvider>
-    </WorkspaceSessionContext>
-  );
+  return <WorkspaceSessionContext value={workspace}>{children}</WorkspaceSessionContext>;
 }
 
 function UserGate({ children }: GateProps): ReactElement | null {

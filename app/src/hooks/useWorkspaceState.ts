@@ -1,0 +1,10 @@
+import { useState } from 'react';
+import { useWorkspaceSession } from '../auth/contexts';
+
+/** State that starts again from `initial` in the very render that brings another workspace. */
+export function useWorkspaceState<Value>(initial: Value): [value: Value, setValue: (value: Value) => void] {
+  const { key } = useWorkspaceSession();
+  const [held, setHeld] = useState({ key, value: initial });
+  if (held.key !== key) setHeld({ key, value: initial });
+  return [held.key === key ? held.value : initial, (value) => setHeld({ key, value })];
+}
