@@ -2,7 +2,7 @@ import en from './catalogues/en.json';
 
 type Letters = typeof en;
 type Letter = Letters[keyof Letters];
-export type Catalogues = Record<string, Partial<Record<keyof Letters, Partial<Letter>>>>;
+type Catalogues = Record<string, Partial<Record<keyof Letters, Partial<Letter>>>>;
 
 /** By language tag. A translation is a file in `catalogues/` and a line here. */
 const shipped: Catalogues = { en };

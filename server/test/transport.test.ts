@@ -1,0 +1,89 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startStandin } from '@staff-messaging/standin';
+import { startServer, startTestbed } from '@staff-messaging/testbed';
+import { Agent, fetch } from 'undici';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { sendMail } from '../src/mail/send';
+import { wordLetter } from '../src/mail/wording';
+import * as settings from '../src/settings';
+import { eventually, frontDoor, holding, mailedCode, signInAt } from './support/people';
+
+const { readSettings } = settings;
+
+test('a host beyond loopback needs TLS files or a declared proxy', () => {
+  for (const HOST of ['0.0.0.0', '::', '127.example.com'])
+    expect(() => readSettings({ HOST })).toThrow(/^HOST.*TLS/);
+  expect(() => readSettings({ TLS_CERT_FILE: 'cert.pem' })).toThrow('TLS_KEY_FILE');
+  expect(() => readSettings({ HOST: '0.0.0.0', TLS_PROXY: 'true' })).toThrow('TLS_PROXY');
+  expect(readSettings({ HOST: '0.0.0.0', TLS_PROXY: '192.0.2.0/24, ::1' }).TLS_PROXY).toEqual([
+    '192.0.2.0/24',
+    '::1',
+  ]);
+});
+
+test('with TLS files the server speaks only HTTPS, and without SMTP it offers no code', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'staff-messaging-tls-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const request =
+    'req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out cert.pem -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+  execFileSync('openssl', request.split(' '), { cwd: folder, stdio: 'ignore' });
+  const server = await startServer({
+    TLS_CERT_FILE: join(folder, 'cert.pem'),
+    TLS_KEY_FILE: join(folder, 'key.pem'),
+  });
+  onTestFinished(() => server.close());
+
+  const dispatcher = new Agent({ connect: { ca: readFileSync(join(folder, 'cert.pem')) } });
+  const options = await fetch(`${server.url}/api/auth/options`, { dispatcher });
+  expect(await options.json()).toEqual({ emailCode: false, customerServiceUrl: null });
+  await expect(fetch(`${server.url.replace('https:', 'http:')}/healthz`)).rejects.toThrow();
+});
+
+test('a code that was asked for outlives a crash, and an expired access token is refreshed', async () => {
+  const bed = await startTestbed({ ACCESS_TOKEN_SECONDS: '3' });
+  onTestFinished(() => bed.close());
+  const maya = await bed.createAccount('Maya');
+  const door = frontDoor(bed.server.url);
+  const phone = await signInAt(bed.server.url, maya);
+  await door.otp(maya.email);
+  await bed.server.restart();
+  await mailedCode(bed, maya.email);
+
+  await eventually(async () => expect((await phone.ask('GET', '/me')).outcome).toBe('unauthenticated'));
+  await eventually(async () => {
+    const { body } = await door.refresh(phone.refreshToken);
+    await holding(bed.server.url, body.accessToken).api.get('/me');
+  });
+});
+
+test('mail to a host beyond loopback is never sent in the clear, whatever its address says', async () => {
+  const standin = await startStandin();
+  onTestFinished(() => standin.close());
+  const send = (query: string) =>
+    sendMail(
+      readSettings({ SMTP_URL: standin.smtpUrl + query, MAIL_FROM: 'a@example.com' }),
+      'b@example.com',
+      { subject: 'Hi', body: 'Hi' },
+    );
+  await send('');
+  // The stand-in, which offers no STARTTLS, now plays a distant host.
+  vi.spyOn(settings, 'isLoopback').mockReturnValue(false);
+  for (const query of ['', '?requireTLS=false&ignoreTLS=true', '?opportunisticTLS=true'])
+    await expect(send(query)).rejects.toThrow(/STARTTLS/);
+  expect(standin.mail.all).toHaveLength(1);
+});
+
+test('a mail is in the closest language, and in English where that lacks a text', () => {
+  const catalogues = {
+    pt: { signInCode: { subject: 'Código', body: 'É {{code}}' } },
+    'pt-PT': { signInCode: { subject: 'O seu código' } },
+    'zh-Hant': { signInCode: { subject: '登入碼' } },
+  };
+  const word = (locale: string) => wordLetter('signInCode', locale, { code: '012345' }, catalogues);
+  expect(word('pt_pt')).toEqual({ subject: 'O seu código', body: 'É 012345' });
+  expect(word('zh-TW')).toEqual({ subject: '登入碼', body: word('en').body });
+  for (const locale of ['sw', 'xx-1-2']) expect(word(locale).body).toMatch(/^Your sign-in code is 012345/);
+});
