@@ -1,7 +1,10 @@
 import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream';
 import { startStandin } from '@staff-messaging/standin';
 import { startServer, startTestbed } from '@staff-messaging/testbed';
 import { Agent, fetch } from 'undici';
@@ -42,15 +45,25 @@ test('with TLS files the server speaks only HTTPS, and without SMTP it offers no
   await expect(fetch(`${server.url.replace('https:', 'http:')}/healthz`)).rejects.toThrow();
 });
 
-test('a code that was asked for outlives a crash, and an expired access token is refreshed', async () => {
-  const bed = await startTestbed({ ACCESS_TOKEN_SECONDS: '3' });
+test('a code outlives a mail outage and a crash, and an expired access token is refreshed', async () => {
+  let outage = true;
+  const relay = createServer((caller) => {
+    if (outage) return void caller.destroy();
+    pipeline(caller, connect(Number(new URL(bed.standin.smtpUrl).port), '127.0.0.1'), caller, () => {});
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void relay.close());
+  const SMTP_URL = `smtp://127.0.0.1:${(relay.address() as AddressInfo).port}`;
+  const bed = await startTestbed({ SMTP_URL, ACCESS_TOKEN_SECONDS: '3' });
   onTestFinished(() => bed.close());
   const maya = await bed.createAccount('Maya');
   const door = frontDoor(bed.server.url);
   const phone = await signInAt(bed.server.url, maya);
-  await door.otp(maya.email);
-  await bed.server.restart();
-  await mailedCode(bed, maya.email);
+  await Promise.all([once(relay, 'connection'), door.otp(maya.email)]);
+  await bed.server.kill();
+  outage = false;
+  await bed.server.start();
+  expect((await door.otp(maya.email, await mailedCode(bed, maya.email))).status).toBe(200);
 
   await eventually(async () => expect((await phone.ask('GET', '/me')).outcome).toBe('unauthenticated'));
   await eventually(async () => {
