@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { auditEntry, auditQuery, type AuditEntry } from '@staff-messaging/contract/admin';
 import { pageOf } from '@staff-messaging/contract/common';
-import { pageFrom, readCursor } from '../contacts/keyset';
+import { pageFrom, readCursor } from '../db/keyset';
 import type { Context } from '../context';
 import { iso, rows } from '../db/query';
 import { matching } from '../db/sorted-page';

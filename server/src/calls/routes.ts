@@ -3,7 +3,7 @@ import { id, instant, pageOf, pageQuery } from '@staff-messaging/contract/common
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { seesCall } from '../access/visibility';
-import { pageFrom, readCursor } from '../contacts/keyset';
+import { pageFrom, readCursor } from '../db/keyset';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { calls } from './tables';

@@ -11,7 +11,7 @@ import { defineJob } from '../jobs/job';
 import { changeBook } from './change-book';
 import { asContact, contactColumns } from './contact-rows';
 import { hasHiddenHistory } from './history';
-import { pageFrom, readCursor } from './keyset';
+import { pageFrom, readCursor } from '../db/keyset';
 import { contacts } from './book-tables';
 
 const restorableSince = sql`now() - make_interval(days => ${contactLimits.restoreDays})`;

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Scope } from '../access/scope';
 import type { Db } from '../db/query';
 import { asContact, contactColumns, liveContacts } from './contact-rows';
-import { pageFrom, readCursor } from './keyset';
+import { pageFrom, readCursor } from '../db/keyset';
 import { contacts } from './book-tables';
 
 const position = z.tuple([z.int32(), z.string().regex(/^[^\0]*$/), id]);

@@ -5,7 +5,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Scope } from '../access/scope';
 import { seesConversation } from '../access/visibility';
-import { pageFrom, readCursor } from '../contacts/keyset';
+import { pageFrom, readCursor } from '../db/keyset';
 import { rows, type Db } from '../db/query';
 import { NEWEST_FIRST } from './order';
 import { searchStatement } from './search';

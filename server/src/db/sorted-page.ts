@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '@staff-messaging/contract/common';
-import { pageFrom, readCursor } from '../contacts/keyset';
+import { pageFrom, readCursor } from './keyset';
 import { rows, type Db } from './query';
 
 const place = z.tuple([z.string().regex(/^[^\0]*$/)]);
