@@ -2,6 +2,8 @@ import { isIP } from 'node:net';
 import { z } from 'zod';
 import { httpUrl } from '@staff-messaging/contract/common';
 
+const ADMIN_TOKEN_CHARS = 24;
+
 const wholeNumber = (min: number, max: number): z.ZodType<number> => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
@@ -45,7 +47,17 @@ const schema = z
   .refine((set) => isLoopback(set.HOST) || set.TLS_CERT_FILE || set.TLS_PROXY, {
     path: ['HOST'],
     error: 'beyond loopback needs TLS_CERT_FILE and TLS_KEY_FILE, or the address of a TLS proxy in TLS_PROXY',
-  });
+  })
+  .refine(
+    ({ ADMIN_TOKEN, HOST, TLS_PROXY }) =>
+      ADMIN_TOKEN === undefined ||
+      ADMIN_TOKEN.length >= ADMIN_TOKEN_CHARS ||
+      (isLoopback(HOST) && !TLS_PROXY),
+    {
+      path: ['ADMIN_TOKEN'],
+      error: `needs ${ADMIN_TOKEN_CHARS} characters on a server that others can reach`,
+    },
+  );
 export type Settings = z.infer<typeof schema>;
 
 /** An empty variable counts as unset. A refusal never repeats the value, which may be a secret. */
