@@ -1,3 +1,4 @@
+import type { Attendance, AttendanceReport } from './attendance';
 import type { Call } from './calls';
 import type { ImportProgress } from './contact-import';
 import type { Conversation, MessagePreview } from './conversations';
@@ -24,6 +25,8 @@ export interface ServerEvents {
   'conversation:update': (conversation: Conversation) => void;
   /** The person may no longer see it, as of this `rev`. */
   'conversation:removed': (removed: Pick<Conversation, 'id' | 'workspaceId' | 'rev'>) => void;
+  /** A colleague's report, which only those who can see its conversation hear. */
+  'attendance:update': (attendance: Attendance) => void;
   'call:incoming': (call: Call) => void;
   'call:update': (call: Call) => void;
   'contacts:changed': (change: { workspaceId: string }) => void;
@@ -43,5 +46,6 @@ type Acknowledge = (result: Acknowledgement) => void;
 export interface ClientEvents {
   /** Leaves the workspace that this socket had joined before. */
   'workspace:join': (request: { workspaceId: string }, acknowledge: Acknowledge) => void;
+  'attendance:report': (report: AttendanceReport, acknowledge?: Acknowledge) => void;
   'presence:set': (request: { availability: Availability }, acknowledge?: Acknowledge) => void;
 }

@@ -21,7 +21,10 @@ export async function holdReferences(
     if (held.length < count) throw badReference(field);
   }
 
-  if (assigneeId) await hold('assigneeId', 1, sql`memberships where user_id = ${assigneeId} and active`);
+  if (assigneeId) {
+    const enabled = sql`exists (select from users where users.id = ${assigneeId} and not disabled)`;
+    await hold('assigneeId', 1, sql`memberships where user_id = ${assigneeId} and active and ${enabled}`);
+  }
   if (teamId) await hold('teamId', 1, sql`teams where id = ${teamId}`);
   if (labelIds?.length) {
     await hold('labelIds', new Set(labelIds).size, sql`labels where id = any(${uuids(labelIds)})`);

@@ -21,7 +21,7 @@ interface Audience {
   formerViewers: string[];
 }
 
-const membersWhere = (test: SQL): SQL =>
+export const membersWhere = (test: SQL): SQL =>
   sql`(select coalesce(json_agg(mb.user_id), '[]') from memberships mb join users u on u.id = mb.user_id
        where not u.disabled and ${test})`;
 
@@ -33,7 +33,7 @@ function audienceColumns(before: Assignment | undefined): SQL {
   return sql`${conversationJson} as conversation, ${viewers} as viewers, coalesce(${formerViewers}, '[]'::json) as "formerViewers"`;
 }
 
-const roomsOf = (workspaceId: string, userIds: string[]): string[] =>
+export const roomsOf = (workspaceId: string, userIds: string[]): string[] =>
   userIds.map((userId) => memberRoom(workspaceId, userId));
 
 function sendConversation(

@@ -1,5 +1,6 @@
 import type { Socket } from 'socket.io';
 import { z } from 'zod';
+import { attendanceReport } from '@staff-messaging/contract/attendance';
 import { workspaceQuery } from '@staff-messaging/contract/common';
 import type { Acknowledgement, ClientEvents, ServerEvents } from '@staff-messaging/contract/events';
 import { availability } from '@staff-messaging/contract/users';
@@ -7,6 +8,7 @@ import { authenticate, loadCaller, type Caller } from '../access/scope';
 import type { Context } from '../context';
 import { asApiError } from '../http/error-reply';
 import { changeProfile } from '../users/profile';
+import { relayAttendance } from './attendance';
 import { memberRoom, signInRoom, userRoom } from './rooms';
 
 const MAX_WAITING_REQUESTS = 50;
@@ -45,6 +47,9 @@ function serve(ctx: Context, socket: Socket<ClientEvents, ServerEvents>, signedI
       joined = memberRoom(workspaceId, userId);
       void socket.join(joined);
     }),
+  );
+  socket.on('attendance:report', (report, acknowledge) =>
+    answer(acknowledge, (caller) => relayAttendance(ctx, caller, attendanceReport.parse(report))),
   );
   socket.on('presence:set', (request, acknowledge) =>
     answer(acknowledge, async () => {

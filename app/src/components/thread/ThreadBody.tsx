@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReplyTimeLeft } from '../../hooks/useReplyTimeLeft';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { VoiceComposer } from '../voice/VoiceComposer';
+import { AttendanceLine } from './AttendanceLine';
 import { Composer } from './Composer';
 import { TemplatePicker } from './TemplatePicker';
 import { ThreadMessages } from './ThreadMessages';
@@ -30,6 +31,7 @@ export function ThreadBody({ conversation, foundSeq }: ThreadBodyProps): ReactEl
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.body}>
       <ThreadMessages conversationId={id} foundSeq={foundSeq} onChooseTemplate={chooseTemplate} />
+      <AttendanceLine conversationId={id} />
       <VoiceComposer conversationId={id} windowClosed={closed}>
         {closed ? (
           <WindowClosed conversationId={id} onChooseTemplate={chooseTemplate} />

@@ -1,3 +1,4 @@
+import attendance from './attendance.json';
 import calls from './calls.json';
 import common from './common.json';
 import contactImport from './contactImport.json';
@@ -18,6 +19,7 @@ export const english = {
   workspaces,
   inbox,
   thread,
+  attendance,
   voice,
   contacts,
   contactImport,
