@@ -28,3 +28,5 @@ performance.markResourceTiming = () => undefined;
 // expo-audio patches native classes as it loads, and the preset has none.
 jest.mock('expo-audio', () => require('./voice/audio-hardware').expoAudio);
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
+
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
