@@ -6,12 +6,16 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStoredAppearance } from './hooks/useStoredAppearance';
 import './i18n';
+import { startCrashReports } from './native/crash-reports';
 import { Navigation } from './navigation/Navigation';
+import { NoticeLink } from './navigation/NoticeLink';
+import { CrashBoundary } from './screens/CrashBoundary';
 import { SignInGate } from './screens/sign-in/SignInGate';
 import { PaletteContext, useChosenPalette } from './theme';
 import { loadFonts } from './theme/fonts';
 import { Column, ToastHost } from './ui';
 
+startCrashReports();
 loadFonts();
 
 export function Root(): ReactElement {
@@ -27,9 +31,12 @@ export function Root(): ReactElement {
             <StatusBar style={palette.dark ? 'light' : 'dark'} />
             <Column style={{ backgroundColor: palette.canvas }}>
               {ready && (
-                <SignInGate>
-                  <Navigation />
-                </SignInGate>
+                <CrashBoundary>
+                  <SignInGate>
+                    <Navigation />
+                    <NoticeLink />
+                  </SignInGate>
+                </CrashBoundary>
               )}
               <ToastHost />
             </Column>
