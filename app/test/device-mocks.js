@@ -30,3 +30,6 @@ jest.mock('expo-audio', () => require('./voice/audio-hardware').expoAudio);
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+
+// expo-video extends native classes as it loads, too.
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));

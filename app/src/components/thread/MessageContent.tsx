@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { sizeText } from '../../i18n/format';
-import { previewText } from '../../i18n/preview';
 import type { ThreadRow } from '../../state/thread-rows';
-import { space } from '../../theme';
-import { IconDisc, Txt, type Glyph } from '../../ui';
+import { AttachmentBubble } from '../attachments/AttachmentBubble';
 import { mediaGlyphs } from '../message-marks';
 import { VoiceBubble } from '../voice/VoiceBubble';
 import { bubbleLook } from './bubble-look';
@@ -15,37 +11,11 @@ import { MessageText } from './MessageText';
 export function MessageContent({ row }: { row: ThreadRow }): ReactElement {
   // Keyed, since the list reuses a row's components for other messages.
   if (row.type === 'voice') return <VoiceBubble key={row.clientId} row={row} />;
-  const glyph = mediaGlyphs[row.type];
   return (
     <>
-      {glyph && <AttachmentLine row={row} glyph={glyph} />}
+      {row.type in mediaGlyphs && <AttachmentBubble key={row.clientId} row={row} />}
       {row.body ? <MessageText body={row.body} look={bubbleLook(row)} /> : null}
       <MessageStamp row={row} />
     </>
   );
 }
-
-function AttachmentLine({ row, glyph }: { row: ThreadRow; glyph: Glyph }): ReactElement {
-  const { type, attachment } = row;
-  const look = bubbleLook(row);
-  return (
-    <View style={styles.attachment}>
-      <IconDisc glyph={glyph} square />
-      <View style={styles.words}>
-        <Txt variant="control" tone={look.text} numberOfLines={2}>
-          {previewText({ type, body: null, durationMs: null, fileName: null, ...attachment })}
-        </Txt>
-        {attachment && (
-          <Txt variant="micro" tone={look.faint}>
-            {sizeText(attachment.sizeBytes)}
-          </Txt>
-        )}
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  attachment: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flexShrink: 1 },
-});

@@ -1,0 +1,2 @@
+// Components reach the device only through this layer.
+export { VideoSurface } from '../../native/attachments/VideoSurface';
