@@ -20,7 +20,9 @@ test.beforeEach(async ({ page, workspace }) => {
   await inboxRow(page, dana.name).click();
 });
 
-test('acceptance 6: a 20 MB video is refused with the 16 MB limit, and nothing is uploaded', async ({ page }) => {
+test('acceptance 6: a 20 MB video is refused with the 16 MB limit, and nothing is uploaded', async ({
+  page,
+}) => {
   const uploads: string[] = [];
   page.on('request', (request) => request.url().includes('/api/attachments') && uploads.push(request.url()));
   await attach(page, 'Gallery', 'long.mp4', 'video/mp4', Buffer.alloc(20 * 1024 * 1024));
@@ -31,7 +33,7 @@ test('acceptance 6: a 20 MB video is refused with the 16 MB limit, and nothing i
 
 test('a photo goes each way, and a web page is only ever downloaded', async ({ page, workspace }) => {
   const { bridge } = workspace;
-  const bytes = await page.screenshot({ type: 'jpeg' });
+  const bytes = await page.screenshot({ type: 'jpeg', scale: 'css' });
   await attach(page, 'Gallery', 'sofa.jpg', 'image/jpeg', bytes);
   await page.getByRole('textbox', { name: 'Caption' }).fill('Our sofa');
   await photograph(page, 'attachment-caption');
@@ -47,7 +49,9 @@ test('a photo goes each way, and a web page is only ever downloaded', async ({ p
   await button(viewer, 'Close').click();
 
   const html = Buffer.from('<script>document.title = "ran"</script>');
-  await bridge.write(dana, { media: { kind: 'file', mime: 'text/html', bytes: html, fileName: 'order.html' } });
+  await bridge.write(dana, {
+    media: { kind: 'file', mime: 'text/html', bytes: html, fileName: 'order.html' },
+  });
   const downloading = page.waitForEvent('download');
   await button(page, 'Open order.html').click();
   const download = await downloading;

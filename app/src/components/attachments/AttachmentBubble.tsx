@@ -24,7 +24,11 @@ export function AttachmentBubble({ row }: { row: ThreadRow }): ReactElement {
   const view = (): void => setViewing(true);
   return (
     <>
-      {row.type === 'image' ? <PhotoPreview row={row} onPress={view} /> : <FileLine row={row} onPlay={view} />}
+      {row.type === 'image' ? (
+        <PhotoPreview row={row} onPress={view} />
+      ) : (
+        <FileLine row={row} onPlay={view} />
+      )}
       {row.pending && !row.pending.errorCode && <UploadLine row={row} />}
       {viewing && <MediaViewer row={row} onClose={() => setViewing(false)} />}
     </>
@@ -70,9 +74,14 @@ function UploadLine({ row }: { row: ThreadRow }): ReactElement {
   const { discard } = useSend(row.conversationId);
   return (
     <View style={styles.line}>
-      <UploadRing progress={progress ?? 0} onCancel={() => void discard(row.clientId).catch(toastSendFailure)} />
+      <UploadRing
+        progress={progress ?? 0}
+        onCancel={() => void discard(row.clientId).catch(toastSendFailure)}
+      />
       <Txt variant="caption" tone="onFill" style={styles.words}>
-        {progress === null ? t('thread.tick.queued') : t('voice.uploading', { percent: percentText(progress) })}
+        {progress === null
+          ? t('thread.tick.queued')
+          : t('voice.uploading', { percent: percentText(progress) })}
       </Txt>
     </View>
   );

@@ -35,7 +35,11 @@ export function CaptionSheet({ attaching }: { attaching: Attaching }): ReactElem
       {picked.kind === 'image' && (
         <Image source={{ uri: picked.uri }} resizeMode="contain" style={styles.photo} />
       )}
-      <ListRow icon={mediaGlyphs[picked.kind]} title={picked.fileName} subtitle={sizeText(picked.sizeBytes)} />
+      <ListRow
+        icon={mediaGlyphs[picked.kind]}
+        title={picked.fileName}
+        subtitle={sizeText(picked.sizeBytes)}
+      />
       <TextField
         label={t('files.caption')}
         value={text}

@@ -21,10 +21,13 @@ export function MediaViewer({ row, onClose }: MediaViewerProps): ReactElement {
   const { uri, error, reload } = useMediaUri(row);
   const { share, busy } = useShareAttachment(row, toastLoadFailure);
   const title = t(row.type === 'video' ? 'inbox.kind.video' : 'inbox.kind.image');
-  const actions = share && <IconButton icon={Share} label={t('files.share')} disabled={busy} onPress={share} />;
+  const actions = share && (
+    <IconButton icon={Share} label={t('files.share')} disabled={busy} onPress={share} />
+  );
 
   function content(): ReactElement {
-    if (!uri) return error ? <LoadError reason={failureText(error)} onRetry={reload} /> : <ActivityIndicator />;
+    if (!uri)
+      return error ? <LoadError reason={failureText(error)} onRetry={reload} /> : <ActivityIndicator />;
     if (row.type === 'video') return <VideoSurface uri={uri} />;
     return (
       <ScrollView maximumZoomScale={4} contentContainerStyle={styles.stage}>

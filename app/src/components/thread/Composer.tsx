@@ -10,6 +10,7 @@ import { useTextDraft } from '../../hooks/useTextDraft';
 import { numberText } from '../../i18n/format';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { IconButton, Input, Txt } from '../../ui';
+import { AttachButton } from '../attachments/AttachButton';
 import { RecordButton } from '../voice/RecordButton';
 import { toastSendFailure } from './SendFailure';
 
@@ -41,6 +42,7 @@ export function Composer({ conversation, onChooseTemplate }: ComposerProps): Rea
         style={[styles.input, growsInBrowser?.style]}
       />
       <View style={styles.tools}>
+        <AttachButton conversationId={conversation.id} />
         {onChooseTemplate && (
           <IconButton icon={LayoutTemplate} label={t('thread.template.choose')} onPress={onChooseTemplate} />
         )}

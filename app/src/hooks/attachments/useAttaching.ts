@@ -36,7 +36,10 @@ export function useAttaching(conversationId: string): Attaching {
     return null;
   }
 
-  async function send({ kind, uri, fileName, mime, width, height }: PickedFile, caption: string): Promise<void> {
+  async function send(
+    { kind, uri, fileName, mime, width, height }: PickedFile,
+    caption: string,
+  ): Promise<void> {
     // Players on iOS tell a file's format by its ending.
     const path = `attachments/${device.newId()}${/\.[a-z\d]{1,8}$/i.exec(uri)?.[0] ?? ''}`;
     setSending(true);
