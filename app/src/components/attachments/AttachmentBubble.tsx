@@ -14,7 +14,7 @@ import { IconDisc, Tap, Txt } from '../../ui';
 import { bubbleLook } from '../thread/bubble-look';
 import { toastSendFailure } from '../thread/SendFailure';
 import { UploadRing } from '../voice/UploadRing';
-import { MediaViewer } from './MediaViewer';
+import { FullScreenAttachment } from './FullScreenAttachment';
 import { PhotoPreview } from './PhotoPreview';
 import { toastLoadFailure } from './toast-load-failure';
 
@@ -30,7 +30,7 @@ export function AttachmentBubble({ row }: { row: ThreadRow }): ReactElement {
         <FileLine row={row} onPlay={view} />
       )}
       {row.pending && !row.pending.errorCode && <UploadLine row={row} />}
-      {viewing && <MediaViewer row={row} onClose={() => setViewing(false)} />}
+      {viewing && <FullScreenAttachment row={row} onClose={() => setViewing(false)} />}
     </>
   );
 }

@@ -10,13 +10,13 @@ import type { ThreadRow } from '../../state/thread-rows';
 import { Header, IconButton, LoadError, Screen, ToastHost } from '../../ui';
 import { toastLoadFailure } from './toast-load-failure';
 
-interface MediaViewerProps {
+interface FullScreenAttachmentProps {
   row: ThreadRow;
   onClose: () => void;
 }
 
 /** A photo or a video over the whole screen. */
-export function MediaViewer({ row, onClose }: MediaViewerProps): ReactElement {
+export function FullScreenAttachment({ row, onClose }: FullScreenAttachmentProps): ReactElement {
   const { t } = useTranslation();
   const { uri, error, reload } = useMediaUri(row);
   const { share, busy } = useShareAttachment(row, toastLoadFailure);
