@@ -14,6 +14,11 @@ export interface Company {
   labelIds: Map<string, string>;
 }
 
+const quickReplies = {
+  thanks: 'Thanks for getting in touch. Anything else I can do?',
+  checking: 'Thanks for waiting. I’m checking that for you now.',
+};
+
 export function named<Key, Value>(parts: Map<Key, Value>, name: Key): Value {
   const part = parts.get(name);
   if (part === undefined) throw new Error(`The demo has nothing called ${String(name)}`);
@@ -52,6 +57,10 @@ export async function foundCompany(
   const labelIds = new Map<string, string>();
   for (const [label, color] of Object.entries(plan.labels)) {
     labelIds.set(label, (await support.createLabel({ name: label, color })).id);
+  }
+
+  for (const [shortcut, text] of Object.entries(quickReplies)) {
+    await support.post('/quick-replies', { workspaceId, shortcut, text, shared: true });
   }
 
   for (const { e164, kind, who } of plan.numbers) {

@@ -13,6 +13,7 @@ import { conversationRoutes } from '../conversations/routes';
 import { labelRoutes } from '../labels/routes';
 import { membershipCountRoutes } from '../live/routes';
 import { messageRoutes } from '../messages/routes';
+import { quickReplyRoutes } from '../quick-replies/routes';
 import { adminUserRoutes, profileRoutes } from '../users/routes';
 import { adminTeamRoutes, adminWorkspaceRoutes } from '../workspaces/admin-routes';
 import { teamRoutes } from '../workspaces/routes';
@@ -34,6 +35,7 @@ export const staffRoutes: Routes[] = [
   contactFileRoutes,
   tagRoutes,
   labelRoutes,
+  quickReplyRoutes,
   conversationRoutes,
   messageRoutes,
 ];

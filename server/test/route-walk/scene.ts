@@ -37,6 +37,14 @@ export async function setScene(bed: Testbed) {
     address,
     channelId: channel.id,
     labelId: (await api.createLabel({ name: 'Urgent', color: '#aa3311' })).id,
+    quickReplyId: (
+      await api.post<{ id: string }>('/quick-replies', {
+        workspaceId: api.workspaceId,
+        shortcut: 'hello',
+        text: 'Hello',
+        shared: true,
+      })
+    ).id,
   };
 }
 export type Scene = Awaited<ReturnType<typeof setScene>>;

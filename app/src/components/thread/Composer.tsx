@@ -2,15 +2,18 @@ import type { Conversation } from '@staff-messaging/contract/conversations';
 import { limits } from '@staff-messaging/contract/limits';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
+import Zap from 'lucide-react-native/icons/zap';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View, type TextStyle } from 'react-native';
+import { Platform, View, type TextInput, type TextStyle } from 'react-native';
 import { useSend } from '../../hooks/useSend';
 import { useTextDraft } from '../../hooks/useTextDraft';
 import { numberText } from '../../i18n/format';
+import { startShortcut } from '../../lib/quick-replies';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { IconButton, Input, Txt } from '../../ui';
 import { AttachButton } from '../attachments/AttachButton';
+import { ShortcutSuggestions } from '../quick-replies/ShortcutSuggestions';
 import { RecordButton } from '../voice/RecordButton';
 import { toastSendFailure } from './SendFailure';
 
@@ -29,20 +32,33 @@ export function Composer({ conversation, onChooseTemplate }: ComposerProps): Rea
   const body = text.trim();
   // A long paste is kept whole and refused, since cutting it would lose words unnoticed.
   const tooLong = body.length > limits.textChars;
+  const input = useRef<TextInput>(null);
+
+  function continueFrom(written: string): void {
+    setText(written);
+    input.current?.focus();
+  }
 
   return (
     <View style={styles.card}>
+      <ShortcutSuggestions text={text} onInsert={continueFrom} />
       <Input
+        ref={input}
         multiline
         {...growsInBrowser}
         aria-label={t('thread.message')}
-        placeholder={t('thread.message')}
+        placeholder={t('quickReplies.placeholder')}
         value={text}
         onChangeText={setText}
         style={[styles.input, growsInBrowser?.style]}
       />
       <View style={styles.tools}>
         <AttachButton conversationId={conversation.id} />
+        <IconButton
+          icon={Zap}
+          label={t('quickReplies.title')}
+          onPress={() => continueFrom(startShortcut(text))}
+        />
         {onChooseTemplate && (
           <IconButton icon={LayoutTemplate} label={t('thread.template.choose')} onPress={onChooseTemplate} />
         )}

@@ -6,6 +6,7 @@ import contacts from './contacts.json';
 import files from './files.json';
 import inbox from './inbox.json';
 import notifications from './notifications.json';
+import preferences from './preferences.json';
 import quickReplies from './quickReplies.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
@@ -27,5 +28,6 @@ export const english = {
   settings,
   files,
   quickReplies,
+  preferences,
   notifications,
 };

@@ -2,9 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import {
+  AdministratorNote,
+  AppearanceGroup,
+  AvailabilityGroup,
+  NotifyGroup,
+} from '../../components/settings/ChoiceGroups';
 import { DeleteAccountButton } from '../../components/settings/DeleteAccountButton';
 import { DevicesGroup } from '../../components/settings/DevicesGroup';
+import { LabelsGroup } from '../../components/settings/LabelsGroup';
+import { NameRow } from '../../components/settings/NameRow';
 import { ProfileGroup } from '../../components/settings/ProfileGroup';
+import { QuickRepliesGroup } from '../../components/settings/QuickRepliesGroup';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { UnsentGroup } from '../../components/settings/UnsentGroup';
 import { space } from '../../theme';
@@ -18,7 +27,14 @@ export function PreferencesScreen(): ReactElement {
       <ScrollView contentContainerStyle={styles.groups} keyboardShouldPersistTaps="handled">
         <ProfileGroup />
         <UnsentGroup />
+        <NameRow />
+        <AvailabilityGroup />
+        <AppearanceGroup />
+        <NotifyGroup />
+        <QuickRepliesGroup />
+        <LabelsGroup />
         <DevicesGroup />
+        <AdministratorNote />
         <SignOutButton />
         <DeleteAccountButton />
       </ScrollView>

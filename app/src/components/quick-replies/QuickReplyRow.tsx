@@ -1,0 +1,40 @@
+import type { QuickReply } from '@staff-messaging/contract/quick-replies';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Tap, Txt } from '../../ui';
+
+interface QuickReplyRowProps {
+  reply: QuickReply;
+  /** The start of the shortcut, which is highlighted. */
+  typed?: string;
+  onPress: (() => void) | undefined;
+}
+
+export function QuickReplyRow({ reply, typed = '', onPress }: QuickReplyRowProps): ReactElement {
+  const { t } = useTranslation();
+  const Row = onPress ? Tap : View;
+  return (
+    <Row onPress={onPress} style={styles.row}>
+      <View style={styles.heading}>
+        <Txt variant="name" weight={700} style={styles.shortcut}>
+          <Txt variant="name" weight={700} tone="accent">{`/${typed}`}</Txt>
+          {reply.shortcut.slice(typed.length)}
+        </Txt>
+        <Txt variant="caption" tone="inkSoft">
+          {reply.ownerUserId ? t('quickReplies.own') : t('quickReplies.shared')}
+        </Txt>
+      </View>
+      <Txt variant="preview" tone="inkSoft" numberOfLines={2}>
+        {reply.text}
+      </Txt>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  shortcut: { flexShrink: 1 },
+});

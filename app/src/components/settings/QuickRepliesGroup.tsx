@@ -1,0 +1,83 @@
+import { newQuickReply, type QuickReply } from '@staff-messaging/contract/quick-replies';
+import { may } from '@staff-messaging/contract/roles';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useListItem } from '../../hooks/useListItem';
+import { useMembership } from '../../hooks/useMembership';
+import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { Card, FormField, ListRow, schemaResolver, SwitchRow } from '../../ui';
+import { QuickReplyRow } from '../quick-replies/QuickReplyRow';
+import { EditorSheet } from './EditorSheet';
+
+const resolver = schemaResolver(newQuickReply.omit({ workspaceId: true }));
+
+interface QuickReplyEditorProps {
+  reply: QuickReply | undefined;
+  mayShare: boolean;
+  onClose(): void;
+}
+
+function QuickReplyEditor({ reply, mayShare, onClose }: QuickReplyEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { save, remove } = useListItem('quickReplies', reply?.id);
+  const form = useForm({
+    resolver,
+    defaultValues: { shortcut: reply?.shortcut ?? '', text: reply?.text ?? '', shared: false },
+  });
+  const { value: shared = false, onChange: share } = useController({
+    control: form.control,
+    name: 'shared',
+  }).field;
+  return (
+    <EditorSheet
+      title={reply ? t('quickReplies.edit') : t('quickReplies.new')}
+      form={form}
+      save={save}
+      onClose={onClose}
+      removal={
+        reply &&
+        remove && { name: `/${reply.shortcut}`, warning: t('preferences.deleteBody'), action: remove }
+      }
+    >
+      <FormField
+        control={form.control}
+        name="shortcut"
+        label={t('quickReplies.shortcut')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        errorFor={(code) => (code === 'already_exists' ? undefined : t('quickReplies.shortcutRule'))}
+      />
+      <FormField control={form.control} name="text" label={t('quickReplies.text')} multiline />
+      {mayShare && !reply && <SwitchRow title={t('quickReplies.share')} value={shared} onChange={share} />}
+    </EditorSheet>
+  );
+}
+
+export function QuickRepliesGroup(): ReactElement {
+  const { t } = useTranslation();
+  const replies = useWorkspaceList('quickReplies');
+  const mayShare = may(useMembership().role, 'manageSharedQuickReplies');
+  const [editing, setEditing] = useState<{ reply?: QuickReply }>();
+  return (
+    <Card title={t('quickReplies.title')} flush>
+      {replies.map((reply) => (
+        <QuickReplyRow
+          key={reply.id}
+          reply={reply}
+          onPress={reply.ownerUserId || mayShare ? () => setEditing({ reply }) : undefined}
+        />
+      ))}
+      <ListRow
+        icon={Plus}
+        title={t('quickReplies.new')}
+        subtitle={t('quickReplies.hint')}
+        onPress={() => setEditing({})}
+      />
+      {editing && (
+        <QuickReplyEditor reply={editing.reply} mayShare={mayShare} onClose={() => setEditing(undefined)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import type { QuickReply, QuickReplyFields } from '@staff-messaging/contract/quick-replies';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { demand, type Caller, type Scope } from '../access/scope';
+import type { Tx } from '../context';
+import { violates } from '../db/query';
+import { ApiError, notFound } from '../errors';
+import { announceList } from '../live/announce';
+import { quickReplies } from './tables';
+
+export function offeredTo(userId: string): SQL | undefined {
+  return or(isNull(quickReplies.ownerUserId), eq(quickReplies.ownerUserId, userId));
+}
+
+function refuseTakenShortcut(error: unknown): never {
+  if (!violates(error, 'quick_replies_shortcut_unique')) throw error;
+  throw new ApiError('already_exists', 'Another quick reply has this shortcut.', {
+    fields: { shortcut: 'already_exists' },
+  });
+}
+
+async function lockQuickReply(tx: Tx, caller: Caller, id: string): Promise<QuickReply> {
+  const offered = and(eq(quickReplies.id, id), offeredTo(caller.userId));
+  const [found] = await tx.select().from(quickReplies).where(offered).for('update');
+  const scope = found && caller.scopes.find((held) => held.workspaceId === found.workspaceId);
+  if (!found || !scope) throw notFound('quick reply');
+  if (found.ownerUserId === null) demand(scope, 'manageSharedQuickReplies');
+  return found;
+}
+
+export async function addQuickReply(
+  tx: Tx,
+  scope: Scope,
+  { shortcut, text, shared }: QuickReplyFields & { shared: boolean },
+): Promise<QuickReply> {
+  if (shared) demand(scope, 'manageSharedQuickReplies');
+  const { workspaceId, userId } = scope;
+  const added = { id: randomUUID(), workspaceId, ownerUserId: shared ? null : userId, shortcut, text };
+  await tx.insert(quickReplies).values(added).catch(refuseTakenShortcut);
+  announceList(tx, workspaceId, 'quickReplies');
+  return added;
+}
+
+export async function changeQuickReply(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  change: Partial<QuickReplyFields>,
+): Promise<QuickReply> {
+  const changed = { ...(await lockQuickReply(tx, caller, id)), ...change };
+  await tx.update(quickReplies).set(changed).where(eq(quickReplies.id, id)).catch(refuseTakenShortcut);
+  announceList(tx, changed.workspaceId, 'quickReplies');
+  return changed;
+}
+
+export async function dropQuickReply(tx: Tx, caller: Caller, id: string): Promise<void> {
+  const { workspaceId } = await lockQuickReply(tx, caller, id);
+  await tx.delete(quickReplies).where(eq(quickReplies.id, id));
+  announceList(tx, workspaceId, 'quickReplies');
+}
