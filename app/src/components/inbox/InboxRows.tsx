@@ -20,6 +20,8 @@ interface InboxRowsProps {
 
 /** A conversation that moves to the top must come into view, not be held above the rows on screen. */
 const unanchored = { disabled: true };
+/** Each row drawn beyond the screen is drawn again on a switch of workspace. */
+const DRAW_DISTANCE = 150;
 
 export function InboxRows({ inbox, query, empty }: InboxRowsProps): ReactElement {
   const navigation = useNavigation();
@@ -63,6 +65,7 @@ export function InboxRows({ inbox, query, empty }: InboxRowsProps): ReactElement
           onOpen={open}
         />
       )}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={unanchored}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

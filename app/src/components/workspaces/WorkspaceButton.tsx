@@ -35,7 +35,13 @@ export function WorkspaceButton(): ReactElement {
         <Avatar name={displayName} size={TOUCH} />
         {unreadElsewhere && <View style={styles.dot} />}
       </Tap>
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('workspaces.switch')}>
+      {/* Goes with the workspace: sliding it away would hold up the next one's rows. */}
+      <Sheet
+        key={state.current?.key}
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('workspaces.switch')}
+      >
         <WorkspaceChoices state={state} onChoose={choose} />
       </Sheet>
     </>
