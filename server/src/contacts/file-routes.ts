@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { exportMime, exportQuery, importLimits, importQuery } from '@staff-messaging/contract/contact-import';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
@@ -20,11 +21,10 @@ async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
     throw new ApiError('invalid_request', 'Send the file as multipart form data.', {
       fields: { file: 'required' },
     });
-  return part.toBuffer().catch((error: unknown) => {
-    throw part.file.truncated
-      ? new ApiError('too_large', 'The file is over 20 MB.', { limitBytes: importLimits.fileBytes })
-      : error;
-  });
+  // Not `toBuffer`, which can miss a cut that comes after the last chunk and hand back a shortened file.
+  const bytes = await buffer(part.file);
+  if (!part.file.truncated) return bytes;
+  throw new ApiError('too_large', 'The file is over 20 MB.', { limitBytes: importLimits.fileBytes });
 }
 
 export function contactFileRoutes(api: Api, ctx: Context): void {
