@@ -53,7 +53,11 @@ test('a sign-in revoked from another device loses its socket and its push', asyn
   expect((await frontDoor(url).refresh(phone.refreshToken)).outcome).toBe('access_revoked');
 
   await tablet.api.delete('/devices/current/push');
+  // A socket that has joined the workspace is told without a registration, and shows that the push went out.
+  const witness = await listenAt(url, tablet.accessToken);
+  await witness.join(workspaceId);
   await bridge.write(DANA, 'Three');
+  await eventually(() => expect(witness.heard('push')).toHaveLength(1));
   await kept.join(workspaceId);
   expect(kept.heard('push')).toHaveLength(2);
 });

@@ -92,7 +92,8 @@ export class ServerProcess {
 
 /** With `TEST_DATABASE_URL`, it gets a new database there, unless the caller chose where its data goes. */
 export async function startServer(settings: ServerSettings = {}): Promise<ServerProcess> {
-  const postgres = settings.DATABASE_URL || settings.DATA_DIR ? undefined : process.env.TEST_DATABASE_URL;
+  const placed = settings.DATABASE_URL || (settings.DATA_DIR && settings.DATA_DIR !== ':memory:');
+  const postgres = placed ? undefined : process.env.TEST_DATABASE_URL;
   const database: ServerSettings = postgres ? { DATABASE_URL: await createDatabase(postgres) } : {};
   const server = new ServerProcess({ ...settings, ...database });
   try {
