@@ -1,12 +1,13 @@
-import { id, instant, type Page } from '@staff-messaging/contract/common';
+import { id, instant } from '@staff-messaging/contract/common';
 import type { InboxItem, InboxQuery, InboxTab } from '@staff-messaging/contract/conversations';
 import { limits } from '@staff-messaging/contract/limits';
+import { may } from '@staff-messaging/contract/roles';
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Scope } from '../access/scope';
 import { seesConversation } from '../access/visibility';
 import { pageFrom, readCursor } from '../db/keyset';
-import { rows, type Db } from '../db/query';
+import { rows, uuids, type Db } from '../db/query';
 import { NEWEST_FIRST } from './order';
 import { searchStatement } from './search';
 import { conversationJoins, conversationJson } from './view';
@@ -46,28 +47,49 @@ function listed(scope: Scope, { tab, status, channelId, contactId, labelId, curs
 
 const LARGEST_PAGE = sql.raw(String(limits.pageItems + 1));
 
-/**
- * The page is cut before the joins, so that only its own rows pay for them. With nothing but a parameter for
- * its limit, PostgreSQL would plan the statement afresh each time.
- */
-function pageStatement(where: SQL, size: SQL): SQL {
-  return sql`
-    select ${conversationJson} as row
-    from (select c.* from conversations c where ${where} ${NEWEST_FIRST} limit ${LARGEST_PAGE}) c
-    ${conversationJoins} ${NEWEST_FIRST} limit ${size}`;
+const newest = (where: SQL): SQL =>
+  sql`(select c.* from conversations c where ${where} ${NEWEST_FIRST} limit ${LARGEST_PAGE})`;
+
+/** A partner's few rows are gathered from the indexes by assignee and by team; `where` still decides access. */
+function candidates(scope: Scope, where: SQL): SQL {
+  if (may(scope.role, 'seeAllConversations')) return newest(where);
+  const own = sql`c.assignee_id = ${scope.userId}`;
+  const ofTeam = sql`c.team_id = team.id and (${own}) is not true and ${where}`;
+  return sql`(${newest(sql`${own} and ${where}`)} union all
+    select c.* from (select distinct unnest(${uuids(scope.teamIds)}) as id) team, lateral ${newest(ofTeam)} c
+    order by last_message_at desc, id desc limit ${LARGEST_PAGE})`;
 }
 
-export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<Page<InboxItem>> {
+const positionOf = ({ lastMessageAt, id }: InboxItem): string[] => [lastMessageAt, id];
+
+/** A `Page<InboxItem>` as JSON text: the rows go out as PostgreSQL wrote them, without being parsed. */
+export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<string> {
   const where = listed(scope, query);
   const size = sql`${query.limit + 1}`;
-  type Found = { row: InboxItem; match?: InboxItem['match'] };
-  const found = query.q
-    ? await rows<Found>(db, searchStatement(scope.workspaceId, query.q, where, size), { replan: true })
-    : await rows<Found>(db, pageStatement(where, size));
-  return pageFrom(
+  if (query.q) {
+    const search = searchStatement(scope.workspaceId, query.q, where, size);
+    const hits = await rows<{ row: InboxItem; match: InboxItem['match'] }>(db, search, { replan: true });
+    return JSON.stringify(
+      pageFrom(
+        hits,
+        query.limit,
+        ({ row, match }) => ({ ...row, match }),
+        ({ row }) => positionOf(row),
+      ),
+    );
+  }
+  // The page is cut before the joins, so that only its own rows pay for them. With nothing but a parameter
+  // for its limit, PostgreSQL would plan the statement afresh each time.
+  const found = await rows<{ row: string }>(
+    db,
+    sql`select ${conversationJson}::text as row from ${candidates(scope, where)} c
+        ${conversationJoins} ${NEWEST_FIRST} limit ${size}`,
+  );
+  const { items, nextCursor } = pageFrom(
     found,
     query.limit,
-    ({ row, match }) => ({ ...row, match }),
-    ({ row }) => [row.lastMessageAt, row.id],
+    ({ row }) => row,
+    ({ row }) => positionOf(JSON.parse(row) as InboxItem),
   );
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
