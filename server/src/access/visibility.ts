@@ -10,9 +10,11 @@ import type { Caller, Scope } from './scope';
 export const eachMember = Symbol('each member');
 type Member = Scope | typeof eachMember;
 
+// As subqueries the values are hidden from the planner, so one kept plan serves every partner.
 const userOf = (member: Member): SQL =>
-  member === eachMember ? sql`mb.user_id` : sql`${member.userId}::uuid`;
-const teamsOf = (member: Member): SQL => (member === eachMember ? sql`mb.team_ids` : uuids(member.teamIds));
+  member === eachMember ? sql`mb.user_id` : sql`(select ${member.userId}::uuid)`;
+const teamsOf = (member: Member): SQL =>
+  member === eachMember ? sql`mb.team_ids` : sql`(select ${uuids(member.teamIds)})::uuid[]`;
 
 /** In the member's workspace: everything if their role has the ability, otherwise only their `own`. */
 function within(member: Member, workspaceId: SQL, ability: Ability, own: SQL): SQL {

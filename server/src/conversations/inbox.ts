@@ -53,10 +53,10 @@ const newest = (where: SQL): SQL =>
 /** A partner's few rows are gathered from the indexes by assignee and by team; `where` still decides access. */
 function candidates(scope: Scope, where: SQL): SQL {
   if (may(scope.role, 'seeAllConversations')) return newest(where);
-  const own = sql`c.assignee_id = ${scope.userId}`;
+  const own = sql`c.assignee_id = (select ${scope.userId}::uuid)`;
   const ofTeam = sql`c.team_id = team.id and (${own}) is not true and ${where}`;
   return sql`(${newest(sql`${own} and ${where}`)} union all
-    select c.* from (select distinct unnest(${uuids(scope.teamIds)}) as id) team, lateral ${newest(ofTeam)} c
+    select c.* from (select distinct unnest((select ${uuids(scope.teamIds)})) as id) team, lateral ${newest(ofTeam)} c
     order by last_message_at desc, id desc limit ${LARGEST_PAGE})`;
 }
 
