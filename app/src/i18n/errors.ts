@@ -1,4 +1,4 @@
-import { english } from './en';
+import english from './en.json';
 import { i18n } from '.';
 
 function isKeyOf<Table extends object>(table: Table, key: string): key is keyof Table & string {

@@ -1,7 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { english } from './en';
+import english from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

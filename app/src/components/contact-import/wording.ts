@@ -2,7 +2,7 @@ import { importLimits, type ImportRow } from '@staff-messaging/contract/contact-
 import { displayPhone } from '@staff-messaging/contract/phones';
 import { i18n } from '../../i18n';
 import { keepLeftToRight } from '../../i18n/direction';
-import { english } from '../../i18n/en';
+import english from '../../i18n/en.json';
 import { errorText } from '../../i18n/errors';
 import { sizeText } from '../../i18n/format';
 import type { ImportFailure } from '../../state/contact-import';

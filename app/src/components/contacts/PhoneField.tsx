@@ -12,7 +12,7 @@ import { useContact } from '../../hooks/contacts/useContact';
 import type { PhoneClash } from '../../hooks/contacts/useContactSaving';
 import { useMembership } from '../../hooks/useMembership';
 import { keepLeftToRight } from '../../i18n/direction';
-import { english } from '../../i18n/en';
+import english from '../../i18n/en.json';
 import { errorText, fieldErrorText } from '../../i18n/errors';
 import type { ContactForm } from '../../lib/contacts/contact-form';
 import { phoneMask, phoneParts, withCallingCode, withTyped } from '../../lib/contacts/phone-entry';
