@@ -17,6 +17,7 @@ interface Build {
 const builds = {
   server: { title: 'the server', workspace: 'server', script: 'build', product: 'server/dist/cli.js' },
   web: { title: 'the web app', workspace: 'app', script: 'build:web', product: 'app/dist/web/index.html' },
+  console: { title: 'the console', workspace: 'console', script: 'build', product: 'console/dist/main.js' },
 } satisfies Record<string, Build>;
 export type BuildName = keyof typeof builds;
 export const buildNames = Object.keys(builds) as BuildName[];

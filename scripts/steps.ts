@@ -52,7 +52,8 @@ const typedFolders = [...workspaces, 'standin/src/page', 'scripts'].filter((fold
 export const steps: Step[] = [
   { name: 'build:server', quick: true, run: () => build('server') },
   { name: 'build:web', run: () => build('web') },
-  { name: 'e2e', needs: ['build:server', 'build:web'], run: browserTests },
+  { name: 'build:console', run: () => build('console') },
+  { name: 'e2e', needs: ['build:server', 'build:web', 'build:console'], run: browserTests },
   {
     name: 'server:pglite',
     needs: ['build:server'],

@@ -16,7 +16,8 @@ Staff Messaging is running.
 
   App        ${server.url}/
   Stand-in   ${standin.url}/   (play a customer; sign-in codes arrive in its mailbox)
-  API        ${server.url}/api/docs   (admin token: ${server.adminToken})
+  Console    ${server.url}/console/   (sign in with the admin token: ${server.adminToken})
+  API        ${server.url}/api/docs
 
 Demo accounts, all invented. Password: ${password}
 

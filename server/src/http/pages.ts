@@ -5,7 +5,7 @@ import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
 import { packageFile } from '../package-files';
 
-/** What a browser opens: the web app, once it is built, and the OpenAPI page. */
+/** What a browser opens: the web app and the console, once they are built, and the OpenAPI page. */
 export async function pages(app: FastifyInstance): Promise<void> {
   const local = ["'self'", 'blob:', 'data:'];
   const directives = {
@@ -20,4 +20,13 @@ export async function pages(app: FastifyInstance): Promise<void> {
   const root = packageFile('../app/dist/web');
   // Expo keeps packages' assets under their own paths, which may hold dots.
   if (existsSync(root)) await app.register(staticFiles, { root, dotfiles: 'allow' });
+  const consoleRoot = packageFile('../console/dist');
+  if (existsSync(consoleRoot)) {
+    await app.register(staticFiles, {
+      root: consoleRoot,
+      prefix: '/console',
+      redirect: true,
+      decorateReply: !app.hasReplyDecorator('sendFile'),
+    });
+  }
 }
