@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { externalId } from './bridge';
 import { channel, channelType } from './channels';
-import { e164, httpUrl, id, languageTag, shortName } from './common';
+import { e164, emailAddress, httpUrl, id, instant, languageTag, shortName } from './common';
 import { limits } from './limits';
 import { variableCount } from './templates';
 import { numberKind, phoneNumber } from './workspaces';
@@ -20,8 +20,79 @@ export const newChannel = z.object({
 });
 export const channelChange = z.object({ bridgeUrl, displayName: shortName, voiceFormat }).partial();
 
-/** A channel, as the administrator sees one. */
-export const adminChannel = channel.extend({ bridgeUrl: z.string(), voiceFormat });
+/** A scheme, a host and perhaps a port. Anything more could hold a password, which would then be shown. */
+const serverUrl = (protocol: RegExp): z.ZodType<string, string> =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .max(300)
+    .pipe(z.url({ protocol }).regex(/^\w+:\/\/[^/?#@\s]+\/?$/));
+const loginText = z
+  .string()
+  .min(1)
+  .max(limits.passwordChars)
+  .regex(/^\P{Cc}*$/u);
+
+const mailLogin = z.object({
+  imapUrl: serverUrl(/^imaps?$/),
+  smtpUrl: serverUrl(/^smtps?$/),
+  username: loginText,
+  password: loginText,
+});
+export type MailLogin = z.infer<typeof mailLogin>;
+
+const mailboxFields = mailLogin.extend({ displayName: shortName, address: emailAddress });
+export const newMailbox = mailboxFields.extend({ workspaceId: id });
+/** A new server or user needs the password typed again, so that the stored one is never sent elsewhere. */
+export const mailboxChange = mailboxFields.partial();
+
+export const mailFault = z.enum(['unreachable', 'tls_failed', 'login_refused']);
+export type MailFault = z.infer<typeof mailFault>;
+
+const adminMailbox = mailLogin.omit({ password: true }).extend({
+  /** When the inbox was last read to its end. */
+  readAt: instant.nullable(),
+  imapFault: mailFault.nullable(),
+  smtpFault: mailFault.nullable(),
+});
+
+/** It goes into a header, so the host is letters, digits, dots and dashes. */
+const siteOrigin = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(300)
+  .regex(/^https?:\/\/(\*\.)?[a-z\d][a-z\d.-]*(:\d{1,5})?\/?$/);
+const webChatFields = z.object({
+  displayName: shortName,
+  /** The sites that may embed the chat. With none, it works only as a page of its own. */
+  origins: z.array(siteOrigin).max(20),
+  /** Shown above the conversation. Empty gives the standard one, in the visitor's language. */
+  greeting: z.string().trim().max(500),
+});
+export const newWebChat = webChatFields
+  .partial({ origins: true, greeting: true })
+  .extend({ workspaceId: id });
+export const webChatChange = webChatFields.partial();
+
+const adminWebChat = webChatFields
+  .omit({ displayName: true })
+  .extend({ pageUrl: z.string(), snippet: z.string() });
+
+/** What carries a channel's messages. */
+export const channelVia = z.enum(['bridge', 'mailbox', 'web_chat']);
+export type ChannelVia = z.infer<typeof channelVia>;
+
+/** A channel, as the administrator sees one. A mailbox's address is its `externalId`. */
+export const adminChannel = channel.extend({
+  via: channelVia,
+  voiceFormat,
+  bridgeUrl: z.string().nullable(),
+  mailbox: adminMailbox.nullable(),
+  webChat: adminWebChat.nullable(),
+});
+export type AdminChannel = z.infer<typeof adminChannel>;
 export const createdChannel = adminChannel.extend({ secret: z.string() });
 
 export const newTemplate = z.object({

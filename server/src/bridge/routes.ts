@@ -24,7 +24,8 @@ export function channelHookRoutes(api: Api, ctx: Context): void {
       async (request) => {
         const [channel] = await rows<ReceivingChannel & { secret: string }>(
           ctx.db,
-          sql`select id, workspace_id as "workspaceId", type, secret from channels where id = ${request.params.id}`,
+          sql`select id, workspace_id as "workspaceId", type, secret from channels
+            where id = ${request.params.id} and via = 'bridge'`,
         );
         if (!channel) throw notFound('channel');
         const hook = readHook(request, channel.secret, channelHook);

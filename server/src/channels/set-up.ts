@@ -1,11 +1,5 @@
-import type {
-  adminChannel,
-  channelChange,
-  createdChannel,
-  createdNumber,
-  newChannel,
-  NewNumber,
-} from '@staff-messaging/contract/admin-channels';
+import { randomUUID } from 'node:crypto';
+import type { ChannelVia, createdNumber, NewNumber } from '@staff-messaging/contract/admin-channels';
 import type { Template } from '@staff-messaging/contract/templates';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -20,43 +14,36 @@ import { channels, phoneNumbers, templates } from './tables';
 
 const { secret: _secret, ...shownColumns } = getTableColumns(channels);
 
-export async function addChannel(
-  tx: Tx,
-  origin: Origin,
-  fields: z.infer<typeof newChannel>,
-): Promise<z.infer<typeof createdChannel>> {
-  await checkWorkspaceId(tx, fields.workspaceId);
-  const [added] = await tx
-    .insert(channels)
-    .values({ ...fields, secret: newBridgeSecret() })
-    .returning();
-  if (!added) throw new Error('The insert returned no channel');
-  await audit(tx, origin, 'channel_created', {
-    workspaceId: added.workspaceId,
-    details: { channelId: added.id },
-  });
-  announceList(tx, added.workspaceId, 'channels');
-  return added;
+type ChannelFields = typeof channels.$inferInsert;
+
+export async function insertChannel(tx: Tx, origin: Origin, fields: ChannelFields): Promise<string> {
+  const { workspaceId } = fields;
+  const id = randomUUID();
+  await checkWorkspaceId(tx, workspaceId);
+  await tx.insert(channels).values({ ...fields, id });
+  await audit(tx, origin, 'channel_created', { workspaceId, details: { channelId: id } });
+  announceList(tx, workspaceId, 'channels');
+  return id;
 }
 
-export async function changeChannel(
+/** An address may hold a key, so the trail keeps only the names of the fields that were `given`. */
+export async function updateChannel(
   tx: Tx,
   origin: Origin,
-  id: string,
-  change: z.infer<typeof channelChange>,
-): Promise<z.infer<typeof adminChannel>> {
+  { id, via }: { id: string; via: ChannelVia },
+  change: Partial<ChannelFields>,
+  given: object = change,
+): Promise<void> {
   const [changed] = await tx
     .update(channels)
     // With its id, an empty change is still a statement.
     .set({ ...change, id })
-    .where(eq(channels.id, id))
-    .returning(shownColumns);
+    .where(and(eq(channels.id, id), eq(channels.via, via)))
+    .returning({ workspaceId: channels.workspaceId });
   if (!changed) throw notFound('channel');
-  // A bridge's address may hold a key, so only the names of the fields are kept.
-  const details = { channelId: id, fields: Object.keys(change) };
+  const details = { channelId: id, fields: Object.keys(given) };
   await audit(tx, origin, 'channel_changed', { workspaceId: changed.workspaceId, details });
   announceList(tx, changed.workspaceId, 'channels');
-  return changed;
 }
 
 export async function addTemplate(tx: Tx, origin: Origin, fields: Omit<Template, 'id'>): Promise<Template> {

@@ -11,8 +11,12 @@ export const channels = pgTable('channels', {
   type: text('type', { enum: ['external_chat', 'sms', 'email', 'web'] }).notNull(),
   externalId: text('external_id').notNull(),
   displayName: text('display_name').notNull(),
-  bridgeUrl: text('bridge_url').notNull(),
-  secret: text('secret').notNull(),
+  via: text('via', { enum: ['bridge', 'mailbox', 'web_chat'] })
+    .notNull()
+    .default('bridge'),
+  /** These two are set only for a bridge. */
+  bridgeUrl: text('bridge_url'),
+  secret: text('secret'),
   voiceFormat: text('voice_format', { enum: ['ogg_opus', 'aac', 'mp3'] })
     .notNull()
     .default('ogg_opus'),
