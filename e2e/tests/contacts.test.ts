@@ -164,7 +164,8 @@ test('duplicates are merged without loss, and a colleague’s edit keeps what wa
   await photograph(page, 'contact-merge');
   await button(page, 'Merge contacts').click();
   await expect(shown(page, 'No duplicates found')).toBeVisible();
-  await button(page, 'Back').click();
+  // Held while the toast slides in over it.
+  await button(page, 'Back').click({ delay: 600 });
 
   await row(page, 'Dana Fox').click();
   await button(page, 'Edit').click();

@@ -40,8 +40,10 @@ function ToastCard({ title, body, kind = 'success', action }: ToastContent): Rea
   const styles = useStyles();
   return (
     <View role="alert" style={styles.card}>
-      <IconDisc {...kinds[kind]} size={28} />
-      <View style={styles.words}>
+      <View style={styles.passive}>
+        <IconDisc {...kinds[kind]} size={28} />
+      </View>
+      <View style={[styles.words, styles.passive]}>
         <Txt variant="control" weight={700}>
           {title}
         </Txt>
@@ -78,6 +80,9 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.panel,
     boxShadow: shadow.raised,
+    // It slides in over the header, where a finger may already be on Back. Only its action takes taps.
+    pointerEvents: 'box-none',
   },
+  passive: { pointerEvents: 'none' },
   words: { flex: 1, paddingVertical: 10 },
 }));
