@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { attachmentKind } from './attachments';
+import { keypadDigits, sessionDescription } from './calls';
 import { limits } from './limits';
 import { messageType } from './messages';
 
@@ -60,3 +61,30 @@ export type OutboundMessage = z.infer<typeof outboundMessage>;
 
 export const bridgeAcceptance = z.object({ externalId });
 export const bridgeRefusal = z.object({ errorCode: z.string().min(1).max(200) });
+
+const sdp = sessionDescription.nullish();
+const answer = z.object({ type: z.literal('answer'), id: externalId, sdp });
+const hangup = z.object({ type: z.literal('hangup'), id: externalId, reason: z.string().max(200).nullish() });
+
+/** The body of `POST /hooks/numbers/:id`. */
+export const numberHook = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('ring'),
+    id: externalId,
+    /** Null when withheld. */
+    from: z.string().max(limits.addressChars).nullish(),
+    sdp,
+  }),
+  answer,
+  hangup,
+]);
+export type NumberHook = z.infer<typeof numberHook>;
+
+/** The body of `POST {bridgeUrl}/calls`. */
+export const callCommand = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('dial'), id: externalId, from: z.string(), to: z.string(), sdp }),
+  answer,
+  z.object({ type: z.literal('digits'), id: externalId, digits: keypadDigits }),
+  hangup,
+]);
+export type CallCommand = z.infer<typeof callCommand>;

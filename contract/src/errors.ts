@@ -25,8 +25,10 @@ export const errorStatus = {
   voice_too_long: 422,
   merge_overflow: 422,
   unreadable_file: 422,
+  bad_number: 422,
   rate_limited: 429,
   internal: 500,
+  call_failed: 502,
   unavailable: 503,
   storage_full: 507,
 } as const;

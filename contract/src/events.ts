@@ -1,5 +1,5 @@
 import type { Attendance, AttendanceReport } from './attendance';
-import type { Call } from './calls';
+import type { LiveCall } from './calls';
 import type { ImportProgress } from './contact-import';
 import type { Conversation, MessagePreview } from './conversations';
 import type { ErrorReply } from './errors';
@@ -27,8 +27,12 @@ export interface ServerEvents {
   'conversation:removed': (removed: Pick<Conversation, 'id' | 'workspaceId' | 'rev'>) => void;
   /** A colleague's report, which only those who can see its conversation hear. */
   'attendance:update': (attendance: Attendance) => void;
-  'call:incoming': (call: Call) => void;
-  'call:update': (call: Call) => void;
+  /** To every phone of those whom it rings, whichever workspace they have open. */
+  'call:incoming': (call: LiveCall) => void;
+  /** To the same people, and to those who see it in the log of their open workspace. */
+  'call:update': (call: LiveCall) => void;
+  /** Asks the phone that holds a call to renew its lease: in the background its own timers may stand still. */
+  'call:check': (call: Pick<LiveCall, 'id'>) => void;
   'contacts:changed': (change: { workspaceId: string }) => void;
   /** Only to the person who is importing. */
   'contacts:importing': (progress: ImportProgress) => void;

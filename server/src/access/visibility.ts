@@ -8,7 +8,7 @@ import type { Caller, Scope } from './scope';
 
 /** The row `mb` of memberships in the surrounding query. */
 export const eachMember = Symbol('each member');
-type Member = Scope | typeof eachMember;
+export type Member = Scope | typeof eachMember;
 
 // As subqueries the values are hidden from the planner, so one kept plan serves every partner.
 const userOf = (member: Member): SQL =>
