@@ -1,4 +1,4 @@
-import { join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import type { InboundMedia } from '@staff-messaging/contract/bridge';
 import { limits } from '@staff-messaging/contract/limits';
@@ -36,6 +36,13 @@ interface Source {
 
 /** The `errorCode` of a message whose media will never come. */
 type Loss = 'media_unavailable' | 'too_large';
+
+/** A customer's file that is stored already, or else why it never will be. */
+export interface KeptFile {
+  kind: InboundMedia['kind'];
+  attachmentId?: string;
+  errorCode?: Loss;
+}
 
 /** Returns the size, and throws when it is worth another try. */
 async function download(source: Source, id: string, path: string, stop: AbortSignal): Promise<number | Loss> {
@@ -80,6 +87,25 @@ async function settle(ctx: Context, messageId: string, change: SQL): Promise<voi
   });
 }
 
+/** Converts and stores a customer's file, which lies in a scratch folder. `attempt` counts from 1. */
+export async function keepCustomerFile(
+  ctx: Context,
+  workspaceId: string,
+  { path, size, ...media }: Omit<InboundMedia, 'id'> & { path: string; size: number },
+  attempt: number,
+): Promise<KeptFile> {
+  const { fileName, mime } = media;
+  const received: Received = { folder: dirname(path), parts: [basename(path)], fileName, mime };
+  const prepared = await prepareOrFile(
+    ctx,
+    size > CONVERTIBLE_BYTES ? 'file' : media.kind,
+    received,
+    attempt,
+  );
+  const { id } = await keepAttachment(ctx, { workspaceId, uploadedBy: null }, prepared);
+  return { kind: prepared.kind, attachmentId: id };
+}
+
 async function copy(ctx: Context, job: Copy, attempt: number, signal: AbortSignal): Promise<void> {
   const { messageId, channelId, media } = job;
   const [source] = await rows<Source>(
@@ -90,13 +116,15 @@ async function copy(ctx: Context, job: Copy, attempt: number, signal: AbortSigna
   );
   if (!source) return;
   await inScratch(ctx, async (folder) => {
-    const size = await download(source, media.id, join(folder, PART), signal);
+    const path = join(folder, PART);
+    const size = await download(source, media.id, path, signal);
     if (typeof size !== 'number') return settle(ctx, messageId, sql`error_code = ${size}`);
-    const received: Received = { folder, parts: [PART], fileName: media.fileName, mime: media.mime };
-    const kind = size > CONVERTIBLE_BYTES ? 'file' : media.kind;
-    const prepared = await prepareOrFile(ctx, kind, received, attempt);
-    const { id } = await keepAttachment(ctx, { workspaceId: source.workspaceId, uploadedBy: null }, prepared);
-    await settle(ctx, messageId, sql`attachment_id = ${id}, type = ${prepared.kind}, error_code = null`);
+    const kept = await keepCustomerFile(ctx, source.workspaceId, { ...media, path, size }, attempt);
+    await settle(
+      ctx,
+      messageId,
+      sql`attachment_id = ${kept.attachmentId}, type = ${kept.kind}, error_code = null`,
+    );
   });
 }
 

@@ -8,9 +8,10 @@ import { anyFile } from './reach';
 import { type Rendition, renditionKey, renditionOf, type StoredFile } from './renditions';
 import { converterOf, inScratch, storeOf } from './workshop';
 
-const LINK = { purpose: 'media-link', seconds: 60 * 60 } as const;
+const LINK_PURPOSE = 'media-link';
 
 type LinkClaims = { id: string; rendition?: Rendition };
+export type OutboundFile = StoredFile & LinkClaims;
 
 async function ensureFormat(
   ctx: Context,
@@ -29,18 +30,25 @@ async function ensureFormat(
   });
 }
 
-/** A fresh link to an attachment for a bridge. A voice note is in the channel's format. */
-export async function outboundMedia(
+/** An attachment as a channel takes it. */
+export async function outboundFile(
   ctx: Context,
-  attachmentId: string,
-  { voiceFormat }: { voiceFormat: VoiceFormat },
-): Promise<NonNullable<OutboundMessage['media']>> {
-  const file = await anyFile(ctx.db, attachmentId);
-  const rendition = file.kind === 'voice' && voiceFormat !== 'aac' ? voiceFormat : undefined;
-  if (rendition) await ensureFormat(ctx, file.storageKey, rendition);
-  const { mime, fileName } = rendition ? renditionOf(file, rendition) : file;
-  const claims: LinkClaims = { id: attachmentId, rendition };
-  const token = ctx.signer.sign(LINK.purpose, claims, LINK.seconds);
+  id: string,
+  voiceFormat: VoiceFormat,
+): Promise<OutboundFile> {
+  const file = await anyFile(ctx.db, id);
+  if (file.kind !== 'voice' || voiceFormat === 'aac') return { ...file, id };
+  await ensureFormat(ctx, file.storageKey, voiceFormat);
+  return { ...renditionOf(file, voiceFormat), id, rendition: voiceFormat };
+}
+
+/** A fresh link, with which anyone can download the file until it expires. */
+export function mediaLink(
+  ctx: Context,
+  { id, rendition, mime, fileName }: Omit<OutboundFile, 'storageKey'>,
+  seconds: number,
+): NonNullable<OutboundMessage['media']> {
+  const token = ctx.signer.sign(LINK_PURPOSE, { id, rendition } satisfies LinkClaims, seconds);
   // Some providers judge a file by the ending of its address.
   const name = encodeURIComponent(`media${/\.\w+$/.exec(fileName)?.[0] ?? ''}`);
   return { url: `${ctx.publicUrl()}/api/media/${name}?token=${token}`, mime, fileName };
@@ -48,7 +56,7 @@ export async function outboundMedia(
 
 /** The file that a link names, unless it is forged or has expired. */
 export async function linkedFile(ctx: Context, token: string): Promise<StoredFile> {
-  const claims = ctx.signer.verify<LinkClaims>(LINK.purpose, token);
+  const claims = ctx.signer.verify<LinkClaims>(LINK_PURPOSE, token);
   if (!claims) throw notFound('attachment');
   const file = await anyFile(ctx.db, claims.id);
   return claims.rendition ? renditionOf(file, claims.rendition) : file;

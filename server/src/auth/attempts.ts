@@ -31,7 +31,7 @@ export function emailKey(ctx: Context, email: string): string {
 }
 
 /** One subscriber has a whole IPv6 /64. */
-function networkOf(address: string): string {
+export function networkOf(address: string): string {
   if (!ipaddr.isValid(address)) return 'unknown';
   const parsed = ipaddr.process(address);
   return parsed.toByteArray().slice(0, 8).join('.');

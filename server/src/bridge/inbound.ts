@@ -1,22 +1,24 @@
 import type { InboundMessage, Sender } from '@staff-messaging/contract/bridge';
 import type { ChannelRow } from '@staff-messaging/contract/channels';
 import { sql } from 'drizzle-orm';
-import { queueMediaCopy } from '../attachments/inbound';
+import { queueMediaCopy, type KeptFile } from '../attachments/inbound';
 import { lockBook } from '../contacts/book-writes';
 import { contactForSender } from '../contacts/sender-contact';
 import type { Tx } from '../context';
 import { addressKey } from '../conversations/address';
-import { rows } from '../db/query';
+import { rows, type Db } from '../db/query';
 import { announceContacts, announceMessage } from '../live/announce';
 import { searchVector } from '../messages/search-words';
 
 export type ReceivingChannel = Pick<ChannelRow, 'id' | 'workspaceId' | 'type'>;
+/** A bridge names `media` that is fetched afterwards. A mailbox has stored its `file` beforehand. */
+export type Incoming = Omit<InboundMessage, 'type'> & { file?: KeptFile };
 
 /**
  * Adds the message to its sender's conversation, in one statement, unless it is there already.
  * False means that the sender has no conversation yet, or that its contact was deleted.
  */
-async function appendToThread(tx: Tx, channel: ReceivingChannel, hook: InboundMessage): Promise<boolean> {
+async function appendToThread(tx: Tx, channel: ReceivingChannel, hook: Incoming): Promise<boolean> {
   // A bridge's fast clock must not hold the reply window open.
   const sentAt = new Date(Math.max(0, Math.min(Date.parse(hook.sentAt), Date.now())));
   const text = hook.text || null;
@@ -31,9 +33,10 @@ async function appendToThread(tx: Tx, channel: ReceivingChannel, hook: InboundMe
       ),
       added as (
         insert into messages (workspace_id, conversation_id, channel_id, seq, direction, type, body, search,
-          external_message_id, status, sent_at, created_at)
-        select workspace_id, id, channel_id, last_seq + 1, 'in', ${hook.media?.kind ?? 'text'}, ${text},
-          ${text && searchVector(text)}::tsvector, ${hook.id}, 'delivered', ${sentAt}, clock_timestamp()
+          external_message_id, status, sent_at, created_at, attachment_id, error_code)
+        select workspace_id, id, channel_id, last_seq + 1, 'in', ${(hook.media ?? hook.file)?.kind ?? 'text'}, ${text},
+          ${text && searchVector(text)}::tsvector, ${hook.id}, 'delivered', ${sentAt}, clock_timestamp(),
+          ${hook.file?.attachmentId ?? null}::uuid, ${hook.file?.errorCode ?? null}
         from thread
         on conflict (channel_id, direction, external_message_id) do nothing
         returning id, conversation_id, seq, sent_at, created_at
@@ -69,7 +72,16 @@ async function linkSender(tx: Tx, channel: ReceivingChannel, sender: Sender): Pr
   announceContacts(tx, channel.workspaceId, [contactId]);
 }
 
-export async function receiveMessage(tx: Tx, channel: ReceivingChannel, hook: InboundMessage): Promise<void> {
+export async function hasReceived(db: Db, channelId: string, externalId: string): Promise<boolean> {
+  const found = await rows(
+    db,
+    sql`select from messages
+      where channel_id = ${channelId} and direction = 'in' and external_message_id = ${externalId}`,
+  );
+  return found.length > 0;
+}
+
+export async function receiveMessage(tx: Tx, channel: ReceivingChannel, hook: Incoming): Promise<void> {
   if (await appendToThread(tx, channel, hook)) return;
   // A new sender's messages queue at the contact book, and all but the first then find the conversation.
   await lockBook(tx, channel.workspaceId);

@@ -1,26 +1,23 @@
-import type { OutboundMessage } from '@staff-messaging/contract/bridge';
+import type { ChannelVia } from '@staff-messaging/contract/admin-channels';
 import type { ChannelKind } from '@staff-messaging/contract/channels';
-import type { MessageType } from '@staff-messaging/contract/messages';
 import { replyWindowLeftMs } from '@staff-messaging/contract/reply-window';
 import { sql } from 'drizzle-orm';
-import { outboundMedia } from '../attachments/outbound';
-import type { BridgeTarget } from '../bridge/client';
-import type { channels } from '../channels/tables';
+import type { VoiceFormat } from '../attachments/audio/voice';
+import { outboundFile, type OutboundFile } from '../attachments/outbound';
+import { bridgeTransport } from '../bridge/transport';
 import type { Context, Tx } from '../context';
 import { iso, rows } from '../db/query';
 import { defineJob, enqueue } from '../jobs/job';
-import { handOver, type Outcome } from './hand-over';
 import { nextAttemptInMs } from './patience';
-import { recordAcceptance, recordFailure, type Delivery } from './statuses';
+import { recordAcceptance, recordFailure } from './statuses';
+import type { Outcome, Outgoing } from './transport';
 
-interface Queued extends Delivery, BridgeTarget, Pick<typeof channels.$inferSelect, 'voiceFormat'> {
-  type: MessageType;
-  body: string | null;
-  template: OutboundMessage['template'] | null;
+interface Queued extends Omit<Outgoing, 'file'> {
   attachmentId: string | null;
-  address: string;
   lastInboundAt: string | null;
   channelType: ChannelKind;
+  via: ChannelVia;
+  voiceFormat: VoiceFormat;
 }
 
 /** Read afresh for each attempt: the address, the window and the bridge's own address may all have changed. */
@@ -31,7 +28,7 @@ async function readQueued(ctx: Context, messageId: string): Promise<Queued | und
       select m.id as "messageId", m.delivery_id as "deliveryId", m.type, m.body, m.template,
         m.attachment_id as "attachmentId", c.address, ${iso(sql`c.last_inbound_at`)} as "lastInboundAt",
         ch.id as "channelId", ch.type as "channelType", ch.bridge_url as "bridgeUrl", ch.secret,
-        ch.voice_format as "voiceFormat"
+        ch.via, ch.voice_format as "voiceFormat"
       from messages m join conversations c on c.id = m.conversation_id join channels ch on ch.id = c.channel_id
       where m.id = ${messageId} and m.status = 'queued'`,
   );
@@ -43,21 +40,15 @@ async function attemptDelivery(ctx: Context, queued: Queued, stopping: AbortSign
   if (type !== 'template' && replyWindowLeftMs(queued.channelType, queued.lastInboundAt, Date.now()) === 0) {
     return { errorCode: 'reply_window_closed', refused: false };
   }
-  const message: OutboundMessage = {
-    id: queued.deliveryId,
-    to: queued.address,
-    kind: type,
-    text: queued.body || undefined,
-    template: queued.template ?? undefined,
-  };
+  let file: OutboundFile | null = null;
   try {
-    if (attachmentId) message.media = await outboundMedia(ctx, attachmentId, queued);
+    if (attachmentId) file = await outboundFile(ctx, attachmentId, queued.voiceFormat);
   } catch (err) {
     stopping.throwIfAborted();
     ctx.log.error({ err, messageId }, 'a file could not be made ready for its channel');
     return { errorCode: 'media_unprepared', refused: false };
   }
-  return handOver(queued, message, stopping);
+  return bridgeTransport.send(ctx, { ...queued, file }, stopping);
 }
 
 export const deliverMessage = defineJob<{ messageId: string }>({
@@ -72,7 +63,7 @@ export const deliverMessage = defineJob<{ messageId: string }>({
 
     ctx.log.warn(
       { messageId, channelId: queued.channelId, attempt, ...outcome },
-      'a bridge did not take a message',
+      'a channel did not take a message',
     );
     const againInMs = nextAttemptInMs(attempt, Date.now() - createdAt.getTime());
     if (againInMs !== null) return { againInMs };

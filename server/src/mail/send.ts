@@ -1,7 +1,24 @@
-import { createTransport } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import { isLoopback, type Settings } from '../settings';
 
 const PATIENCE_MS = 15_000;
+
+/** The library is loaded at its first use, so a server that sends no mail never holds it. */
+export async function smtpClient(
+  url: string,
+  more: { auth?: { user: string; pass: string }; socketTimeout?: number } = {},
+): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({
+    url,
+    // Otherwise anyone on the path could strip STARTTLS from the greeting and read the mail.
+    requireTLS: !isLoopback(new URL(url).hostname),
+    connectionTimeout: PATIENCE_MS,
+    greetingTimeout: PATIENCE_MS,
+    socketTimeout: PATIENCE_MS,
+    ...more,
+  });
+}
 
 export function canMail(settings: Settings): boolean {
   return settings.SMTP_URL !== undefined;
@@ -13,14 +30,7 @@ export async function sendMail(
   { subject, body }: { subject: string; body: string },
 ): Promise<void> {
   if (!url) throw new Error('SMTP_URL is not set.');
-  const transport = createTransport({
-    url,
-    // Otherwise anyone on the path could strip STARTTLS from the greeting and read the mail.
-    requireTLS: !isLoopback(new URL(url).hostname),
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
-  });
+  const transport = await smtpClient(url);
   await transport.sendMail({
     from,
     // As an object, so that nothing in it is read as a list or a comment.

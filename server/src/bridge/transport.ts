@@ -1,13 +1,12 @@
 import { bridgeAcceptance, bridgeRefusal, type OutboundMessage } from '@staff-messaging/contract/bridge';
-import { callBridge, replyJson, type BridgeTarget } from '../bridge/client';
-import type { Failure } from './statuses';
+import { mediaLink } from '../attachments/outbound';
+import type { Outcome, Transport } from '../delivery/transport';
+import { callBridge, replyJson, type BridgeTarget } from './client';
 
 const TIMEOUT_MS = 10_000;
 /** A bridge may download the file and pass it on before it answers. */
 const MEDIA_TIMEOUT_MS = 60_000;
-
-/** `trouble` leaves open whether the message went, and is worded for the log. */
-export type Outcome = { externalId: string } | Failure | { trouble: string };
+const LINK_SECONDS = 60 * 60;
 
 async function outcomeOf(reply: Response): Promise<Outcome> {
   const { ok, status } = reply;
@@ -17,8 +16,8 @@ async function outcomeOf(reply: Response): Promise<Outcome> {
   return { errorCode: bridgeRefusal.safeParse(json).data?.errorCode ?? 'channel_refused', refused: true };
 }
 
-/** One attempt. It throws only when the server is stopping. */
-export async function handOver(
+/** It throws only when the server is stopping. */
+async function handOver(
   bridge: BridgeTarget,
   message: OutboundMessage,
   stopping: AbortSignal,
@@ -33,3 +32,18 @@ export async function handOver(
     return { trouble: timeout.aborted ? 'timeout' : (cause?.code ?? 'no connection') };
   }
 }
+
+export const bridgeTransport: Transport = {
+  async send(ctx, { bridgeUrl, secret, file, ...outgoing }, stopping) {
+    if (!bridgeUrl || !secret) throw new Error('A bridged channel has no address or no secret');
+    const message: OutboundMessage = {
+      id: outgoing.deliveryId,
+      to: outgoing.address,
+      kind: outgoing.type,
+      text: outgoing.body || undefined,
+      template: outgoing.template ?? undefined,
+    };
+    if (file) message.media = mediaLink(ctx, file, LINK_SECONDS);
+    return handOver({ bridgeUrl, secret }, message, stopping);
+  },
+};
