@@ -1,12 +1,12 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import {
   closeSync,
   existsSync,
+  linkSync,
   mkdirSync,
   mkdtempSync,
   openSync,
   readFileSync,
-  renameSync,
   rmSync,
   writeFileSync,
 } from 'node:fs';
@@ -37,12 +37,26 @@ export function openDataFolder(settings: Settings): DataFolder {
   return { path, temporary: false, close: () => closeSync(lock) };
 }
 
-export function storedAdminToken(folder: DataFolder): string {
-  const file = join(folder.path, 'admin-token');
+/** Where the embedded database lives, or null for in memory. */
+export function databaseFolder({ path, temporary }: DataFolder): string | null {
+  return temporary ? null : join(path, 'database');
+}
+
+/** Made at the first start. Servers that start together on one folder all get the same one. */
+export function storedSecret(folder: DataFolder, name: 'admin-token' | 'signing-key'): string {
+  const file = join(folder.path, name);
   if (!existsSync(file)) {
-    const draft = `${file}.${process.pid}`;
-    writeFileSync(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
-    renameSync(draft, file);
+    const draft = `${file}.${randomUUID()}`;
+    try {
+      writeFileSync(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
+      linkSync(draft, file);
+    } catch (error) {
+      if (!existsSync(file)) throw error;
+    } finally {
+      rmSync(draft, { force: true });
+    }
   }
-  return readFileSync(file, 'utf8').trim();
+  const secret = readFileSync(file, 'utf8').trim();
+  if (!secret) throw new Error(`${file} is empty. Delete it, and a new one is made.`);
+  return secret;
 }

@@ -2,9 +2,13 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { Server } from 'socket.io';
+import { checkStore } from './attachments/storage/check-store';
 import type { Context } from './context';
-import { openDataFolder, storedAdminToken } from './data-folder';
+import { databaseFolder, openDataFolder, storedSecret } from './data-folder';
+import { migrateAlone } from './db/migrations';
 import { openDatabase } from './db/open';
+import { connectionName, demandSameKey } from './db/same-key';
+import { keepUp } from './db/upkeep';
 import { writeThenAnnounce } from './db/write';
 import { buildApp } from './http/app';
 import { allJobs } from './jobs/catalogue';
@@ -13,14 +17,18 @@ import { shareEvents } from './live/across-processes';
 import { acceptSockets } from './live/sockets';
 import { createLog } from './log';
 import type { Settings } from './settings';
-import { loadSigner } from './signer';
+import { signerWith } from './signer';
 
 /** Each part hands `onClose` its way of stopping as soon as it has started, so a failed start cleans up too. */
 export async function runServer(settings: Settings, onClose: Context['onClose']): Promise<void> {
   const log = createLog(settings.LOG_LEVEL);
   const folder = openDataFolder(settings);
   onClose(folder.close);
-  const pool = await openDatabase({ settings, log, onClose }, folder);
+  const signer = signerWith(settings.SIGNING_KEY ?? storedSecret(folder, 'signing-key'));
+  const pool = await openDatabase({ settings, log, onClose }, databaseFolder(folder), connectionName(signer));
+  if (settings.DATABASE_URL) await demandSameKey(pool, signer);
+  await migrateAlone(pool);
+  if (!settings.DATABASE_URL) onClose(keepUp(pool, log, folder.path));
   const db = drizzle(pool);
   let ownUrl = '';
 
@@ -30,14 +38,15 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
     db,
     onClose,
     live: new Server({ serveClient: false, maxHttpBufferSize: 10_000 }),
-    signer: await loadSigner(db),
+    signer,
     filesDir: join(folder.path, 'files'),
     publicUrl: () => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? ownUrl,
     write: (work) => writeThenAnnounce(ctx, pool, work),
     wakeJobs: () => jobs.wake(),
   };
+  if (settings.S3_URL) await checkStore(ctx);
   const jobs = new JobRunner(ctx, allJobs);
-  const app = await buildApp(ctx, settings.ADMIN_TOKEN ?? storedAdminToken(folder));
+  const app = await buildApp(ctx, settings.ADMIN_TOKEN ?? storedSecret(folder, 'admin-token'));
   if (settings.DATABASE_URL) shareEvents(ctx);
   acceptSockets(ctx);
   ctx.live.attach(app.server);

@@ -1,8 +1,10 @@
+import { accessSync, constants } from 'node:fs';
 import { isIP } from 'node:net';
 import { z } from 'zod';
 import { httpUrl } from '@staff-messaging/contract/common';
 
 const ADMIN_TOKEN_CHARS = 24;
+const SIGNING_KEY_CHARS = 32;
 
 const wholeNumber = (min: number, max: number): z.ZodType<number> => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -11,6 +13,15 @@ const wholeNumber = (min: number, max: number): z.ZodType<number> => {
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must list IP addresses or ranges',
 });
+
+const readableFile = z.string().refine((path) => {
+  try {
+    accessSync(path, constants.R_OK);
+    return true;
+  } catch {
+    return false;
+  }
+}, 'must be a file that this user can read');
 
 export function isLoopback(host: string): boolean {
   return ['localhost', '::1', '[::1]'].includes(host) || (isIP(host) === 4 && host.startsWith('127.'));
@@ -26,12 +37,20 @@ const schema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
       .optional(),
+    S3_URL: z
+      .url({ protocol: /^https?$/, error: "must be the bucket's http:// or https:// address" })
+      .optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    UPLOAD_MB_PER_DAY: wholeNumber(1, 1_000_000).default(2048),
     ADMIN_TOKEN: z.string().optional(),
+    SIGNING_KEY: z.string().min(SIGNING_KEY_CHARS, `needs ${SIGNING_KEY_CHARS} characters`).optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
     MAIL_FROM: z.string().optional(),
     CUSTOMER_SERVICE_URL: httpUrl.optional(),
-    TLS_CERT_FILE: z.string().optional(),
-    TLS_KEY_FILE: z.string().optional(),
+    TLS_CERT_FILE: readableFile.optional(),
+    TLS_KEY_FILE: readableFile.optional(),
     TLS_PROXY: z
       .string()
       .transform((list) => list.split(',').map((entry) => entry.trim()))
@@ -43,6 +62,10 @@ const schema = z
   .refine((set) => Boolean(set.TLS_CERT_FILE) === Boolean(set.TLS_KEY_FILE), {
     path: ['TLS_KEY_FILE'],
     error: 'goes together with TLS_CERT_FILE',
+  })
+  .refine((set) => new Set([!set.S3_URL, !set.S3_ACCESS_KEY_ID, !set.S3_SECRET_ACCESS_KEY]).size === 1, {
+    path: ['S3_URL'],
+    error: 'goes together with S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
   })
   .refine((set) => isLoopback(set.HOST) || set.TLS_CERT_FILE || set.TLS_PROXY, {
     path: ['HOST'],

@@ -1,7 +1,5 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
-import type { Db } from './db/query';
-import { serverKeys } from './db/tables';
 
 /** What is signed for one purpose is worthless for any other. */
 export interface Signer {
@@ -11,15 +9,8 @@ export interface Signer {
   digest: (purpose: string, text: string) => string;
 }
 
-/** The key lives in the database, so that every process on it accepts the others' tokens. */
-export async function loadSigner(db: Db): Promise<Signer> {
-  const [stored] = await db
-    .insert(serverKeys)
-    .values({ name: 'signing', secret: randomBytes(32).toString('base64url') })
-    .onConflictDoUpdate({ target: serverKeys.name, set: { name: 'signing' } })
-    .returning();
-  if (!stored) throw new Error('The signing key could not be stored.');
-  const key = stored.secret;
+/** The key is never in the database, so that a copy of the database can make no token. */
+export function signerWith(key: string): Signer {
   // Synchronous on purpose: WebCrypto would queue each request behind password hashing.
   const sign = createSigner({ key, algorithm: 'HS256' });
   const verify = createVerifier({ key, algorithms: ['HS256'] });

@@ -5,6 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Scope } from '../access/scope';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
+import { withinAllowance } from './allowance';
 import { keepAttachment } from './keep';
 import { MediaFault } from './media-fault';
 import { prepare, type Received } from './prepare';
@@ -75,13 +76,17 @@ export function acceptUpload(
   request: FastifyRequest,
 ): Promise<Attachment> {
   if (kind === 'voice') converterOf(ctx).quick.engine.warm();
-  return inScratch(ctx, async (folder) => {
-    const received = await receive(request, kind, folder);
-    const prepared = await prepare(ctx, kind, received, 'staff').catch((error: unknown) => {
-      throw error instanceof MediaFault ? new ApiError(error.code, error.message) : error;
-    });
-    // Re-encoding can grow a photo past what channels take.
-    if (prepared.facts.sizeBytes > limits.attachmentBytes[kind]) throw tooLarge(kind);
-    return keepAttachment(ctx, { workspaceId, uploadedBy: userId }, prepared);
-  });
+  const mostBytes = limits.attachmentBytes[kind];
+  const declaredBytes = Math.min(Number(request.headers['content-length'] ?? mostBytes), mostBytes);
+  return withinAllowance(ctx, userId, declaredBytes, () =>
+    inScratch(ctx, async (folder) => {
+      const received = await receive(request, kind, folder);
+      const prepared = await prepare(ctx, kind, received, 'staff').catch((error: unknown) => {
+        throw error instanceof MediaFault ? new ApiError(error.code, error.message) : error;
+      });
+      // Re-encoding can grow a photo past what channels take.
+      if (prepared.facts.sizeBytes > limits.attachmentBytes[kind]) throw tooLarge(kind);
+      return keepAttachment(ctx, { workspaceId, uploadedBy: userId }, prepared);
+    }),
+  );
 }

@@ -3,14 +3,19 @@ import { join } from 'node:path';
 import type { Context } from '../context';
 import { workerFile } from '../package-files';
 import { type Converter, createConverter } from './ffmpeg/converter';
-import { createDiskStore, nullIfMissing } from './storage/disk-store';
+import { createDiskStore, nullIfMissing, scratchFolder } from './storage/disk-store';
 import type { FileStore } from './storage/file-store';
+import { createS3Store } from './storage/s3-store';
 
 const converters = new WeakMap<Context, Converter>();
-const scratchRoot = (ctx: Context): string => join(ctx.filesDir, 'scratch');
+const scratchRoot = (ctx: Context): string => scratchFolder(ctx.filesDir);
 
-export function storeOf(ctx: Context): FileStore {
-  return createDiskStore(ctx.filesDir);
+export function storeOf({
+  settings,
+  log,
+  filesDir,
+}: Pick<Context, 'settings' | 'log' | 'filesDir'>): FileStore {
+  return settings.S3_URL ? createS3Store(settings.S3_URL, settings, log) : createDiskStore(filesDir);
 }
 
 /** One for each server, made when first needed so that start-up doesn't look for ffmpeg. */

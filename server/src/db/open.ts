@@ -1,13 +1,14 @@
-import { join } from 'node:path';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Context } from '../context';
-import type { DataFolder } from '../data-folder';
-import { packageFile } from '../package-files';
 import { startEmbedded } from './embedded';
-import { keepUp } from './upkeep';
+
+/** Keep-alive probes are what ends a connection to a machine that vanished without closing it. */
+export const OVER_NETWORK: pg.PoolConfig = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({ idleTimeoutMillis: 0, ...config });
@@ -22,36 +23,26 @@ export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   return pool;
 }
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new Error(`The database in DATABASE_URL can't be reached: ${error.message || error.code}`);
-  });
-  try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle(client), { migrationsFolder: packageFile('migrations') });
-    await client.query("select pg_advisory_unlock(hashtext('migrations'))");
-  } finally {
-    client.release();
-  }
-}
-
+/** The PostgreSQL in the settings, which lists these connections under `name`, or else the embedded database. */
 export async function openDatabase(
   { settings, log, onClose }: Pick<Context, 'settings' | 'log' | 'onClose'>,
-  folder: DataFolder,
+  embeddedFolder: string | null,
+  name: string,
 ): Promise<pg.Pool> {
-  let config: pg.PoolConfig = {
-    connectionString: settings.DATABASE_URL,
-    max: 10,
-    connectionTimeoutMillis: 10_000,
-  };
-  if (!settings.DATABASE_URL) {
-    const embedded = await startEmbedded(folder.temporary ? null : join(folder.path, 'database'));
+  const url = settings.DATABASE_URL;
+  if (!url) {
+    const embedded = await startEmbedded(embeddedFolder);
     onClose(embedded.close);
-    config = embedded.config;
+    const pool = createPool(embedded.config, log);
+    onClose(() => pool.end());
+    return pool;
   }
-  const pool = createPool(config, log);
+  // In the address, because what that says overrides every other option.
+  const connectionString = `${url}${url.includes('?') ? '&' : '?'}application_name=${name}`;
+  const pool = createPool({ ...OVER_NETWORK, connectionString, max: 10 }, log);
   onClose(() => pool.end());
-  await migrateAlone(pool);
-  if (!settings.DATABASE_URL) onClose(keepUp(pool, log));
+  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`The database in DATABASE_URL can't be reached: ${error.message || error.code}`);
+  });
   return pool;
 }

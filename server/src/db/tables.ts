@@ -1,10 +1,5 @@
-import { bigserial, customType, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigserial, customType, pgTable } from 'drizzle-orm/pg-core';
 import { createdAt } from './columns';
-
-export const serverKeys = pgTable('server_keys', {
-  name: text('name').primaryKey(),
-  secret: text('secret').notNull(),
-});
 
 /** Socket.IO's PostgreSQL adapter passes events that are too large for NOTIFY through this table. */
 export const largeEvents = pgTable('socket_io_attachments', {

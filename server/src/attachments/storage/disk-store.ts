@@ -4,7 +4,9 @@ import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { ByteRange, FileStore } from './file-store';
 
-async function sync(path: string): Promise<void> {
+export const scratchFolder = (root: string): string => join(root, 'scratch');
+
+export async function sync(path: string): Promise<void> {
   const handle = await open(path);
   await handle.sync().finally(() => handle.close());
 }
@@ -20,8 +22,9 @@ export function createDiskStore(root: string): FileStore {
   return {
     async put(key: string, sourcePath: string): Promise<void> {
       const path = pathOf(key);
-      const partial = `${path}.${randomUUID()}.partial`;
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      // The clean-up sweeps this folder of whatever a crash leaves.
+      const partial = join(scratchFolder(root), randomUUID());
+      for (const file of [path, partial]) await mkdir(dirname(file), { recursive: true, mode: 0o700 });
       try {
         await copyFile(sourcePath, partial, constants.COPYFILE_FICLONE);
         await sync(partial);
