@@ -44,6 +44,9 @@ export const call = z.object({
 });
 export type Call = z.infer<typeof call>;
 
+export const callFilter = z.enum(['missed', 'incoming', 'outgoing']);
+export type CallFilter = z.infer<typeof callFilter>;
+
 /** A call as one signed-in phone sees it, with that phone's part in it. */
 export const liveCall = call.extend({
   /** It is ringing, and this person may answer. */

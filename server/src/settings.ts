@@ -1,6 +1,7 @@
 import { accessSync, constants } from 'node:fs';
 import { isIP } from 'node:net';
 import { z } from 'zod';
+import { iceServer } from '@staff-messaging/contract/calls';
 import { httpUrl } from '@staff-messaging/contract/common';
 
 const ADMIN_TOKEN_CHARS = 24;
@@ -22,6 +23,15 @@ const readableFile = z.string().refine((path) => {
     return false;
   }
 }, 'must be a file that this user can read');
+
+const iceServers = z.string().transform((json, context) => {
+  try {
+    return z.array(iceServer).parse(JSON.parse(json));
+  } catch {
+    context.addIssue('must be a JSON list of {urls, username?, credential?}');
+    return z.NEVER;
+  }
+});
 
 export function isLoopback(host: string): boolean {
   return ['localhost', '::1', '[::1]'].includes(host) || (isIP(host) === 4 && host.startsWith('127.'));
@@ -56,6 +66,7 @@ const schema = z
       .transform((list) => list.split(',').map((entry) => entry.trim()))
       .pipe(z.array(proxyAddress))
       .optional(),
+    ICE_SERVERS: iceServers.default([]),
     ACCESS_TOKEN_SECONDS: wholeNumber(1, 3600).default(900),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   })

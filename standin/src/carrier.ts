@@ -23,7 +23,10 @@ export class Carrier extends Bridge<NumberHook> {
   }
 
   /** Somebody rings the number; `from` is null when withheld. Resolves with the carrier's id for the call. */
-  async ring(from: string | null, { id = randomUUID(), sdp }: { id?: string; sdp?: string } = {}): Promise<string> {
+  async ring(
+    from: string | null,
+    { id = randomUUID(), sdp }: { id?: string; sdp?: string } = {},
+  ): Promise<string> {
     await this.notify({ type: 'ring', id, from, sdp });
     return id;
   }

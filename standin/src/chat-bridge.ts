@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type {
   ChannelHook,
   InboundMedia,
@@ -8,10 +7,11 @@ import type {
   Sender,
   StatusReport,
 } from '@staff-messaging/contract/bridge';
-import { request, type Dispatcher } from 'undici';
-import { wellBehaved, type Behaviour, type Fault } from './behaviour';
+import { request } from 'undici';
+import type { Behaviour, Fault } from './behaviour';
+import { Bridge } from './bridge';
 import { Journal } from './journal';
-import { SignedLink, type HookReply, type Signing } from './signed-link';
+import { SignedLink } from './signed-link';
 
 /** A message of the company's that reached the customer. */
 export interface Arrival extends OutboundMessage {
@@ -45,41 +45,15 @@ export interface ChannelKeys {
 }
 
 /** The bridge of one channel, and the customers behind it. */
-export class ChatBridge {
+export class ChatBridge extends Bridge<ChannelHook> {
   readonly arrivals = new Journal<Arrival>('message to a customer');
   readonly attempts = new Journal<Attempt>('delivery attempt');
-  /** The webhooks that the server acknowledged: what customers wrote, and the ticks. */
-  readonly hooks = new Journal<ChannelHook>('webhook');
   /** What `GET /media/:id` serves. Delete an entry to make that download fail. */
   readonly media = new Map<string, { mime: string; bytes: Uint8Array }>();
-  behaviour: Behaviour = wellBehaved;
-  link: SignedLink | undefined;
-  private readonly comingFaults: Fault[] = [];
   private readonly accepted = new Map<string, Promise<Arrival>>();
-
-  constructor(
-    /** The `bridgeUrl` to create the channel with. */
-    readonly url: string,
-    private readonly dispatcher: Dispatcher,
-  ) {}
 
   join({ serverUrl, channelId, secret }: ChannelKeys): void {
     this.link = new SignedLink(`${serverUrl}/api/hooks/channels/${channelId}`, secret, this.dispatcher);
-  }
-
-  behave(change: Partial<Behaviour>): void {
-    this.behaviour = { ...this.behaviour, ...change };
-  }
-
-  /** The next outbound attempts meet these faults, one each. */
-  failNext(...faults: Fault[]): void {
-    this.comingFaults.push(...faults);
-  }
-
-  /** Posts anything, once, and returns the server's answer whatever it is. */
-  async post(hook: unknown, signing?: Signing): Promise<HookReply> {
-    if (!this.link) throw new Error('This bridge has not joined a channel');
-    return this.link.post(hook, signing);
   }
 
   /** A customer writes. Resolves once the server has stored it, and rejects if it did not. */
@@ -103,7 +77,7 @@ export class ChatBridge {
 
   /** Notes an attempt, and returns the fault that it meets. */
   attempt(message: OutboundMessage): Fault | null {
-    const fault = this.comingFaults.shift() ?? this.behaviour.fault;
+    const fault = this.nextFault();
     this.attempts.add({ message, atMs: Date.now(), fault });
     return fault;
   }
@@ -119,21 +93,10 @@ export class ChatBridge {
     return arrival;
   }
 
-  async pause(): Promise<void> {
-    if (this.behaviour.delayMs > 0) await sleep(this.behaviour.delayMs, undefined, { ref: false });
-  }
-
   private hold({ bytes, ...described }: CustomerMedia): InboundMedia {
     const id = randomUUID();
     this.media.set(id, { mime: described.mime, bytes });
     return { id, ...described };
-  }
-
-  private async notify(hook: ChannelHook): Promise<void> {
-    const copies = Array.from({ length: this.behaviour.webhookCopies }, () => this.post(hook));
-    const refusal = (await Promise.all(copies)).find(({ status }) => status >= 300);
-    if (refusal) throw new Error(`The server refused the webhook with ${refusal.status}: ${refusal.body}`);
-    this.hooks.add(hook);
   }
 
   private async handOver(message: OutboundMessage): Promise<Arrival> {

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { Agent } from 'undici';
 import { serveBridges } from './bridge-routes';
+import { Carrier } from './carrier';
 import { ChatBridge } from './chat-bridge';
 import type { Journal } from './journal';
 import { openMailbox, type Mail } from './mailbox';
 
 export type { Behaviour, Fault } from './behaviour';
+export type { Carrier } from './carrier';
 export type {
   Arrival,
   Attempt,
@@ -25,6 +27,8 @@ export interface Standin {
   mail: Journal<Mail>;
   /** A bridge for one more channel. Its address is made from `key`, so a known key gives a known address. */
   addBridge: (key?: string) => ChatBridge;
+  /** The same, for a virtual number. */
+  addCarrier: (key?: string) => Carrier;
   close: () => Promise<void>;
 }
 
@@ -35,13 +39,14 @@ export interface StandinOptions {
   extend?: (http: FastifyInstance, mail: Journal<Mail>) => Promise<void>;
 }
 
-/** The world outside the company, on loopback: the bridges of any number of channels, and a mailbox. */
+/** The world outside the company, on loopback: the bridges of any number of channels and numbers, and a mailbox. */
 export async function startStandin({ port = 0, extend }: StandinOptions = {}): Promise<Standin> {
   const bridges = new Map<string, ChatBridge>();
+  const carriers = new Map<string, Carrier>();
   const dispatcher = new Agent();
   const mailbox = await openMailbox(HOST);
   const http = Fastify({ forceCloseConnections: true });
-  void http.register(async (scope) => serveBridges(scope, bridges));
+  void http.register(async (scope) => serveBridges(scope, bridges, carriers));
   if (extend) void http.register((scope) => extend(scope, mailbox.mail));
 
   async function close(): Promise<void> {
@@ -59,5 +64,11 @@ export async function startStandin({ port = 0, extend }: StandinOptions = {}): P
     return bridge;
   }
 
-  return { url, smtpUrl: mailbox.smtpUrl, mail: mailbox.mail, addBridge, close };
+  function addCarrier(key: string = randomUUID()): Carrier {
+    const carrier = new Carrier(`${url}/carriers/${key}`, dispatcher);
+    carriers.set(key, carrier);
+    return carrier;
+  }
+
+  return { url, smtpUrl: mailbox.smtpUrl, mail: mailbox.mail, addBridge, addCarrier, close };
 }

@@ -10,6 +10,7 @@ export {
   Testbed,
   type Account,
   type JoinedChannel,
+  type JoinedNumber,
   type Member,
   type TestWorkspace,
 } from './testbed';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ChannelKind, ChannelRow } from '@staff-messaging/contract/channels';
 import type { Role } from '@staff-messaging/contract/roles';
-import type { Workspace } from '@staff-messaging/contract/workspaces';
-import { startStandin, type ChatBridge, type Standin } from '@staff-messaging/standin';
+import type { PhoneNumber, Workspace } from '@staff-messaging/contract/workspaces';
+import { startStandin, type Carrier, type ChatBridge, type Standin } from '@staff-messaging/standin';
 import { AdminClient, type WorkspaceFields } from './admin-client';
 import { startServer, type ServerProcess, type ServerSettings } from './server-process';
 import { StaffClient, type Credentials } from './staff-client';
@@ -22,6 +22,11 @@ export interface JoinedChannel extends ChannelRow {
   bridge: ChatBridge;
 }
 
+export interface JoinedNumber extends PhoneNumber {
+  secret: string;
+  carrier: Carrier;
+}
+
 export interface TestWorkspace<Name extends string = never> extends Workspace {
   /** An external chat channel. */
   channel: JoinedChannel;
@@ -37,6 +42,7 @@ export interface WorkspacePlan<Name extends string> extends Partial<WorkspaceFie
 /** The real server and the stand-in, with the administrator's hand on both. */
 export class Testbed {
   readonly admin: AdminClient;
+  private numbersMade = 0;
 
   constructor(
     readonly server: ServerProcess,
@@ -99,6 +105,31 @@ export class Testbed {
     });
     bridge.join({ serverUrl: this.server.url, channelId: channel.id, secret: channel.secret });
     return { ...channel, bridge };
+  }
+
+  async addVirtualNumber(
+    workspaceId: string,
+    assignedUserId: string | null,
+    e164 = this.nextNumber('+442079460'),
+  ): Promise<JoinedNumber> {
+    const carrier = this.standin.addCarrier();
+    const fields = { workspaceId, assignedUserId, e164, bridgeUrl: carrier.url };
+    const { secret = '', ...number } = await this.admin.createNumber({ ...fields, kind: 'virtual' });
+    carrier.join({ serverUrl: this.server.url, numberId: number.id, secret });
+    return { ...number, secret, carrier };
+  }
+
+  addPersonalNumber(
+    workspaceId: string,
+    assignedUserId: string,
+    e164 = this.nextNumber('+447700900'),
+  ): Promise<PhoneNumber> {
+    return this.admin.createNumber({ workspaceId, assignedUserId, e164, kind: 'personal' });
+  }
+
+  /** From the top of a range that is kept for fiction. */
+  private nextNumber(range: string): string {
+    return range + String(999 - this.numbersMade++);
   }
 
   async close(): Promise<void> {

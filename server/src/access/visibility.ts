@@ -51,3 +51,8 @@ export function seesCall(member: Member): SQL {
 export function reachesConversation(caller: Caller): SQL {
   return sql`exists (select from memberships mb where mb.user_id = ${caller.userId} and ${seesConversation(eachMember)})`;
 }
+
+/** The same, about the row `calls`. */
+export function reachesCall(caller: Caller): SQL {
+  return sql`exists (select from memberships mb where mb.user_id = ${caller.userId} and ${seesCall(eachMember)})`;
+}

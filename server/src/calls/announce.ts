@@ -26,7 +26,8 @@ function sendToParticipant(ctx: Context, sighting: Sighting, notice: Notice): vo
 function sendPush(ctx: Context, sighting: Sighting, kind: NonNullable<Notice>): void {
   const { call, userId, rung, declinedBy, notifyCalls, role } = sighting;
   // When there was nobody to ring, the support staff hear of it all the same.
-  const missedIt = rung.length === 0 ? role === 'support' : rung.includes(userId) && !declinedBy.includes(userId);
+  const missedIt =
+    rung.length === 0 ? role === 'support' : rung.includes(userId) && !declinedBy.includes(userId);
   if (!notifyCalls || !(kind === 'call' ? asSeenFrom(sighting).ringsYou : missedIt)) return;
   const { id: callId, workspaceId, contactName, fromE164 } = call;
   emitTo(ctx, [userRoom(userId)], 'push', { kind, workspaceId, callId, from: contactName ?? fromE164 });

@@ -31,13 +31,15 @@ export async function tellBridge(
     })
     .catch(() => 0);
   clearTimeout(timer);
-  if (!taken(status)) ctx.log.warn({ numberId, command: command.type, status }, 'a bridge did not take a command');
+  if (!taken(status))
+    ctx.log.warn({ numberId, command: command.type, status }, 'a bridge did not take a command');
   return status;
 }
 
 export const taken = (status: number): boolean => status >= 200 && status < 300;
 
-export const bridgeFailure = (): ApiError => new ApiError('call_failed', 'The number’s bridge refused, or did not reply.');
+export const bridgeFailure = (): ApiError =>
+  new ApiError('call_failed', 'The number’s bridge refused, or did not reply.');
 
 interface Line {
   numberId: string;
@@ -56,7 +58,11 @@ export const hangUpCall = defineJob<{ numberId: string; command: CallCommand }>(
   },
 });
 
-export async function queueHangup(tx: Tx, { numberId, externalId }: Line, reason: HangupReason): Promise<void> {
+export async function queueHangup(
+  tx: Tx,
+  { numberId, externalId }: Line,
+  reason: HangupReason,
+): Promise<void> {
   if (externalId === null) return;
   const command: CallCommand = { type: 'hangup', id: externalId, reason };
   await enqueue(tx, hangUpCall, { numberId, command }, { pool: numberId });

@@ -14,7 +14,10 @@ function demandPart(call: CallRow, { userId }: Caller): void {
     throw new ApiError('forbidden', 'This call is somebody else’s.');
 }
 
-function demandHolding(call: CallRow, { signInId }: Caller): asserts call is CallRow & { externalId: string } {
+function demandHolding(
+  call: CallRow,
+  { signInId }: Caller,
+): asserts call is CallRow & { externalId: string } {
   if (call.state !== 'active' || call.holderId !== signInId)
     throw new ApiError('wrong_state', 'The call is not in progress on this phone.');
 }
@@ -43,7 +46,9 @@ export async function acceptCall(ctx: Context, caller: Caller, id: string, sdp?:
   if (before.state === 'active') return;
 
   if (taken(await tellBridge(ctx, after.numberId, { type: 'answer', id: after.externalId, sdp }))) return;
-  await ctx.write(async (tx) => applyEvent(tx, await lockCall(tx, id), { type: 'refused', problem: 'call_failed' }));
+  await ctx.write(async (tx) =>
+    applyEvent(tx, await lockCall(tx, id), { type: 'refused', problem: 'call_failed' }),
+  );
   throw bridgeFailure();
 }
 

@@ -59,7 +59,8 @@ async function ring(tx: Tx, number: VirtualNumber, { id: externalId, from, sdp }
     .delete(earlyHangups)
     .where(and(eq(earlyHangups.numberId, number.id), eq(earlyHangups.externalId, externalId)))
     .returning();
-  const first = overtaken.length > 0 ? { type: 'far_hangup' as const } : { type: 'tick' as const, holderGone: false };
+  const first =
+    overtaken.length > 0 ? { type: 'far_hangup' as const } : { type: 'tick' as const, holderGone: false };
   if (!isLive(await applyEvent(tx, await lockCall(tx, id), first))) return;
   await startWatching(tx, id);
   announceCall(tx, id, 'call');

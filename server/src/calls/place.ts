@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isLive, mayCallFrom, type NewCall } from '@staff-messaging/contract/calls';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Caller, Scope } from '../access/scope';
 import { phoneNumbers } from '../channels/tables';
 import type { Context, Tx } from '../context';
@@ -19,7 +19,7 @@ async function logOutgoing(tx: Tx, scope: Scope, signInId: string, wanted: NewCa
   const [number] = await tx
     .select()
     .from(phoneNumbers)
-    .where(and(eq(phoneNumbers.id, numberId), eq(phoneNumbers.workspaceId, workspaceId), not(phoneNumbers.retired)))
+    .where(and(eq(phoneNumbers.id, numberId), eq(phoneNumbers.workspaceId, workspaceId)))
     .for('key share');
   if (!number) throw badReference('numberId');
   if (!mayCallFrom(number, scope))

@@ -37,6 +37,7 @@ export async function applyEvent(tx: Tx, { call, now }: LockedCall, event: CallE
   const next = { ...call, ...step.call, rev: call.rev + Number(isNews) };
   await tx.update(calls).set(next).where(eq(calls.id, call.id));
   if (step.hangup) await queueHangup(tx, call, step.hangup);
-  if (isNews) announceCall(tx, call.id, next.direction === 'in' && next.state === 'missed' ? 'missed_call' : null);
+  if (isNews)
+    announceCall(tx, call.id, next.direction === 'in' && next.state === 'missed' ? 'missed_call' : null);
   return next;
 }

@@ -1,5 +1,6 @@
 import {
   call,
+  callFilter,
   iceServer,
   keypadDigits,
   liveCall,
@@ -16,12 +17,22 @@ import { callLog } from './log';
 import { liveCalls, showCall } from './parts';
 import { placeCall } from './place';
 
-const callLogQuery = pageQuery.extend({ workspaceId: id, contactId: id.optional() });
+const callLogQuery = pageQuery.extend({
+  workspaceId: id,
+  contactId: id.optional(),
+  filter: callFilter.optional(),
+});
 
 export function callRoutes(api: Api, ctx: Context): void {
   api.get(
     '/calls',
-    { schema: { summary: 'List calls, newest first', querystring: callLogQuery, response: { 200: pageOf(call) } } },
+    {
+      schema: {
+        summary: 'List calls, newest first',
+        querystring: callLogQuery,
+        response: { 200: pageOf(call) },
+      },
+    },
     ({ caller, query }) => callLog(ctx.db, caller.scope(query.workspaceId), query),
   );
 
@@ -38,7 +49,12 @@ export function callRoutes(api: Api, ctx: Context): void {
 
   api.get(
     '/calls/ice-servers',
-    { schema: { summary: 'List the STUN and TURN servers for call audio', response: { 200: pageOf(iceServer) } } },
+    {
+      schema: {
+        summary: 'List the STUN and TURN servers for call audio',
+        response: { 200: pageOf(iceServer) },
+      },
+    },
     // They can hold a TURN password, which is of no use to somebody with no workspace.
     ({ caller }) => ({ items: caller.scopes.length > 0 ? ctx.settings.ICE_SERVERS : [], nextCursor: null }),
   );
@@ -72,13 +88,18 @@ export function callControlRoutes(api: Api, ctx: Context): void {
   }
   const nothing = z.object({}).nullish();
 
-  control('accept', 'Answer a ringing call', z.object({ sdp: sessionDescription.nullish() }).nullish(), (caller, id, body) =>
-    acceptCall(ctx, caller, id, body?.sdp ?? undefined),
+  control(
+    'accept',
+    'Answer a ringing call',
+    z.object({ sdp: sessionDescription.nullish() }).nullish(),
+    (caller, id, body) => acceptCall(ctx, caller, id, body?.sdp ?? undefined),
   );
   control('decline', 'Stop a call ringing the caller', nothing, (caller, id) =>
     actOnCall(ctx, caller, id, { type: 'decline', userId: caller.userId }),
   );
-  control('end', 'Hang up', nothing, (caller, id) => actOnCall(ctx, caller, id, { type: 'end', userId: caller.userId }));
+  control('end', 'Hang up', nothing, (caller, id) =>
+    actOnCall(ctx, caller, id, { type: 'end', userId: caller.userId }),
+  );
   control('renew', 'Say that this phone still holds the call', nothing, (caller, id) =>
     actOnCall(ctx, caller, id, { type: 'renew', signInId: caller.signInId }),
   );

@@ -1,11 +1,10 @@
 import { callTiming, isLive, type Call, type CallProblem } from '@staff-messaging/contract/calls';
 
 /** What the rules read and change of a call. */
-export interface CallProgress
-  extends Pick<
-    Call,
-    'direction' | 'state' | 'problem' | 'userId' | 'startedAt' | 'answeredAt' | 'durationSec'
-  > {
+export interface CallProgress extends Pick<
+  Call,
+  'direction' | 'state' | 'problem' | 'userId' | 'startedAt' | 'answeredAt' | 'durationSec'
+> {
   rung: string[];
   declinedBy: string[];
   holderId: string | null;
@@ -87,7 +86,9 @@ function ringingOut(call: CallProgress, event: CallEvent, now: string): Step {
     case 'end':
       return event.userId === call.userId ? close(call, { state: 'ended' }, 'ended') : { call };
     case 'tick':
-      return event.holderGone ? close(call, { state: 'failed', problem: 'connection_lost' }, 'failed') : { call };
+      return event.holderGone
+        ? close(call, { state: 'failed', problem: 'connection_lost' }, 'failed')
+        : { call };
     default:
       return { call };
   }
@@ -124,7 +125,8 @@ export function advance(call: CallProgress, event: CallEvent, now: string): Step
   if (call.state === 'ringing' && msLeft(call, now) <= 0) {
     return close(call, { state: 'missed' }, event.type === 'far_hangup' ? undefined : 'no_answer');
   }
-  if (event.type === 'renew') return { call: event.signInId === call.holderId ? { ...call, renewedAt: now } : call };
+  if (event.type === 'renew')
+    return { call: event.signInId === call.holderId ? { ...call, renewedAt: now } : call };
   if (call.state === 'active') return active(call, event, now);
   return call.direction === 'in' ? ringingIn(call, event, now) : ringingOut(call, event, now);
 }

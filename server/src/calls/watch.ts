@@ -26,7 +26,10 @@ export const watchCall = defineJob<{ id: string }>({
   run: (ctx, { id }) =>
     ctx.write(async (tx) => {
       const locked = await lockCall(tx, id);
-      const call = await applyEvent(tx, locked, { type: 'tick', holderGone: await holderGone(tx, locked.call) });
+      const call = await applyEvent(tx, locked, {
+        type: 'tick',
+        holderGone: await holderGone(tx, locked.call),
+      });
       if (!isLive(call)) return undefined;
       const { holderId } = call;
       if (holderId) tx.afterCommit(() => emitTo(ctx, [signInRoom(holderId)], 'call:check', { id }));

@@ -33,6 +33,13 @@ function given(rows: readonly ContactWrite[]): SQL {
     )) with ordinality`;
 }
 
+/** Calls with a number that was nobody's join the history of the contact who now holds it. */
+function adoptCalls(workspaceId: string): SQL {
+  return sql`
+    update calls set contact_id = held.contact_id, rev = rev + 1 from held
+    where calls.workspace_id = ${workspaceId} and calls.contact_id is null and calls.match_key = held.match_key`;
+}
+
 export class PhoneTaken extends Error {}
 
 function asPhoneTaken(error: Error): never {
@@ -64,7 +71,9 @@ export async function insertContacts(
     held as (
       insert into contact_phones (workspace_id, match_key, contact_id)
       select ${workspaceId}, unnest("phoneKeys"), id from given, book where not exists (select from taken)
-    )
+      returning match_key, contact_id
+    ),
+    adopted as (${adoptCalls(workspaceId)})
     select from taken limit 1`;
   const taken = await tx.execute(statement).catch(asPhoneTaken);
   if (taken.rows.length > 0) throw new PhoneTaken();
@@ -99,6 +108,7 @@ export async function rewriteContacts(
         tag_keys = "tagKeys", likeness = given.likeness
       from given, book where contacts.id = given.id and workspace_id = ${workspaceId}
     ),
+    adopted as (${adoptCalls(workspaceId)}),
     released as (
       delete from contact_phones where contact_id = any(array(select id from given))
       and (match_key, contact_id) not in (select * from held)

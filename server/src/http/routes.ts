@@ -3,7 +3,8 @@ import { adminAuditRoutes } from '../audit/routes';
 import { deviceRoutes } from '../auth/device-routes';
 import { signInRoutes } from '../auth/routes';
 import { channelHookRoutes } from '../bridge/routes';
-import { callRoutes } from '../calls/routes';
+import { numberHookRoutes } from '../calls/hook-routes';
+import { callControlRoutes, callRoutes } from '../calls/routes';
 import { channelAdminRoutes } from '../channels/admin-routes';
 import { channelListRoutes } from '../channels/list-routes';
 import { contactFileRoutes } from '../contacts/file-routes';
@@ -20,7 +21,7 @@ import { teamRoutes } from '../workspaces/routes';
 import type { Routes } from './api';
 
 /** No bearer token: each of these checks a password, code, signature or link of its own. */
-export const publicRoutes: Routes[] = [signInRoutes, channelHookRoutes, mediaLinkRoutes];
+export const publicRoutes: Routes[] = [signInRoutes, channelHookRoutes, numberHookRoutes, mediaLinkRoutes];
 
 export const staffRoutes: Routes[] = [
   profileRoutes,
@@ -29,6 +30,7 @@ export const staffRoutes: Routes[] = [
   attachmentRoutes,
   membershipCountRoutes,
   callRoutes,
+  callControlRoutes,
   channelListRoutes,
   contactBookRoutes,
   oneContactRoutes,

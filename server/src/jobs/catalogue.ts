@@ -3,6 +3,8 @@ import { attachmentCleanUp } from '../attachments/clean-up';
 import { trimAuditTrail } from '../audit/trail';
 import { mailSignInCode } from '../auth/by-code';
 import { sweepSignIns } from '../auth/sweep';
+import { hangUpCall } from '../calls/commands';
+import { watchCall } from '../calls/watch';
 import { eraseDeletedContacts } from '../contacts/deleted';
 import { deliverMessage } from '../delivery/deliver';
 import { forgetEarlyStatuses } from '../delivery/statuses';
@@ -17,4 +19,6 @@ export const allJobs: Job<never>[] = [
   forgetEarlyStatuses,
   attachmentCleanUp,
   eraseDeletedContacts,
+  watchCall,
+  hangUpCall,
 ];

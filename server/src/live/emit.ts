@@ -10,3 +10,17 @@ export function emitTo<Name extends keyof ServerEvents>(
 ): void {
   if (rooms.length > 0) ctx.live.to(rooms).emit(name, ...(payload as never));
 }
+
+export function emitToAllBut<Name extends keyof ServerEvents>(
+  ctx: Context,
+  rooms: string[],
+  leftOut: string,
+  name: Name,
+  ...payload: Parameters<ServerEvents[Name]>
+): void {
+  if (rooms.length > 0)
+    ctx.live
+      .to(rooms)
+      .except(leftOut)
+      .emit(name, ...(payload as never));
+}

@@ -19,7 +19,14 @@ export async function setScene(bed: Testbed) {
   const tagged = await api.post<Contact>('/contacts', { workspaceId, name: HIDDEN, tags: [HIDDEN] });
   const deleted = await api.post<Contact>('/contacts', { workspaceId, name: HIDDEN });
   await api.delete(`/contacts/${deleted.id}`);
+  const number = await bed.addVirtualNumber(workspaceId, members.support.id);
+  const call = await api.post<{ id: string }>('/calls', {
+    workspaceId,
+    numberId: number.id,
+    toE164: address,
+  });
   const hiddenIds = {
+    callId: call.id,
     conversationId: conversation.id,
     contactId: conversation.contactId!,
     taggedContactId: tagged.id,
@@ -36,6 +43,7 @@ export async function setScene(bed: Testbed) {
     inWorkspace: `?workspaceId=${workspaceId}`,
     address,
     channelId: channel.id,
+    numberId: number.id,
     labelId: (await api.createLabel({ name: 'Urgent', color: '#aa3311' })).id,
     quickReplyId: (
       await api.post<{ id: string }>('/quick-replies', {
