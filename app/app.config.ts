@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { permissionPrompts } from './plugins/catalogues';
 import firebaseFiles from './plugins/firebase-files';
+import { permissions } from './src/i18n/en.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -8,8 +10,8 @@ const appId = process.env.APP_ID ?? 'com.example.staffmessaging';
 const buildNumber = Number(process.env.BUILD_NUMBER ?? 1);
 const BLUE = '#2563eb';
 
-const microphonePermission = 'The microphone is used for voice notes, videos and calls with customers.';
-const cameraPermission = 'The camera is used for photos and videos that you send to customers.';
+const microphonePermission = permissions.microphone;
+const cameraPermission = permissions.camera;
 
 const inter = Object.entries({
   400: 'Regular',
@@ -35,6 +37,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: permissionPrompts(),
   ios: {
     bundleIdentifier: appId,
     buildNumber: String(buildNumber),
@@ -84,10 +87,10 @@ const config: ExpoConfig = {
       {
         cameraPermission,
         microphonePermission,
-        photosPermission: 'Photos and videos that you choose are sent to customers.',
+        photosPermission: permissions.photos,
       },
     ],
-    ['expo-contacts', { contactsPermission: 'Contacts that you choose are added to your workspace.' }],
+    ['expo-contacts', { contactsPermission: permissions.contacts }],
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     [
       'expo-build-properties',

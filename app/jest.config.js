@@ -1,4 +1,7 @@
 const path = require('node:path');
+const { packCatalogues } = require('./plugins/catalogues');
+
+packCatalogues();
 
 const lucide = path.dirname(require.resolve('lucide-react-native'));
 

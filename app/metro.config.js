@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { packCatalogues } = require('./plugins/catalogues');
+
+packCatalogues();
 
 const config = getDefaultConfig(__dirname);
 

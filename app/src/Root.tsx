@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStoredLanguage } from './hooks/useLanguage';
 import { useStoredAppearance } from './hooks/useStoredAppearance';
 import './i18n';
 import { startCrashReports } from './native/crash-reports';
@@ -19,10 +20,10 @@ startCrashReports();
 loadFonts();
 
 export function Root(): ReactElement {
-  // A change of language can change the column's direction.
-  useTranslation();
+  const { i18n } = useTranslation();
   const palette = useChosenPalette();
-  const ready = useStoredAppearance(palette);
+  const appearanceKnown = useStoredAppearance(palette);
+  const languageKnown = useStoredLanguage();
   return (
     <PaletteContext value={palette}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.well }}>
@@ -30,10 +31,11 @@ export function Root(): ReactElement {
           <KeyboardProvider>
             <StatusBar style={palette.dark ? 'light' : 'dark'} />
             <Column style={{ backgroundColor: palette.canvas }}>
-              {ready && (
+              {appearanceKnown && languageKnown && (
                 <CrashBoundary>
                   <SignInGate>
-                    <Navigation />
+                    {/* Drawn afresh for a new language, in the same place, so that no memoised row keeps the old one. */}
+                    <Navigation key={i18n.language} />
                     <NoticeLink />
                   </SignInGate>
                 </CrashBoundary>

@@ -28,6 +28,8 @@ export const codeSignIn = z.object({
     .trim()
     .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`))
     .optional(),
+  /** The mail's language, in place of the account's. */
+  locale: languageTag.optional(),
   device: deviceLabel.optional(),
 });
 export type CodeSignIn = z.infer<typeof codeSignIn>;

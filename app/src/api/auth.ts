@@ -15,8 +15,8 @@ export function postPassword(http: Http, fields: PasswordSignIn): Promise<Signed
   return http.post('/auth/login', fields);
 }
 
-export function askForCode(http: Http, email: string): Promise<void> {
-  return http.post('/auth/otp', { email });
+export function askForCode(http: Http, email: string, locale?: string): Promise<void> {
+  return http.post('/auth/otp', { email, locale });
 }
 
 export function postCode(http: Http, fields: CodeSignIn): Promise<SignedIn> {

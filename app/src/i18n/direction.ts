@@ -1,15 +1,13 @@
+import { runsRightToLeft } from '@staff-messaging/contract/locales';
 import { I18nManager, Platform } from 'react-native';
 import { i18n } from '.';
 
 export type Direction = 'ltr' | 'rtl';
 
-/** Every text asks, and i18next builds an `Intl.Locale` for each answer. */
-const directions: Record<string, Direction> = {};
-
 /** A phone lays out by `I18nManager`, which changes only on a restart; a browser follows the language at once. */
 export function layoutDirection(): Direction {
-  if (Platform.OS !== 'web') return I18nManager.isRTL ? 'rtl' : 'ltr';
-  return (directions[i18n.language] ??= i18n.dir(i18n.language));
+  const mirrored = Platform.OS === 'web' ? runsRightToLeft(i18n.language) : I18nManager.isRTL;
+  return mirrored ? 'rtl' : 'ltr';
 }
 
 export function isRightToLeft(): boolean {

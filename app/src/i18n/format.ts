@@ -32,6 +32,8 @@ function numbers(options: Intl.NumberFormatOptions): (value: number) => string {
 }
 
 export const numberText = numbers({ maximumFractionDigits: 1 });
+// So that a count in a sentence has the same digits as a number beside it.
+i18n.services.formatter?.add('number', numberText);
 /** Takes a fraction: 0.64 gives "64%". */
 export const percentText = numbers({ style: 'percent' });
 const twoDigits = numbers({ minimumIntegerDigits: 2 });

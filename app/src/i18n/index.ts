@@ -1,4 +1,5 @@
 import 'intl-pluralrules';
+import { runsRightToLeft } from '@staff-messaging/contract/locales';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import english from './en.json';
@@ -17,6 +18,9 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   resources: { en: { translation: english } },
   initAsync: false,
-  // React renders values as text, so HTML escaping would only show up as entities.
-  interpolation: { escapeValue: false },
+  load: 'currentOnly',
+  returnEmptyString: false,
+  // React renders values as text, so they need no HTML escaping. In a right-to-left sentence each is
+  // isolated instead, so that a name or a phone number keeps its own order.
+  interpolation: { escape: (value) => (runsRightToLeft(i18n.language) ? `\u2068${value}\u2069` : value) },
 });

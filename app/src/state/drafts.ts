@@ -32,6 +32,8 @@ export interface Drafts {
   get(conversationId: string, kind: DraftKind): Draft | undefined;
   /** Shows at once, and resolves when it is on disk. */
   save(fields: DraftFields): Promise<void>;
+  /** Resolves when every draft is on disk. */
+  flush(): Promise<void>;
   /** Deletes its files too. */
   discard(conversationId: string, kind: DraftKind): Promise<void>;
   /**
@@ -75,6 +77,7 @@ export async function loadDrafts({ storage, files }: Partition, newId: () => str
       store.setState({ [key]: { ...fields, id, savedAt: new Date().toISOString() } });
       return inTurn(() => write(key));
     },
+    flush: () => inTurn(async () => void (await Promise.all(Object.keys(store.getState()).map(write)))),
     async discard(conversationId, kind) {
       const key = draftKey(conversationId, kind);
       const owned = get(conversationId, kind)?.files ?? [];

@@ -3,6 +3,7 @@ import type { User } from '@staff-messaging/contract/users';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { askForCode, postCode, postPassword } from '../api/auth';
 import { deleteMe } from '../api/me';
+import { i18n } from '../i18n';
 import type { Device } from '../lib/device';
 import { atEnd, bestEffort } from '../lib/lifetime';
 import { readStored } from '../lib/stored-json';
@@ -136,7 +137,9 @@ export function createSignIn(device: Device, connection: Connection, signal: Abo
     restore,
     withPassword: async (email, password) =>
       begin(await postPassword(connection.http, { email, password, device: label })),
-    requestCode: (email) => askForCode(connection.http, email),
+    // English may be only the fallback, and then the account knows better.
+    requestCode: (email) =>
+      askForCode(connection.http, email, i18n.language === 'en' ? undefined : i18n.language),
     withCode: async (email, code) => begin(await postCode(connection.http, { email, code, device: label })),
     async signOut() {
       const state = store.getState();

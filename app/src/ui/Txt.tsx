@@ -1,7 +1,9 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { i18n } from '../i18n';
 import { layoutDirection, type Direction } from '../i18n/direction';
-import { fontFamily, typeScale, usePalette, type Tone } from '../theme';
+import { fontFamily, usePalette, type Tone, type typeScale } from '../theme';
+import { typeScaleFor } from '../theme/scripts';
 
 export interface TxtProps extends TextProps {
   variant?: keyof typeof typeScale;
@@ -34,12 +36,14 @@ export function Txt({
 }: TxtProps): ReactElement {
   const palette = usePalette();
   const nested = useContext(InsideText);
+  const scale = typeScaleFor(i18n.language);
   const text = (
     <Text
       {...rest}
       style={[
         !nested && [
           styles.base,
+          scale.body,
           { color: palette.ink, textAlign: center ? 'center' : startAlignment(direction) },
         ],
         variant && scale[variant],
@@ -54,8 +58,7 @@ export function Txt({
   return nested ? text : <InsideText value>{text}</InsideText>;
 }
 
-const scale = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
-  base: { fontFamily, ...typeScale.body },
+  base: { fontFamily },
   tabular: { fontVariant: ['tabular-nums'] },
 });

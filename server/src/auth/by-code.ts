@@ -21,10 +21,10 @@ function hashOfCode(ctx: Context, codeId: string, code: string): string {
 }
 
 /** The code is drawn here, so it exists only in memory and in the mail. Retries end when it expires. */
-export const mailSignInCode = defineJob<{ codeId: string }>({
+export const mailSignInCode = defineJob<{ codeId: string; locale?: string }>({
   kind: 'mail-sign-in-code',
   concurrency: 4,
-  async run(ctx, { codeId }): Promise<void> {
+  async run(ctx, { codeId, locale }): Promise<void> {
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     const [person] = await rows<{ email: string; locale: string }>(
       ctx.db,
@@ -32,12 +32,19 @@ export const mailSignInCode = defineJob<{ codeId: string }>({
         where sign_in_codes.id = ${codeId} and u.id = user_id and u.deleted_at is null and ${codeIsFresh}
         returning u.email, u.locale`,
     );
-    if (person) await sendMail(ctx.settings, person.email, wordLetter('signInCode', person.locale, { code }));
+    if (!person) return;
+    const letter = await wordLetter('signInCode', locale ?? person.locale, { code });
+    await sendMail(ctx.settings, person.email, letter);
   },
 });
 
 /** Does the same work whether or not the account exists. Asking again too soon leaves the first code standing. */
-export async function askForCode(ctx: Context, origin: Origin, email: string): Promise<void> {
+export async function askForCode(
+  ctx: Context,
+  origin: Origin,
+  email: string,
+  locale?: string,
+): Promise<void> {
   if (!canMail(ctx.settings)) throw new ApiError('unavailable', 'This server does not send sign-in codes.');
   const key = emailKey(ctx, email);
   await ctx.write(async (tx) => {
@@ -51,7 +58,7 @@ export async function askForCode(ctx: Context, origin: Origin, email: string): P
           where sign_in_codes.created_at <= now() - make_interval(secs => ${CODE_RESEND_SEC})
         returning 1`,
     );
-    if (replaced.length > 0) await enqueue(tx, mailSignInCode, { codeId });
+    if (replaced.length > 0) await enqueue(tx, mailSignInCode, { codeId, locale });
     else await uncountAttempts(tx, [codeId]);
   });
 }

@@ -41,9 +41,9 @@ export function signInRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request, reply) => {
-      const { email, code, device } = request.body;
+      const { email, code, device, locale } = request.body;
       if (code) return signInByCode(ctx, byUser(request), { email, code, device });
-      await askForCode(ctx, byUser(request), email);
+      await askForCode(ctx, byUser(request), email, locale);
       return reply.code(202).send({});
     },
   );

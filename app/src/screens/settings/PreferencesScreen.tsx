@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { LanguageRow } from '../../components/language/LanguageOpeners';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import {
   AdministratorNote,
@@ -30,6 +31,7 @@ export function PreferencesScreen(): ReactElement {
         <NameRow />
         <AvailabilityGroup />
         <AppearanceGroup />
+        <LanguageRow />
         <NotifyGroup />
         <QuickRepliesGroup />
         <LabelsGroup />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SignInForm } from '../../auth/useSignInForm';
+import { LanguageChip } from '../../components/language/LanguageOpeners';
 import { Backdrop } from '../../components/sign-in/Backdrop';
 import { CredentialFields } from '../../components/sign-in/CredentialFields';
 import { SignInNotice } from '../../components/sign-in/SignInNotice';
@@ -26,7 +27,12 @@ export function PasswordScreen({ form, options, ending }: PasswordScreenProps): 
   const { password, mailing } = form;
   return (
     <Backdrop
-      top={<SignInNotice ending={ending} />}
+      top={
+        <>
+          <LanguageChip />
+          <SignInNotice ending={ending} />
+        </>
+      }
       footer={<StaffNote customerServiceUrl={options.customerServiceUrl} />}
     >
       <Welcome title={t('signIn.title')} subtitle={t('signIn.subtitle')} />

@@ -7,6 +7,7 @@ import {
   useUserSession,
   WorkspaceSessionContext,
 } from '../../auth/contexts';
+import { useLanguageOnAccount } from '../../hooks/useLanguage';
 import { useVoice } from '../../hooks/voice/useVoice';
 import { serverAddressProblem } from '../../lib/server-address';
 import { thisDevice } from '../../native/this-device';
@@ -22,6 +23,7 @@ interface GateProps {
 function WorkspaceGate({ children }: GateProps): ReactElement {
   // Starting it here recovers a recording that a crash cut off, before anything can list or wipe the drafts.
   useVoice();
+  useLanguageOnAccount();
   const workspace = useStore(useUserSession().workspaces.store, ({ current }) => current);
   if (!workspace) return <WorkspacePickerScreen />;
   return <WorkspaceSessionContext value={workspace}>{children}</WorkspaceSessionContext>;
