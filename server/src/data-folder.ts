@@ -37,8 +37,12 @@ export function openDataFolder(settings: Settings): DataFolder {
   return { path, temporary: false, close: () => closeSync(lock) };
 }
 
+export function filesFolder({ path }: Pick<DataFolder, 'path'>): string {
+  return join(path, 'files');
+}
+
 /** Where the embedded database lives, or null for in memory. */
-export function databaseFolder({ path, temporary }: DataFolder): string | null {
+export function databaseFolder({ path, temporary }: Omit<DataFolder, 'close'>): string | null {
   return temporary ? null : join(path, 'database');
 }
 

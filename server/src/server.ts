@@ -1,10 +1,9 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { Server } from 'socket.io';
 import { checkStore } from './attachments/storage/check-store';
 import type { Context } from './context';
-import { databaseFolder, openDataFolder, storedSecret } from './data-folder';
+import { databaseFolder, filesFolder, openDataFolder, storedSecret } from './data-folder';
 import { migrateAlone } from './db/migrations';
 import { openDatabase } from './db/open';
 import { connectionName, demandSameKey } from './db/same-key';
@@ -39,7 +38,7 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
     onClose,
     live: new Server({ serveClient: false, maxHttpBufferSize: 10_000 }),
     signer,
-    filesDir: join(folder.path, 'files'),
+    filesDir: filesFolder(folder),
     publicUrl: () => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? ownUrl,
     write: (work) => writeThenAnnounce(ctx, pool, work),
     wakeJobs: () => jobs.wake(),

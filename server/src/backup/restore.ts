@@ -6,7 +6,7 @@ import { databaseFolder, filesFolder, openDataFolder } from '../data-folder';
 import { alone, applyMigrations, migrationsUpTo, schemaVersion } from '../db/migrations';
 import { openDatabase } from '../db/open';
 import { demandIntact, FILE_LIST, readManifest, tablePath, type Manifest } from './manifest';
-import { outdatePhones } from './outdate-phones';
+import { outdatePhones, revLeap } from './outdate-phones';
 import { listTables, loosen } from './schema';
 import { loadFiles } from './stored-files';
 import { loadTable } from './table-rows';
@@ -28,14 +28,15 @@ async function loadRows(client: pg.ClientBase, manifest: Manifest, folder: strin
   await client.query('begin');
   const tighten = await loosen(client);
   const tables = await listTables(client);
+  const addToRev = revLeap(new Date(manifest.takenAt));
   for (const saved of manifest.tables) {
     const table = tables.find(({ name }) => name === saved.name);
     if (!table) throw new Error(`The backup has a table, ${saved.name}, that is not Staff Messaging's.`);
-    await loadTable(client, table, saved, folder);
+    await loadTable(client, table, saved, { folder, addToRev });
   }
   for (const { name, value } of manifest.sequences)
     await client.query('select setval(quote_ident($1), $2)', [name, value]);
-  await outdatePhones(client, tables, new Date(manifest.takenAt));
+  await outdatePhones(client);
   for (const statement of tighten) await client.query(statement);
   for (const { name } of tables) await client.query(`analyze ${pg.escapeIdentifier(name)}`);
   await client.query('commit');

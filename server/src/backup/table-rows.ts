@@ -31,11 +31,11 @@ export async function loadTable(
   client: pg.ClientBase,
   table: Table,
   saved: TableEntry,
-  folder: string,
+  { folder, addToRev }: { folder: string; addToRev: number },
 ): Promise<void> {
   const values = table.columns.map(({ name, type }) => {
     if (!saved.columns.includes(name)) throw new Error(`The backup lacks ${table.name}.${name}.`);
-    return `(line->>${saved.columns.indexOf(name)})::${type}`;
+    return `(line->>${saved.columns.indexOf(name)})::${type}${name === 'rev' ? ` + ${addToRev}` : ''}`;
   });
   const insert = `insert into ${quoted(table.name)} (${table.columns.map(({ name }) => quoted(name)).join()})
     overriding system value select ${values.join()} from jsonb_array_elements($1::jsonb) line`;

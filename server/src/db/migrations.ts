@@ -25,13 +25,17 @@ export async function applyMigrations(client: pg.PoolClient, migrations: Migrati
 }
 
 /** No other process starts, migrates or restores on this database while `work` runs. */
-export async function alone(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<void>): Promise<void> {
+export async function alone<Result>(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
   const client = await pool.connect();
   try {
     // If the work fails the process ends, and the lock with it.
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await work(client);
+    const result = await work(client);
     await client.query("select pg_advisory_unlock(hashtext('migrations'))");
+    return result;
   } finally {
     client.release();
   }

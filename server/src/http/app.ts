@@ -10,6 +10,7 @@ import { version } from '../../package.json';
 import { authenticate } from '../access/scope';
 import type { Context } from '../context';
 import { ApiError, notFound } from '../errors';
+import { measureRequests } from '../metrics/routes';
 import type { Routes } from './api';
 import { replyWithError } from './error-reply';
 import { pages } from './pages';
@@ -43,6 +44,7 @@ function createFastify({ settings, log }: Context): FastifyInstance {
     return result.success ? { value: result.data } : { error: result.error };
   });
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  measureRequests(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(notFound('route'), request, reply));
   app.addHook('onResponse', (request, reply, done) => {

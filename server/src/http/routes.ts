@@ -14,6 +14,7 @@ import { conversationRoutes } from '../conversations/routes';
 import { labelRoutes } from '../labels/routes';
 import { membershipCountRoutes } from '../live/routes';
 import { messageRoutes } from '../messages/routes';
+import { metricsRoutes } from '../metrics/routes';
 import { quickReplyRoutes } from '../quick-replies/routes';
 import { adminUserRoutes, profileRoutes } from '../users/routes';
 import { adminTeamRoutes, adminWorkspaceRoutes } from '../workspaces/admin-routes';
@@ -47,5 +48,6 @@ export const adminRoutes: Routes[] = [
   adminTeamRoutes,
   adminUserRoutes,
   adminAuditRoutes,
+  metricsRoutes,
   channelAdminRoutes,
 ];
