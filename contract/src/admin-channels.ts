@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { externalId } from './bridge';
 import { channel, channelType } from './channels';
-import { e164, emailAddress, httpUrl, id, instant, languageTag, shortName } from './common';
+import { e164, emailAddress, httpUrl, id, instant, languageTag, pageQuery, shortName } from './common';
 import { limits } from './limits';
 import { variableCount } from './templates';
 import { numberKind, phoneNumber } from './workspaces';
@@ -87,6 +87,7 @@ export type ChannelVia = z.infer<typeof channelVia>;
 /** A channel, as the administrator sees one. A mailbox's address is its `externalId`. */
 export const adminChannel = channel.extend({
   via: channelVia,
+  retired: z.boolean(),
   voiceFormat,
   bridgeUrl: z.string().nullable(),
   mailbox: adminMailbox.nullable(),
@@ -94,6 +95,13 @@ export const adminChannel = channel.extend({
 });
 export type AdminChannel = z.infer<typeof adminChannel>;
 export const createdChannel = adminChannel.extend({ secret: z.string() });
+
+/** A retired channel keeps its conversations, but takes nothing in and sends nothing. */
+export const retirement = z.object({ retired: z.boolean() });
+export const replacedSecret = z.object({ secret: z.string() });
+
+export const setUpQuery = pageQuery.extend({ workspaceId: id.optional() });
+export type SetUpQuery = z.infer<typeof setUpQuery>;
 
 export const newTemplate = z.object({
   channelId: id,
@@ -106,6 +114,8 @@ export const newTemplate = z.object({
     .max(limits.textChars)
     .refine((body) => variableCount(body) <= limits.templateValues, 'too_many'),
 });
+export const templateChange = newTemplate.omit({ channelId: true }).partial();
+export type TemplateChange = z.infer<typeof templateChange>;
 
 export const newNumber = z
   .object({
@@ -121,8 +131,14 @@ export const newNumber = z
   });
 export type NewNumber = z.infer<typeof newNumber>;
 
+export const numberChange = retirement
+  .extend({ assignedUserId: id.nullable(), bridgeUrl: bridgeUrl.nullable() })
+  .partial();
+export type NumberChange = z.infer<typeof numberChange>;
+
+/** A number, as the administrator sees one. */
+export const adminNumber = phoneNumber.extend({ bridgeUrl: z.string().nullable(), retired: z.boolean() });
+export type AdminNumber = z.infer<typeof adminNumber>;
+
 /** Only a virtual number has a secret. */
-export const createdNumber = phoneNumber.extend({
-  bridgeUrl: z.string().nullable(),
-  secret: z.string().optional(),
-});
+export const createdNumber = adminNumber.extend({ secret: z.string().optional() });

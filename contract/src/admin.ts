@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { emailAddress, id, instant, languageTag, pageQuery, shortName } from './common';
 import { dialledCountries } from './countries';
 import { limits } from './limits';
+import { messageType } from './messages';
 import { role } from './roles';
 
 const TEAMS_PER_MEMBER = 100;
@@ -99,8 +100,19 @@ export const auditAction = z.enum([
   'team_deleted',
   'channel_created',
   'channel_changed',
+  'channel_secret_replaced',
+  'channel_retired',
+  'channel_restored',
+  'channel_deleted',
   'template_created',
+  'template_changed',
+  'template_deleted',
   'number_created',
+  'number_changed',
+  'number_secret_replaced',
+  'number_retired',
+  'number_restored',
+  'number_deleted',
 ]);
 export type AuditAction = z.infer<typeof auditAction>;
 
@@ -124,3 +136,19 @@ export type AuditEntry = z.infer<typeof auditEntry>;
 
 export const auditQuery = membershipsQuery.extend({ action: auditAction.optional() });
 export type AuditQuery = z.infer<typeof auditQuery>;
+
+/** A reply that stands failed. It holds neither the message's text nor its customer. */
+export const failedDelivery = z.object({
+  id,
+  /** The `id` that the bridge was given. */
+  deliveryId: id,
+  type: messageType,
+  errorCode: z.string(),
+  /** The channel said no. Otherwise an attempt may have got through unanswered. */
+  refused: z.boolean(),
+  createdAt: instant,
+  channelId: id,
+  channelName: z.string(),
+  senderName: z.string().nullable(),
+});
+export type FailedDelivery = z.infer<typeof failedDelivery>;

@@ -22,13 +22,15 @@ export function channelHookRoutes(api: Api, ctx: Context): void {
         },
       },
       async (request) => {
-        const [channel] = await rows<ReceivingChannel & { secret: string }>(
+        const [channel] = await rows<ReceivingChannel & { secret: string; retired: boolean }>(
           ctx.db,
-          sql`select id, workspace_id as "workspaceId", type, secret from channels
+          sql`select id, workspace_id as "workspaceId", type, secret, retired from channels
             where id = ${request.params.id} and via = 'bridge'`,
         );
         if (!channel) throw notFound('channel');
         const hook = readHook(request, channel.secret, channelHook);
+        // Ticks for what was sent earlier still count.
+        if (channel.retired && hook.type === 'message') throw notFound('channel');
         await ctx.write((tx) =>
           hook.type === 'message' ? receiveMessage(tx, channel, hook) : recordStatus(tx, channel.id, hook),
         );

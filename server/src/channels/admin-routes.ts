@@ -2,19 +2,15 @@ import {
   adminChannel,
   channelChange,
   createdChannel,
-  createdNumber,
   newChannel,
-  newNumber,
-  newTemplate,
 } from '@staff-messaging/contract/admin-channels';
 import { idParams } from '@staff-messaging/contract/common';
-import { template } from '@staff-messaging/contract/templates';
 import { byAdministrator } from '../audit/trail';
 import { newBridgeSecret } from '../bridge/signing';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { findAdminChannel } from './admin-view';
-import { addNumber, addTemplate, insertChannel, updateChannel } from './set-up';
+import { insertChannel, updateChannel } from './set-up';
 
 export function channelAdminRoutes(api: Api, ctx: Context): void {
   api.post(
@@ -52,25 +48,5 @@ export function channelAdminRoutes(api: Api, ctx: Context): void {
       );
       return findAdminChannel(ctx, id);
     },
-  );
-
-  api.post(
-    '/admin/templates',
-    { schema: { summary: 'List an approved template', body: newTemplate, response: { 201: template } } },
-    async (request, reply) =>
-      reply.code(201).send(await ctx.write((tx) => addTemplate(tx, byAdministrator(request), request.body))),
-  );
-
-  api.post(
-    '/admin/numbers',
-    {
-      schema: {
-        summary: 'Add a phone number; a virtual one’s secret is shown only here',
-        body: newNumber,
-        response: { 201: createdNumber },
-      },
-    },
-    async (request, reply) =>
-      reply.code(201).send(await ctx.write((tx) => addNumber(tx, byAdministrator(request), request.body))),
   );
 }

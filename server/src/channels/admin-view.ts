@@ -8,7 +8,8 @@ import { notFound } from '../errors';
 export function adminChannelColumns(ctx: Context): SQL {
   const pageUrl = sql`${`${ctx.publicUrl()}/chat/`}::text || ch.id`;
   return sql`ch.id, ch.workspace_id as "workspaceId", ch.type, ch.external_id as "externalId",
-    ch.display_name as "displayName", ch.via, ch.voice_format as "voiceFormat", ch.bridge_url as "bridgeUrl",
+    ch.display_name as "displayName", ch.via, ch.retired,
+    ch.voice_format as "voiceFormat", ch.bridge_url as "bridgeUrl",
     (select json_build_object('imapUrl', imap_url, 'smtpUrl', smtp_url, 'username', username,
         'readAt', ${iso(sql`read_at`)}, 'imapFault', imap_fault, 'smtpFault', smtp_fault)
       from mailboxes where channel_id = ch.id) as mailbox,

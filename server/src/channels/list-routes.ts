@@ -1,11 +1,12 @@
 import { channel, type ChannelRow } from '@staff-messaging/contract/channels';
 import { id, pageOf, pageQuery } from '@staff-messaging/contract/common';
-import { template, type Template } from '@staff-messaging/contract/templates';
+import { template } from '@staff-messaging/contract/templates';
 import { phoneNumber, type PhoneNumber } from '@staff-messaging/contract/workspaces';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { byName, matching, sortedPage } from '../db/sorted-page';
+import { byName, sortedPage } from '../db/sorted-page';
 import type { Api } from '../http/api';
+import { templatesPage } from './templates';
 
 const querystring = pageQuery.extend({ workspaceId: id });
 const templateQuery = querystring.extend({ channelId: id.optional() });
@@ -20,7 +21,7 @@ export function channelListRoutes(api: Api, { db }: Context): void {
       const list = sql`
       select id, workspace_id as "workspaceId", type, external_id as "externalId", display_name as "displayName",
         ${byName(sql`display_name`, sql`id`)}
-      from channels where workspace_id = ${workspaceId}`;
+      from channels where workspace_id = ${workspaceId} and not retired`;
       return sortedPage<ChannelRow>(db, list, query);
     },
   );
@@ -36,11 +37,7 @@ export function channelListRoutes(api: Api, { db }: Context): void {
     },
     ({ caller, query }) => {
       const { workspaceId } = caller.scope(query.workspaceId);
-      const list = sql`
-      select t.id, t.channel_id as "channelId", t.name, t.language, t.body, ${byName(sql`t.name`, sql`t.id`)}
-      from templates t join channels on channels.id = t.channel_id
-      where channels.workspace_id = ${workspaceId} and ${matching(sql`t.channel_id`, query.channelId)}`;
-      return sortedPage<Template>(db, list, query);
+      return templatesPage(db, { ...query, workspaceId });
     },
   );
 
@@ -58,7 +55,8 @@ export function channelListRoutes(api: Api, { db }: Context): void {
       const list = sql`
       select id, workspace_id as "workspaceId", e164, kind, assigned_user_id as "assignedUserId",
         ${byName(sql`e164`, sql`id`)}
-      from phone_numbers where workspace_id = ${workspaceId} and (kind = 'virtual' or assigned_user_id = ${userId})`;
+      from phone_numbers
+      where workspace_id = ${workspaceId} and not retired and (kind = 'virtual' or assigned_user_id = ${userId})`;
       return sortedPage<PhoneNumber>(db, list, query);
     },
   );

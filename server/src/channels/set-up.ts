@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { ChannelVia, createdNumber, NewNumber } from '@staff-messaging/contract/admin-channels';
-import type { Template } from '@staff-messaging/contract/templates';
-import { and, eq, getTableColumns } from 'drizzle-orm';
-import type { z } from 'zod';
-import { audit, type Origin } from '../audit/trail';
-import { newBridgeSecret } from '../bridge/signing';
+import type { ChannelVia } from '@staff-messaging/contract/admin-channels';
+import { and, eq } from 'drizzle-orm';
+import type { Origin } from '../audit/trail';
 import type { Tx } from '../context';
-import { ApiError, notFound } from '../errors';
-import { announceList } from '../live/announce';
-import { memberships } from '../workspaces/tables';
-import { badReference, checkWorkspaceId } from '../workspaces/workspaces';
-import { channels, phoneNumbers, templates } from './tables';
-
-const { secret: _secret, ...shownColumns } = getTableColumns(channels);
+import { notFound } from '../errors';
+import { checkWorkspaceId } from '../workspaces/workspaces';
+import { reportSetUp } from './report';
+import { channels } from './tables';
 
 type ChannelFields = typeof channels.$inferInsert;
 
@@ -21,8 +15,7 @@ export async function insertChannel(tx: Tx, origin: Origin, fields: ChannelField
   const id = randomUUID();
   await checkWorkspaceId(tx, workspaceId);
   await tx.insert(channels).values({ ...fields, id });
-  await audit(tx, origin, 'channel_created', { workspaceId, details: { channelId: id } });
-  announceList(tx, workspaceId, 'channels');
+  await reportSetUp(tx, origin, 'channel_created', { id, workspaceId }, { name: fields.displayName });
   return id;
 }
 
@@ -39,51 +32,10 @@ export async function updateChannel(
     // With its id, an empty change is still a statement.
     .set({ ...change, id })
     .where(and(eq(channels.id, id), eq(channels.via, via)))
-    .returning({ workspaceId: channels.workspaceId });
+    .returning({ id: channels.id, workspaceId: channels.workspaceId, name: channels.displayName });
   if (!changed) throw notFound('channel');
-  const details = { channelId: id, fields: Object.keys(given) };
-  await audit(tx, origin, 'channel_changed', { workspaceId: changed.workspaceId, details });
-  announceList(tx, changed.workspaceId, 'channels');
-}
-
-export async function addTemplate(tx: Tx, origin: Origin, fields: Omit<Template, 'id'>): Promise<Template> {
-  const [channel] = await tx.select(shownColumns).from(channels).where(eq(channels.id, fields.channelId));
-  if (!channel) throw badReference('channelId');
-  const [added] = await tx.insert(templates).values(fields).onConflictDoNothing().returning();
-  if (!added) throw new ApiError('already_exists', 'The channel has a template of this name and language.');
-  await audit(tx, origin, 'template_created', {
-    workspaceId: channel.workspaceId,
-    details: { templateId: added.id },
+  await reportSetUp(tx, origin, 'channel_changed', changed, {
+    name: changed.name,
+    fields: Object.keys(given),
   });
-  announceList(tx, channel.workspaceId, 'templates');
-  return added;
-}
-
-export async function addNumber(
-  tx: Tx,
-  origin: Origin,
-  fields: NewNumber,
-): Promise<z.infer<typeof createdNumber>> {
-  const { workspaceId, assignedUserId } = fields;
-  await checkWorkspaceId(tx, workspaceId);
-  if (assignedUserId) {
-    const isMember = and(
-      eq(memberships.workspaceId, workspaceId),
-      eq(memberships.userId, assignedUserId),
-      eq(memberships.active, true),
-    );
-    if (!(await tx.$count(memberships, isMember))) {
-      throw badReference('assignedUserId');
-    }
-  }
-  const secret = fields.kind === 'virtual' ? newBridgeSecret() : undefined;
-  const [added] = await tx
-    .insert(phoneNumbers)
-    .values({ ...fields, secret })
-    .onConflictDoNothing()
-    .returning();
-  if (!added) throw new ApiError('already_exists', 'The workspace has this number already.');
-  await audit(tx, origin, 'number_created', { workspaceId, details: { numberId: added.id } });
-  announceList(tx, workspaceId, 'numbers');
-  return { ...added, secret };
 }

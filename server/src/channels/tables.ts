@@ -1,4 +1,4 @@
-import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { primaryId } from '../db/columns';
 import { users } from '../users/tables';
 import { workspaces } from '../workspaces/tables';
@@ -20,6 +20,7 @@ export const channels = pgTable('channels', {
   voiceFormat: text('voice_format', { enum: ['ogg_opus', 'aac', 'mp3'] })
     .notNull()
     .default('ogg_opus'),
+  retired: boolean('retired').notNull().default(false),
 });
 
 export const templates = pgTable(
@@ -48,6 +49,7 @@ export const phoneNumbers = pgTable(
     assignedUserId: uuid('assigned_user_id').references(() => users.id),
     bridgeUrl: text('bridge_url'),
     secret: text('secret'),
+    retired: boolean('retired').notNull().default(false),
   },
   (table) => [unique('phone_numbers_e164_unique').on(table.workspaceId, table.e164)],
 );

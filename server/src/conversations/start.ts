@@ -48,7 +48,9 @@ export async function openConversation(
   const [channel] = await tx
     .select({ type: channels.type })
     .from(channels)
-    .where(and(eq(channels.id, channelId), eq(channels.workspaceId, workspaceId)));
+    .where(
+      and(eq(channels.id, channelId), eq(channels.workspaceId, workspaceId), eq(channels.retired, false)),
+    );
   if (!channel) throw badReference('channelId');
 
   const key = addressKey(channel.type, address);

@@ -17,6 +17,7 @@ interface Queued extends Omit<Outgoing, 'file'> {
   lastInboundAt: string | null;
   channelType: ChannelKind;
   via: ChannelVia;
+  retired: boolean;
   voiceFormat: VoiceFormat;
 }
 
@@ -28,7 +29,7 @@ async function readQueued(ctx: Context, messageId: string): Promise<Queued | und
       select m.id as "messageId", m.delivery_id as "deliveryId", m.type, m.body, m.template,
         m.attachment_id as "attachmentId", c.address, ${iso(sql`c.last_inbound_at`)} as "lastInboundAt",
         ch.id as "channelId", ch.type as "channelType", ch.bridge_url as "bridgeUrl", ch.secret,
-        ch.via, ch.voice_format as "voiceFormat"
+        ch.via, ch.retired, ch.voice_format as "voiceFormat"
       from messages m join conversations c on c.id = m.conversation_id join channels ch on ch.id = c.channel_id
       where m.id = ${messageId} and m.status = 'queued'`,
   );
@@ -37,6 +38,7 @@ async function readQueued(ctx: Context, messageId: string): Promise<Queued | und
 
 async function attemptDelivery(ctx: Context, queued: Queued, stopping: AbortSignal): Promise<Outcome> {
   const { type, attachmentId, messageId } = queued;
+  if (queued.retired) return { errorCode: 'channel_retired', refused: false };
   if (type !== 'template' && replyWindowLeftMs(queued.channelType, queued.lastInboundAt, Date.now()) === 0) {
     return { errorCode: 'reply_window_closed', refused: false };
   }

@@ -6,11 +6,15 @@ import { channelHookRoutes } from '../bridge/routes';
 import { numberHookRoutes } from '../calls/hook-routes';
 import { callControlRoutes, callRoutes } from '../calls/routes';
 import { channelAdminRoutes } from '../channels/admin-routes';
+import { channelLifetimeRoutes } from '../channels/lifetime-routes';
 import { channelListRoutes } from '../channels/list-routes';
+import { adminNumberRoutes } from '../channels/number-routes';
+import { adminTemplateRoutes } from '../channels/template-routes';
 import { contactFileRoutes } from '../contacts/file-routes';
 import { contactBookRoutes, oneContactRoutes } from '../contacts/routes';
 import { tagRoutes } from '../contacts/tag-routes';
 import { conversationRoutes } from '../conversations/routes';
+import { failedDeliveryRoutes } from '../delivery/admin-routes';
 import { labelRoutes } from '../labels/routes';
 import { membershipCountRoutes } from '../live/routes';
 import { messageRoutes } from '../messages/routes';
@@ -50,4 +54,8 @@ export const adminRoutes: Routes[] = [
   adminAuditRoutes,
   metricsRoutes,
   channelAdminRoutes,
+  channelLifetimeRoutes,
+  adminTemplateRoutes,
+  adminNumberRoutes,
+  failedDeliveryRoutes,
 ];

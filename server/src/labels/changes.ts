@@ -3,17 +3,13 @@ import type { Label, LabelFields } from '@staff-messaging/contract/labels';
 import { eq, sql } from 'drizzle-orm';
 import { demand, type Caller, type Scope } from '../access/scope';
 import type { Tx } from '../context';
-import { rows, violates } from '../db/query';
-import { ApiError, notFound } from '../errors';
+import { rows } from '../db/query';
+import { refuseTaken } from '../db/refuse-taken';
+import { notFound } from '../errors';
 import { announceConversations, announceList } from '../live/announce';
 import { labels } from './tables';
 
-function refuseTakenName(error: unknown): never {
-  if (!violates(error, 'labels_name_unique')) throw error;
-  throw new ApiError('already_exists', 'Another label has this name.', {
-    fields: { name: 'already_exists' },
-  });
-}
+const refuseTakenName = refuseTaken('labels_name_unique', 'name', 'Another label has this name.');
 
 async function lockLabel(tx: Tx, caller: Caller, id: string): Promise<Label> {
   const [found] = await tx.select().from(labels).where(eq(labels.id, id)).for('update');

@@ -54,6 +54,10 @@ export const messages = pgTable(
     index('messages_by_attachment')
       .on(table.attachmentId)
       .where(sql`attachment_id is not null`),
+    // Not by status: an index that reads it would make every tick rewrite all the row's index entries.
+    index('messages_failed')
+      .on(table.workspaceId, table.createdAt, table.id)
+      .where(sql`error_code is not null`),
     // Every search reads the list of entries that wait to be indexed, so it is kept short.
     index('messages_by_words').using('gin', table.search).with({ gin_pending_list_limit: 256 }),
   ],

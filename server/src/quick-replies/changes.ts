@@ -3,8 +3,8 @@ import type { QuickReply, QuickReplyFields } from '@staff-messaging/contract/qui
 import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import { demand, type Caller, type Scope } from '../access/scope';
 import type { Tx } from '../context';
-import { violates } from '../db/query';
-import { ApiError, notFound } from '../errors';
+import { refuseTaken } from '../db/refuse-taken';
+import { notFound } from '../errors';
 import { announceList } from '../live/announce';
 import { quickReplies } from './tables';
 
@@ -12,12 +12,11 @@ export function offeredTo(userId: string): SQL | undefined {
   return or(isNull(quickReplies.ownerUserId), eq(quickReplies.ownerUserId, userId));
 }
 
-function refuseTakenShortcut(error: unknown): never {
-  if (!violates(error, 'quick_replies_shortcut_unique')) throw error;
-  throw new ApiError('already_exists', 'Another quick reply has this shortcut.', {
-    fields: { shortcut: 'already_exists' },
-  });
-}
+const refuseTakenShortcut = refuseTaken(
+  'quick_replies_shortcut_unique',
+  'shortcut',
+  'Another quick reply has this shortcut.',
+);
 
 async function lockQuickReply(tx: Tx, caller: Caller, id: string): Promise<QuickReply> {
   const offered = and(eq(quickReplies.id, id), offeredTo(caller.userId));

@@ -7,8 +7,9 @@ import { hashPassword } from '../auth/passwords';
 import { endSignIns } from '../auth/sign-ins';
 import { signInCodes, signIns } from '../auth/tables';
 import type { Context, Tx } from '../context';
-import { iso, rows, violates } from '../db/query';
-import { ApiError, notFound } from '../errors';
+import { iso, rows } from '../db/query';
+import { refuseTaken } from '../db/refuse-taken';
+import { notFound } from '../errors';
 import { announceTeammate, livingUser } from './profile';
 import { users } from './tables';
 
@@ -30,12 +31,11 @@ export async function signOutEverywhere(tx: Tx, userId: string): Promise<void> {
   await tx.delete(signInCodes).where(eq(signInCodes.userId, userId));
 }
 
-function refuseTakenEmail(error: unknown): never {
-  if (!violates(error, 'users_email_unique')) throw error;
-  throw new ApiError('already_exists', 'Another account has this e-mail address.', {
-    fields: { email: 'already_exists' },
-  });
-}
+const refuseTakenEmail = refuseTaken(
+  'users_email_unique',
+  'email',
+  'Another account has this e-mail address.',
+);
 
 export async function createAccount(
   ctx: Context,
