@@ -1,11 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { limits } from '@staff-messaging/contract/limits';
 import { startTestbed } from '@staff-messaging/testbed';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { createConverter } from '../src/attachments/ffmpeg/converter';
 
 let bed, workspace, maya, omar, pat;
 const patiently = { timeout: 30_000, interval: 100 };
@@ -38,6 +41,24 @@ const photo = () =>
     .withExif({ IFD0: { Artist: 'private' } })
     .jpeg()
     .toBuffer();
+
+/** Three plain frames of 128 by 96, made with x265, whose WebAssembly build can't encode. */
+const HEVC =
+  'AAAAAUABDAH//wFgAAADAJAAAAMAAAMAHpKAkAAAAAFCAQEBYAAAAwCQAAADAAADAB6gECBhZZKkkyuAQAAA' +
+  '+gAAAwLuAgAAAAFEAcFytCJAAAAAASgBr+D5GET//DDB/fX7/I+QtzfaQotlxTQAAAABAgHQCX4Qx8D3MaMAAAABAgHQEf/UQwdA9zGj';
+
+/** A second of QuickTime with sound and a location, as a phone films it. */
+async function film(codec) {
+  const folder = await mkdtemp(join(tmpdir(), 'film-'));
+  const converter = createConverter(fileURLToPath(new URL('../dist/ffmpeg.worker.js', import.meta.url)));
+  await writeFile(join(folder, 'frames.hevc'), HEVC, 'base64');
+  const sources = '-r 3 -i frames.hevc -f lavfi -i sine=d=1';
+  const args = `${sources} ${codec} -metadata location=+51.5000-000.1200/ clip.mov`.split(' ');
+  await converter.slow
+    .run({ folder, args, inputs: ['frames.hevc'], outputs: ['clip.mov'] })
+    .finally(converter.close);
+  return readFile(join(folder, 'clip.mov')).finally(() => rm(folder, { recursive: true }));
+}
 
 const upload = (kind, ...parts) =>
   maya.api.postFiles('/attachments', { workspaceId: workspace.id, kind }, parts);
@@ -130,6 +151,39 @@ describe('attachments', { timeout: 90_000 }, () => {
     for (const url of [`${link}token=made-up`, `${link}token=${await maya.api.accessToken()}`]) {
       expect((await fetch(url)).status).toBe(404);
     }
+  });
+
+  test.each([
+    ['HEVC', '-c:v copy -tag:v hvc1'],
+    ['H.264', '-c:v libx264'],
+  ])(
+    'a video in %s reaches the customer as H.264 with no location, and has a preview',
+    async (name, codec) => {
+      const conversation = await newConversation();
+      const sent = await maya.api.replyWithMedia(
+        conversation.id,
+        'video',
+        part(await film(codec), 'IMG_1.MOV'),
+      );
+      expect(sent.attachment).toMatchObject({ width: 128, height: 96 });
+      const preview = await bytesOf(await download(maya, `${sent.attachmentId}?rendition=preview`));
+      expect(await sharp(preview).metadata()).toMatchObject({ format: 'webp', width: 128 });
+      const { kind, media, bytes } = await arrivalAt(conversation);
+      expect([kind, media.mime, media.fileName]).toEqual(['video', 'video/mp4', 'IMG_1.mp4']);
+      const marks = ['avcC', 'mp4a', 'hvcC', '+51.5000', 'loci'];
+      expect(marks.filter((mark) => bytes.includes(mark))).toEqual(['avcC', 'mp4a']);
+      const stored = await bytesOf(await download(maya, sent.attachmentId));
+      expect(bytes.equals(stored)).toBe(name === 'H.264');
+    },
+  );
+
+  test('a photo sent as a file loses its metadata and keeps its size; one with none is untouched', async () => {
+    const asFile = async (bytes) => bytesOf(await download(maya, (await upload('file', part(bytes))).id));
+    const cleaned = await asFile(await photo());
+    const { exif, format, width } = await sharp(cleaned).metadata();
+    expect([exif, format, width]).toEqual([undefined, 'jpeg', 1600]);
+    expect(await asFile(cleaned)).toEqual(cleaned);
+    await expect(asFile('\0\0\0\x18ftypheic\0\0\0\0mif1heic')).rejects.toThrow(/422.*unreadable_media/);
   });
 
   test('an upload is its uploader’s until sent, then goes with the conversation', async () => {

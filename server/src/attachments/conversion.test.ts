@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createConverter } from './ffmpeg/converter';
+import { createConverter, Lane } from './ffmpeg/converter';
 import { convertVoice, refuseShortVoice, voiceFormats } from './audio/voice';
 import { cleanPhoto } from './photo';
 import { createDiskStore } from './storage/disk-store';
@@ -84,6 +85,30 @@ describe('voice conversion', { timeout: 120_000 }, () => {
       await expect(convert([good, 'bad'])).rejects.toMatchObject({ code: 'unreadable_media' });
     }
     expect((await convert([good])).durationMs).toBeGreaterThan(1900);
+  });
+
+  test('an endless conversion is stopped at its time limit, and a short note passes a long one', async () => {
+    const short = await record('short.aac', tone(1));
+    const endless = { folder, args: '-f lavfi -i anullsrc -f null -'.split(' '), inputs: [], outputs: [] };
+    const { engine } = converter.slow;
+    await expect(new Lane(engine, 300).run(endless)).rejects.toMatchObject({ code: 'unavailable' });
+
+    const gate = new EventEmitter();
+    const [reached, opened] = [once(gate, 'reached'), once(gate, 'open')];
+    async function run(task, signal) {
+      gate.emit('reached');
+      await opened;
+      return engine.run(task, signal);
+    }
+    const lanes = { ...converter, slow: new Lane({ run }, 120_000) };
+    const long = await record('long.aac', 'anullsrc=r=8000:cl=mono:d=60');
+    const waiting = convertVoice(lanes, { folder, parts: [long], formats: [] });
+    await reached;
+    expect((await convertVoice(lanes, { folder, parts: [short], formats: [] })).durationMs).toBeLessThan(
+      1200,
+    );
+    gate.emit('open');
+    expect((await waiting).durationMs).toBeGreaterThanOrEqual(60_000);
   });
 });
 

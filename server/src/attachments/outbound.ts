@@ -1,11 +1,14 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import type { AttachmentKind } from '@staff-messaging/contract/attachments';
 import type { OutboundMessage } from '@staff-messaging/contract/bridge';
 import type { Context } from '../context';
 import { notFound } from '../errors';
-import { convertVoice, type VoiceFormat, voiceFormats } from './audio/voice';
+import { convertVoice, type VoiceFormat } from './audio/voice';
 import { anyFile } from './reach';
-import { type Rendition, renditionKey, renditionOf, type StoredFile } from './renditions';
+import { type Rendition, renditionKey, renditionOf, renditions, type StoredFile } from './renditions';
+import { BRAND_BYTES, convertToH264, isH264 } from './video';
 import { converterOf, inScratch, storeOf } from './workshop';
 
 const LINK_PURPOSE = 'media-link';
@@ -13,11 +16,21 @@ const LINK_PURPOSE = 'media-link';
 type LinkClaims = { id: string; rendition?: Rendition };
 export type OutboundFile = StoredFile & LinkClaims;
 
-async function ensureFormat(
+type ChannelFormat = Exclude<Rendition, 'preview'>;
+
+/** The form in which a channel gets a file, where that is not the one stored. */
+async function formatFor(
   ctx: Context,
-  storageKey: string,
-  format: Rendition & VoiceFormat,
-): Promise<void> {
+  { kind, storageKey }: StoredFile & { kind: AttachmentKind },
+  voiceFormat: VoiceFormat,
+): Promise<ChannelFormat | undefined> {
+  if (kind === 'voice') return voiceFormat === 'aac' ? undefined : voiceFormat;
+  if (kind !== 'video') return undefined;
+  const brands = await storeOf(ctx).read(storageKey, BRAND_BYTES);
+  return brands && !isH264(await buffer(brands)) ? 'h264' : undefined;
+}
+
+async function ensureFormat(ctx: Context, storageKey: string, format: ChannelFormat): Promise<void> {
   const store = storeOf(ctx);
   const key = renditionKey(storageKey, format);
   if ((await store.size(key)) !== null) return;
@@ -25,8 +38,9 @@ async function ensureFormat(
     const source = await store.read(storageKey);
     if (!source) throw notFound('attachment');
     await writeFile(join(folder, 'source'), source);
-    await convertVoice(converterOf(ctx), { folder, parts: ['source'], formats: [format] });
-    await store.put(key, join(folder, voiceFormats[format].name));
+    if (format === 'h264') await convertToH264(converterOf(ctx), folder, 'source');
+    else await convertVoice(converterOf(ctx), { folder, parts: ['source'], formats: [format] });
+    await store.put(key, join(folder, renditions[format].name));
   });
 }
 
@@ -37,9 +51,10 @@ export async function outboundFile(
   voiceFormat: VoiceFormat,
 ): Promise<OutboundFile> {
   const file = await anyFile(ctx.db, id);
-  if (file.kind !== 'voice' || voiceFormat === 'aac') return { ...file, id };
-  await ensureFormat(ctx, file.storageKey, voiceFormat);
-  return { ...renditionOf(file, voiceFormat), id, rendition: voiceFormat };
+  const rendition = await formatFor(ctx, file, voiceFormat);
+  if (!rendition) return { ...file, id };
+  await ensureFormat(ctx, file.storageKey, rendition);
+  return { ...renditionOf(file, rendition), id, rendition };
 }
 
 /** A fresh link, with which anyone can download the file until it expires. */

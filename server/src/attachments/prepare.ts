@@ -5,9 +5,9 @@ import { fileTypeFromFile } from 'file-type';
 import type { Context } from '../context';
 import { convertVoice, refuseShortVoice, type VoiceFormat, voiceFormats } from './audio/voice';
 import { safeFileName } from './file-name';
-import { cleanPhoto } from './photo';
+import { cleanPhoto, withoutMetadata } from './photo';
 import type { Rendition } from './renditions';
-import { cleanVideo, cleanVideoFile } from './video';
+import { cleanVideo, cleanVideoFile, previewVideo } from './video';
 import { converterOf } from './workshop';
 
 /** Files in a scratch folder, under names of the server's own, and what the sender said of them. */
@@ -36,6 +36,9 @@ type Conversion = (ctx: Context, received: Received, author: Author) => Promise<
 /** Plain text has no signature, so for these harmless types the sender is believed. */
 const PLAIN_TEXT = /^text\/(plain|csv|vcard|calendar)\b/i;
 
+/** The formats that phones' cameras write. HEIC has no decoder here, so it is refused rather than sent as it is. */
+const CAMERA_PHOTO = /^image\/(jpeg|png|webp|hei[cf])/;
+
 const conversions: Record<AttachmentKind, Conversion> = {
   async voice(ctx, { folder, parts }, author) {
     // Encoding the usual channel format in the same pass saves a second run at delivery.
@@ -52,15 +55,19 @@ const conversions: Record<AttachmentKind, Conversion> = {
   },
   async video(ctx, { folder, parts, fileName }) {
     await cleanVideo(converterOf(ctx), folder, parts[0]);
-    return { ...cleanVideoFile, fileName: safeFileName(fileName, '.mp4') };
+    const video = { ...cleanVideoFile, fileName: safeFileName(fileName, '.mp4') };
+    const frame = await previewVideo(converterOf(ctx), folder);
+    return frame ? { ...video, width: frame.width, height: frame.height, extras: ['preview'] } : video;
   },
-  async file(_ctx, { folder, parts, fileName, mime }) {
+  async file(_ctx, { folder, parts, fileName, mime }, author) {
     const found = await fileTypeFromFile(join(folder, parts[0])).catch(() => undefined);
     const type = found?.mime ?? PLAIN_TEXT.exec(mime)?.[0].toLowerCase();
     // A browser runs scripts in XML, even from a copy that the web app has saved.
     const inert = type && !/[/+]xml$/.test(type) ? type : 'application/octet-stream';
     const name = safeFileName(fileName, fileName || !found ? undefined : `.${found.ext}`);
-    return { name: parts[0], mime: inert, fileName: name };
+    const mayHoldLocation = author === 'staff' && CAMERA_PHOTO.test(inert);
+    const kept = mayHoldLocation ? await withoutMetadata(folder, parts[0]) : parts[0];
+    return { name: kept, mime: inert, fileName: name };
   },
 };
 

@@ -29,7 +29,7 @@ export function attachmentRoutes(api: Api, ctx: Context): void {
     '/attachments/:id',
     {
       schema: {
-        summary: 'Download an attachment, a range of it, or a photo’s preview',
+        summary: 'Download an attachment, a range of it, or a photo’s or video’s preview',
         params: z.object({ id }),
         querystring: z.object({ rendition: z.literal('preview').optional() }),
       },

@@ -8,7 +8,9 @@ const RUNS_PER_PROCESS = 25;
 /** Whether PATH has an ffmpeg with every encoder that we use. It blocks, so ask once at start. */
 export function hasSystemFfmpeg(): boolean {
   const { status, stdout } = spawnSync('ffmpeg', ['-encoders'], { encoding: 'utf8', timeout: 10_000 });
-  return status === 0 && ['aac', 'libopus', 'libmp3lame'].every((name) => stdout.includes(` ${name} `));
+  return (
+    status === 0 && ['aac', 'libopus', 'libmp3lame', 'libx264'].every((name) => stdout.includes(` ${name} `))
+  );
 }
 
 export const systemEngine: FfmpegEngine = {
