@@ -53,6 +53,23 @@ test('acceptance 4: a clientId is one message for its sender, also when repeats 
   expect(await maya.api.inbox({ tab: 'unassigned' })).toMatchObject([{ lastMessage: { seq: 1 } }]);
 });
 
+test('a repeat from a sender who has lost the conversation says only that it was taken', async () => {
+  const { id: workspaceId, omar, conversationId, send } = await danaWrote();
+  const pat = await bed.addMember(workspaceId, await bed.createAccount('Pat'), 'partner');
+  await omar.api.changeConversation(conversationId, { assigneeId: pat.id });
+  const clientId = randomUUID();
+  expect((await send(pat, { clientId })).status).toBe(201);
+  await omar.api.changeConversation(conversationId, { assigneeId: omar.id });
+
+  expect(await send(pat, { clientId })).toEqual({
+    status: 409,
+    body: { error: { code: 'already_exists', message: 'This message has been sent already' } },
+  });
+  const omars = randomUUID();
+  await send(omar, { clientId: omars });
+  expect((await send(pat, { clientId: omars })).status).toBe(404);
+});
+
 test('replies and inbound messages written together are numbered without gaps, and page back to the first', async () => {
   const { bridge, maya, omar, conversationId, send } = await danaWrote();
   await Promise.all([1, 2, 3].flatMap(() => [send(maya), send(omar), bridge.write(dana, 'More')]));

@@ -17,10 +17,12 @@ export async function afterFailure(
   error: unknown,
   serverAnswers: () => Promise<boolean>,
 ): Promise<Partial<OutboxItem>> {
-  const { code, status } = error instanceof ApiFailure ? error : new ApiFailure('internal');
+  const { code, status, details } = error instanceof ApiFailure ? error : new ApiFailure('internal');
   if (code === 'cancelled') return {};
   if (status === 401 || error instanceof KeychainLocked) return { retryAt: Date.now() + BACKOFF_MS[0] };
   if (code === 'offline' && !(await serverAnswers())) return {};
+  // The server clears out an upload that has waited a month for its message.
+  if (item.attachmentId && details.fields?.attachmentId) return { attachmentId: null };
   if (status >= 400 && status < 500 && status !== 429) return { errorCode: code as OutboxFailure };
   const delayMs = BACKOFF_MS[item.attempts];
   return delayMs ? { attempts: item.attempts + 1, retryAt: Date.now() + delayMs } : { errorCode: 'gave_up' };

@@ -135,6 +135,23 @@ test('a refused upload fails at once with its reason, keeps its file and steps a
   expect([...world.hardware.files.keys()]).toEqual(['own/photo']);
 });
 
+test('an upload that the server has since cleared out is made again', async () => {
+  const world = scene();
+  const { outbox, items, photo } = await world.launch();
+  const gone = new ApiFailure('invalid_reference', 422, { fields: { attachmentId: 'invalid' } });
+  world.answer = refuse(new ApiFailure('internal', 500), ({ url }) => url === '/messages');
+  await outbox.send(ana, await photo('photo'));
+  await pass();
+  world.answer = refuse(gone, ({ data }) => data.attachmentId === 'upload 1');
+  await pass(2000);
+  expect([...world.taken.values(), ...items()]).toMatchObject([{ attachmentId: 'upload 2' }]);
+
+  world.answer = refuse(gone, ({ url }) => url === '/messages');
+  await outbox.send(ana, await photo('never'));
+  await pass(600_000);
+  expect([world.uploads, items()[0].errorCode]).toEqual([3, 'invalid_reference']);
+});
+
 test('cancelling an upload stops it, deletes its file and lets the next message go', async () => {
   const world = scene();
   const { outbox, items, photo } = await world.launch();

@@ -94,7 +94,8 @@ export async function loadOutbox(parts: OutboxParts): Promise<Outbox> {
     try {
       const attachmentId = item.attachmentId ?? (media && (await upload(item, media, transfer.signal)));
       if (media && !attachmentId) return await queue.change(clientId, { errorCode: 'file_missing' });
-      await parts.onSent(await postMessage(http, asNewMessage(item, attachmentId), transfer.signal), item);
+      const message = await postMessage(http, asNewMessage(item, attachmentId), transfer.signal);
+      if (message) await parts.onSent(message, item);
       await removeFiles(item);
       await queue.remove(clientId);
     } catch (error) {

@@ -23,7 +23,7 @@ export function messageRoutes(api: Api, ctx: Context): void {
     '/messages',
     {
       schema: {
-        summary: 'Send a message; a repeated clientId answers with the first one',
+        summary: 'Send a message; a repeated clientId answers with the first one, or 409 once that is hidden',
         body: newMessage,
         response: { 200: message, 201: message },
       },

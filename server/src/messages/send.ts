@@ -1,6 +1,6 @@
 import type { Message, MessageType, NewMessage } from '@staff-messaging/contract/messages';
 import { replyWindowLeftMs } from '@staff-messaging/contract/reply-window';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../access/scope';
 import type { Tx } from '../context';
 import { NEXT_REV } from '../conversations/change';
@@ -21,17 +21,27 @@ function demandOpenWindow({ channelType, lastInboundAt }: LockedConversation, ty
   }
 }
 
+/** Tells a sender who has lost sight of a message that it was taken, and nothing else about it. */
+async function refuseHidden(tx: Tx, sameSend: SQL, error: unknown): Promise<never> {
+  if (error instanceof ApiError && error.code === 'not_found') {
+    const taken = await rows(tx, sql`select 1 from messages m where ${sameSend}`);
+    if (taken.length > 0) throw new ApiError('already_exists', 'This message has been sent already');
+  }
+  throw error;
+}
+
 export async function storeReply(
   tx: Tx,
   caller: Caller,
   sent: NewMessage,
 ): Promise<{ message: Message; created: boolean }> {
   const { conversationId, clientId, type } = sent;
-  const conversation = await lockConversation(tx, caller, conversationId);
+  const sameSend = sql`m.sender_user_id = ${caller.userId} and m.client_id = ${clientId}`;
+  const hidden = (error: unknown): Promise<never> => refuseHidden(tx, sameSend, error);
+  const conversation = await lockConversation(tx, caller, conversationId).catch(hidden);
   const { workspaceId, channelId, assigneeId, teamId } = conversation;
 
   // Before any rule: a repeat must get its answer even if the window has closed since the first try.
-  const sameSend = sql`m.sender_user_id = ${caller.userId} and m.client_id = ${clientId}`;
   const first = await messageWhere(tx, caller, sameSend);
   if (first) return { message: first, created: false };
 
@@ -71,7 +81,7 @@ export async function storeReply(
     await queueDelivery(tx, { id: stored.id, conversationId, channelId });
     announceMessage(tx, stored.id, 'message:new', assigneeId ? {} : { before: { assigneeId, teamId } });
   }
-  return { message: await findMessage(tx, caller, sameSend), created: stored !== undefined };
+  return { message: await findMessage(tx, caller, sameSend).catch(hidden), created: stored !== undefined };
 }
 
 /**
