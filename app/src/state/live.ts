@@ -1,4 +1,6 @@
 import type { ClientEvents, ServerEvents } from '@staff-messaging/contract/events';
+import type { Availability } from '@staff-messaging/contract/users';
+import { ApiFailure, type FailureCode } from '../api/failure';
 import { refusesToken, type AccessTokens } from '../api/http';
 import { closedSocket } from '../api/socket';
 import type { Device } from '../lib/device';
@@ -7,7 +9,7 @@ import { atEnd, bestEffort, createAlarm, reconnectDelayMs } from '../lib/lifetim
 import type { Connection } from './connection';
 import type { ServerClock } from './server-clock';
 
-const JOIN_TIMEOUT_MS = 8000;
+const ANSWER_TIMEOUT_MS = 8000;
 
 export type Subscribe = <Name extends keyof ServerEvents>(
   event: Name,
@@ -23,6 +25,8 @@ export interface Live {
   onSync(listener: (joinedWorkspaceId: string | null) => void): () => void;
   /** Dropped while there is no connection. */
   emit<Name extends keyof ClientEvents>(event: Name, ...args: Parameters<ClientEvents[Name]>): void;
+  /** Resolves once the server has stored it. */
+  setPresence(availability: Availability): Promise<void>;
   /** The server's clock. */
   now(): number;
   join(workspaceId: string | null): void;
@@ -71,7 +75,7 @@ export function createLive(
     const workspaceId = wanted;
     if (!workspaceId) return null;
     const askedAt = Date.now();
-    const answer = await socket.timeout(JOIN_TIMEOUT_MS).emitWithAck('workspace:join', { workspaceId });
+    const answer = await socket.timeout(ANSWER_TIMEOUT_MS).emitWithAck('workspace:join', { workspaceId });
     if (answer.ok) clock.set(answer.serverTime, askedAt);
     else if (answer.error.code !== 'forbidden') throw new Error(answer.error.code);
     return answer.ok ? workspaceId : null;
@@ -130,6 +134,15 @@ export function createLive(
     },
     emit(event, ...args) {
       if (socket.connected) socket.emit(event, ...args);
+    },
+    async setPresence(availability) {
+      if (!connection.online.getState()) throw new ApiFailure('offline');
+      // A socket that is still connecting holds the event until the timeout.
+      const answer = await socket
+        .timeout(ANSWER_TIMEOUT_MS)
+        .emitWithAck('presence:set', { availability })
+        .catch(() => Promise.reject(new ApiFailure('offline')));
+      if (!answer.ok) throw new ApiFailure(answer.error.code as FailureCode);
     },
     now: clock.now,
     join(workspaceId) {

@@ -1,4 +1,4 @@
-import type { ProfileChange, User } from '@staff-messaging/contract/users';
+import type { Availability, ProfileChange, User } from '@staff-messaging/contract/users';
 import type { Membership } from '@staff-messaging/contract/workspaces';
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
@@ -24,6 +24,7 @@ export interface UserSession {
   tokens: AccessTokens;
   user: StoreApi<User>;
   changeProfile(change: ProfileChange): Promise<void>;
+  setAvailability(availability: Availability): Promise<void>;
   /** The person's own things, which survive an expired or revoked sign-in and are wiped by signing out. */
   storage: KeyValueStore;
   files: FileStore;

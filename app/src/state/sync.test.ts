@@ -38,6 +38,33 @@ describe('sending', () => {
     expect(kestrel.bridge.arrivals.all).toEqual([]);
   });
 
+  test('a reply whose answer was lost counts as sent, though the conversation has since been taken away', async () => {
+    const office = await lab.office();
+    const { omar, priya } = office.members;
+    await omar.api.changeConversation(office.conversation.id, { assigneeId: priya.id });
+    const phone = await lab.phoneOf(priya);
+    phone.setNetwork(false);
+    await phone.session.outbox.send(to(office), text('hi'));
+    const [{ clientId, conversationId }] = phone.session.outbox.store.getState();
+    await priya.api.post('/messages', { ...text('hi'), clientId, conversationId });
+    await omar.api.changeConversation(conversationId, { assigneeId: omar.id });
+    phone.setNetwork(true);
+    await drained(phone);
+    expect(await omar.api.thread(conversationId)).toHaveLength(2);
+  });
+
+  test('availability goes over the socket, and stays as it was when that fails', async () => {
+    const { maya } = (await lab.office()).members;
+    const phone = await lab.phoneOf(maya);
+    await phone.joined();
+    await phone.session.setAvailability('away');
+    expect(await maya.api.get('/me')).toMatchObject({ availability: 'away' });
+    expect(phone.link.count('PATCH /api/me')).toBe(0);
+    phone.setNetwork(false);
+    await expect(phone.session.setAvailability('online')).rejects.toMatchObject({ code: 'offline' });
+    expect(phone.session.user.getState().availability).toBe('away');
+  });
+
   test("a colleague's reply made while this phone was offline is there after reconnecting, and after an offline restart", async () => {
     const { members, conversation, bridge } = await lab.office();
     const phone = await lab.phoneOf(members.maya);

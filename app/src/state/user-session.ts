@@ -77,6 +77,8 @@ export async function openUserSession(parts: SessionParts): Promise<UserSession>
     drafts,
     signal,
     changeProfile: (change) => takeUser(() => patchMe(http, change)),
+    setAvailability: (availability) =>
+      takeUser(() => live.setPresence(availability).then(() => ({ ...user.getState(), availability }))),
     push: createLocalPushGateway({
       device,
       http,

@@ -9,7 +9,7 @@ import { toastSaveFailure } from '../toast-failure';
 /** A tap switches between online and away. */
 export function AvailabilityChip(): ReactElement {
   const { t } = useTranslation();
-  const { changeProfile } = useUserSession();
+  const { setAvailability } = useUserSession();
   const online = useCurrentUser().availability === 'online';
   return (
     <FilterChip
@@ -18,7 +18,7 @@ export function AvailabilityChip(): ReactElement {
       aria-label={t('common.online')}
       label={t(online ? 'common.online' : 'common.away')}
       color={online ? statusColors.open : statusColors.pending}
-      onPress={() => changeProfile({ availability: online ? 'away' : 'online' }).catch(toastSaveFailure)}
+      onPress={() => setAvailability(online ? 'away' : 'online').catch(toastSaveFailure)}
     />
   );
 }

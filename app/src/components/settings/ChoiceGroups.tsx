@@ -15,14 +15,14 @@ const avatarStyles = ['faces', 'initials'] as const;
 
 export function AvailabilityGroup(): ReactElement {
   const { t } = useTranslation();
-  const { changeProfile } = useUserSession();
+  const { setAvailability } = useUserSession();
   return (
     <Card title={t('preferences.availability')}>
       <Segments
         label={t('preferences.availability')}
         value={useCurrentUser().availability}
         options={availability.options.map((value) => ({ value, label: t(`common.${value}`) }))}
-        onChange={(chosen) => changeProfile({ availability: chosen }).catch(toastSaveFailure)}
+        onChange={(chosen) => setAvailability(chosen).catch(toastSaveFailure)}
       />
     </Card>
   );
