@@ -166,7 +166,7 @@ test('the form explains each refusal, and a locked password leaves the e-mail co
   await expect(page.getByText('No conversations yet')).toBeVisible();
 });
 
-test('an expired sign-in comes back to the same conversation, with its draft and queue', async ({
+test('an expired sign-in comes back to the same conversation, with its draft and queue, even after a restart', async ({
   page,
   context,
   workspace,
@@ -187,6 +187,8 @@ test('an expired sign-in comes back to the same conversation, with its draft and
   await context.setOffline(false);
   await expect(page.getByText('Your sign-in has expired.')).toBeVisible();
   await page.unrouteAll();
+  await expect.poll(() => storedText(page)).toContain('screens');
+  await page.reload();
   await passwordField(page).fill(maya.password);
   await button(page, 'Sign in').click();
   await expect(composer(page)).toHaveValue('One more thing');
