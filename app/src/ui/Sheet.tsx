@@ -10,7 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../theme';
 import { IconButton } from './IconButton';
@@ -21,6 +21,9 @@ interface SheetProps {
   open: boolean;
   onClose: () => void;
   title: string;
+  /** Drawn before and after the title. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
   /** The main button, which comes last. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -29,7 +32,7 @@ interface SheetProps {
 const motion = { duration: LAYER_MS };
 
 /** The library remounts a handle whose component changes, so the handle reads its words from here. */
-const Heading = createContext<Pick<SheetProps, 'title' | 'onClose'>>({ title: '', onClose: () => undefined });
+const Heading = createContext<Omit<SheetProps, 'open'>>({ title: '', onClose: () => undefined });
 
 /** A bottom sheet as tall as its content. The content is mounted only while the sheet shows. */
 export function Sheet(props: SheetProps): ReactElement | null {
@@ -42,9 +45,37 @@ export function Sheet(props: SheetProps): ReactElement | null {
   return props.open || lingering ? <ShownSheet {...props} /> : null;
 }
 
-function ShownSheet({ open, onClose, title, footer, children }: SheetProps): ReactElement {
+function ShownSheet({ footer, children, ...props }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Layer label={props.title} open={props.open} onClose={props.onClose}>
+      <SheetDrawer {...props} topInset={top + space.xxl}>
+        <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+          {children}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </SheetDrawer>
+    </Layer>
+  );
+}
+
+/** A sheet that covers only its parent, so that a field below it keeps the keyboard. Mount it to show it. */
+export function DockedSheet(props: Omit<SheetProps, 'open' | 'footer'>): ReactElement {
+  return (
+    <View role="group" aria-label={props.title} style={StyleSheet.absoluteFill}>
+      <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={useStyles().scrim} />
+      <SheetDrawer {...props} open topInset={space.sm} />
+    </View>
+  );
+}
+
+function SheetDrawer({
+  open,
+  topInset,
+  children,
+  ...heading
+}: SheetProps & { topInset: number }): ReactElement {
   const drawer = useRef<Drawer>(null);
   // A drag closes the drawer before its owner is asked. If the owner keeps it open, it comes back.
   const [drags, setDrags] = useState(0);
@@ -52,37 +83,30 @@ function ShownSheet({ open, onClose, title, footer, children }: SheetProps): Rea
 
   function dragged(): void {
     if (!open) return;
-    onClose();
+    heading.onClose();
     setDrags(drags + 1);
   }
 
   return (
-    <Layer label={title} open={open} onClose={onClose}>
-      <Heading value={{ title, onClose }}>
-        <Drawer
-          ref={drawer}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={top + space.xxl}
-          animationConfigs={motion}
-          enablePanDownToClose
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          enableContentPanningGesture={Platform.OS !== 'web'}
-          handleComponent={Handle}
-          backgroundComponent={Panel}
-          onClose={dragged}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
-              {children}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
-            </View>
-          </BottomSheetScrollView>
-        </Drawer>
-      </Heading>
-    </Layer>
+    <Heading value={heading}>
+      <Drawer
+        ref={drawer}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={topInset}
+        animationConfigs={motion}
+        enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        enableContentPanningGesture={Platform.OS !== 'web'}
+        handleComponent={Handle}
+        backgroundComponent={Panel}
+        onClose={dragged}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+      </Drawer>
+    </Heading>
   );
 }
 
@@ -93,14 +117,18 @@ function Panel({ style }: BottomSheetBackgroundProps): ReactElement {
 function Handle(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, onClose } = useContext(Heading);
+  const { title, leading, trailing, onClose } = useContext(Heading);
   return (
     <View>
       <View style={styles.grip} />
       <View style={styles.heading}>
-        <Txt variant="heading" role="heading" style={styles.title}>
-          {title}
-        </Txt>
+        <View style={styles.titles}>
+          {leading}
+          <Txt variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Txt>
+          {trailing}
+        </View>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </View>
     </View>
@@ -122,7 +150,9 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.disabledFill,
   },
   heading: { flexDirection: 'row', alignItems: 'center', paddingStart: space.xl, paddingEnd: space.sm },
-  title: { flex: 1 },
+  titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flexShrink: 1 },
+  scrim: { flex: 1, backgroundColor: palette.scrim },
   content: { paddingHorizontal: space.xl, paddingTop: space.xs, gap: space.sm },
   footer: { marginTop: space.sm, gap: space.sm },
 }));

@@ -1,9 +1,11 @@
 import type { QuickReply } from '@staff-messaging/contract/quick-replies';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { Tap, Txt } from '../../ui';
+import { Icon, Tap, Txt } from '../../ui';
 
 interface QuickReplyRowProps {
   reply: QuickReply;
@@ -22,6 +24,7 @@ export function QuickReplyRow({ reply, typed = '', onPress }: QuickReplyRowProps
           <Txt variant="name" weight={700} tone="accent">{`/${typed}`}</Txt>
           {reply.shortcut.slice(typed.length)}
         </Txt>
+        <Icon glyph={reply.ownerUserId ? User : Users} size={13} tone="inkSoft" />
         <Txt variant="caption" tone="inkSoft">
           {reply.ownerUserId ? t('quickReplies.own') : t('quickReplies.shared')}
         </Txt>
@@ -35,6 +38,6 @@ export function QuickReplyRow({ reply, typed = '', onPress }: QuickReplyRowProps
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  shortcut: { flexShrink: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shortcut: { flex: 1 },
 });

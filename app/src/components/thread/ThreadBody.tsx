@@ -1,9 +1,10 @@
 import type { Conversation } from '@staff-messaging/contract/conversations';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReplyTimeLeft } from '../../hooks/useReplyTimeLeft';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { QuickReplySheet } from '../quick-replies/QuickReplySheet';
 import { VoiceComposer } from '../voice/VoiceComposer';
 import { AttendanceLine } from './AttendanceLine';
 import { Composer } from './Composer';
@@ -27,17 +28,22 @@ export function ThreadBody({ conversation, foundSeq }: ThreadBodyProps): ReactEl
     closed && foundSeq === undefined && lastMessage?.type !== 'template' ? 'offered' : null,
   );
   const chooseTemplate = useCallback(() => setPicker('asked'), []);
+  const input = useRef<TextInput>(null);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.body}>
-      <ThreadMessages conversationId={id} foundSeq={foundSeq} onChooseTemplate={chooseTemplate} />
-      <AttendanceLine conversationId={id} />
+      <View style={styles.body}>
+        <ThreadMessages conversationId={id} foundSeq={foundSeq} onChooseTemplate={chooseTemplate} />
+        <AttendanceLine conversationId={id} />
+        {!closed && <QuickReplySheet conversationId={id} onDone={() => input.current?.focus()} />}
+      </View>
       <VoiceComposer conversationId={id} windowClosed={closed}>
         {closed ? (
           <WindowClosed conversationId={id} onChooseTemplate={chooseTemplate} />
         ) : (
           <Composer
             conversation={conversation}
+            input={input}
             onChooseTemplate={templates.length > 0 ? chooseTemplate : undefined}
           />
         )}
