@@ -41,7 +41,14 @@ test('a photo goes each way, and a web page is only ever downloaded', async ({ p
   const arrived = await bridge.arrivals.waitFor(({ text }) => text === 'Our sofa');
   expect(arrived.bytes?.subarray(0, 2)).toEqual(bytes.subarray(0, 2));
 
+  const downloads: string[] = [];
+  page.on(
+    'request',
+    (request) => request.url().includes('/api/attachments/') && downloads.push(new URL(request.url()).search),
+  );
   await bridge.write(dana, { text: 'My room', media: { kind: 'image', mime: 'image/jpeg', bytes } });
+  await expect(bubble(page, 'My room').locator('img')).toHaveJSProperty('naturalHeight', 640);
+  expect(new Set(downloads)).toEqual(new Set(['?rendition=preview']));
   await button(bubble(page, 'My room'), 'View photo').click();
   const viewer = page.getByRole('dialog', { name: 'Photo' });
   await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', page.viewportSize()?.width);
@@ -60,7 +67,10 @@ test('a photo goes each way, and a web page is only ever downloaded', async ({ p
   await photograph(page, 'attachments');
 });
 
-test('an upload can be cancelled, and a video plays', async ({ page }) => {
+test('a video plays, its upload can be cancelled, and it reaches the customer as H.264', async ({
+  page,
+  workspace,
+}) => {
   await page.route('**/api/attachments?*', () => undefined);
   const clip = await page.evaluate(async () => {
     const canvas = document.createElement('canvas');
@@ -86,4 +96,12 @@ test('an upload can be cancelled, and a video plays', async ({ page }) => {
 
   await page.getByRole('button', { name: /^Cancel/ }).click();
   await expect(page.getByTestId('message')).toHaveCount(1);
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await attach(page, 'Record a video', 'clip.webm', 'video/webm', Buffer.from(clip));
+  await button(page.getByRole('dialog'), 'Send').click();
+  const { bytes } = await workspace.bridge.arrivals.waitFor(({ kind }) => kind === 'video');
+  expect(bytes?.includes('avcC')).toBe(true);
+  await expect(button(page, 'Play video').locator('img')).toHaveJSProperty('naturalWidth', 300);
+  await photograph(page, 'attachment-video');
 });

@@ -12,8 +12,8 @@ export function postAttachment(
   return postFiles(http, '/attachments', query, parts, watch);
 }
 
-export function attachmentAddress(serverUrl: string, id: string): string {
-  return `${serverUrl}/api/attachments/${id}`;
+export function attachmentAddress(serverUrl: string, id: string, rendition?: 'preview'): string {
+  return `${serverUrl}/api/attachments/${id}${rendition ? `?rendition=${rendition}` : ''}`;
 }
 
 /** Asks for one byte, which renews an expired token or brings the server's reason for refusing. */

@@ -85,7 +85,7 @@ export function openWorkspace(
   const { workspaceId } = membership();
   const queryClient = newQueryClient();
   const { storage, files } = openPartition(device, workspaceCacheFolder(userId, workspaceId), signal);
-  const media = createMediaCache(files, http, tokens, device.serverUrl);
+  const media = createMediaCache({ storage, files }, http, tokens, device.serverUrl);
 
   const on: Subscribe = (event, handler) => {
     const ifOurs = (payload: { workspaceId: string }): void => {

@@ -27,6 +27,8 @@ export function AttachButton({ conversationId }: { conversationId: string }): Re
       const { kind } = refusal.file;
       const body = t(`files.tooLarge.${kind}`, { limit: sizeText(limits.attachmentBytes[kind]) });
       toast({ kind: 'error', title: errorText('too_large'), body });
+    } else if (refusal.reason === 'heic') {
+      toast({ kind: 'error', title: t('files.heic') });
     } else if (refusal.reason === 'unreadable') {
       toast({ kind: 'error', title: errorText('unreadable_file') });
     } else {
@@ -54,7 +56,9 @@ export function AttachButton({ conversationId }: { conversationId: string }): Re
           />
         ))}
       </Sheet>
-      <CaptionSheet attaching={attaching} />
+      {attaching.picked && (
+        <CaptionSheet conversationId={conversationId} picked={attaching.picked} attaching={attaching} />
+      )}
     </>
   );
 }

@@ -15,27 +15,25 @@ import { bubbleLook } from '../thread/bubble-look';
 import { toastSendFailure } from '../thread/SendFailure';
 import { UploadRing } from '../voice/UploadRing';
 import { FullScreenAttachment } from './FullScreenAttachment';
-import { PhotoPreview } from './PhotoPreview';
+import { Thumbnail } from './Thumbnail';
 import { toastLoadFailure } from './toast-load-failure';
 
 /** The photo, video or file in a message. */
 export function AttachmentBubble({ row }: { row: ThreadRow }): ReactElement {
   const [viewing, setViewing] = useState(false);
   const view = (): void => setViewing(true);
+  // The server measures a video when it makes its preview.
+  const pictured = row.type === 'image' || (row.type === 'video' && !!row.attachment?.width);
   return (
     <>
-      {row.type === 'image' ? (
-        <PhotoPreview row={row} onPress={view} />
-      ) : (
-        <FileLine row={row} onPlay={view} />
-      )}
+      {pictured ? <Thumbnail row={row} onPress={view} /> : <FileLine row={row} onPlay={view} />}
       {row.pending && !row.pending.errorCode && <UploadLine row={row} />}
       {viewing && <FullScreenAttachment row={row} onClose={() => setViewing(false)} />}
     </>
   );
 }
 
-/** A video or a file, which is downloaded only when it is tapped. */
+/** A file, or a video with no preview, which is downloaded only when it is tapped. */
 function FileLine({ row, onPlay }: { row: ThreadRow; onPlay: () => void }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();

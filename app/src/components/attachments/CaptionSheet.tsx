@@ -1,20 +1,27 @@
 import { limits } from '@staff-messaging/contract/limits';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import type { Attaching } from '../../hooks/attachments/useAttaching';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { sizeText } from '../../i18n/format';
+import type { PickedFile } from '../../lib/picked-file';
 import { Button, ListRow, Sheet, TextField } from '../../ui';
 import { mediaGlyphs } from '../message-marks';
 import { toastSendFailure } from '../thread/SendFailure';
 
-/** Shows what was picked before it goes. A caption outlasts closing the sheet, to go with another choice. */
-export function CaptionSheet({ attaching }: { attaching: Attaching }): ReactElement | null {
+interface CaptionSheetProps {
+  conversationId: string;
+  picked: PickedFile;
+  attaching: Attaching;
+}
+
+/** Shows what was picked before it goes. Its caption is the conversation's draft, so it is as hard to lose. */
+export function CaptionSheet({ conversationId, picked, attaching }: CaptionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const { picked, sending, send, drop } = attaching;
-  if (!picked) return null;
+  const [text, setText] = useTextDraft(conversationId);
+  const { sending, send, drop } = attaching;
   const caption = text.trim();
   const tooLong = caption.length > limits.textChars;
   return (
@@ -28,7 +35,7 @@ export function CaptionSheet({ attaching }: { attaching: Attaching }): ReactElem
           label={t('common.send')}
           busy={sending}
           disabled={tooLong}
-          onPress={() => send(picked, caption).then(() => setText(''), toastSendFailure)}
+          onPress={() => send(picked, caption).catch(toastSendFailure)}
         />
       }
     >
@@ -42,6 +49,7 @@ export function CaptionSheet({ attaching }: { attaching: Attaching }): ReactElem
       />
       <TextField
         label={t('files.caption')}
+        multiline
         value={text}
         onChangeText={setText}
         error={tooLong ? t('common.field.too_long') : undefined}

@@ -6,7 +6,8 @@ import { pickAttachment } from '../../native/attachments/pick';
 import { releasePicked } from '../../native/attachments/temporary';
 import { useSend } from '../useSend';
 
-export type Refusal = { reason: 'camera_refused' | 'unreadable' } | { reason: 'too_large'; file: PickedFile };
+export type Refusal =
+  { reason: 'camera_refused' | 'unreadable' | 'heic' } | { reason: 'too_large'; file: PickedFile };
 
 export interface Attaching {
   /** What waits for its caption. */
@@ -16,6 +17,13 @@ export interface Attaching {
   /** Resolves once the outbox holds the file. If it rejects, the file stays picked. */
   send(file: PickedFile, caption: string): Promise<void>;
   drop(): void;
+}
+
+function refusalOf(file: PickedFile): Refusal | null {
+  // Android's gallery re-encodes a HEIC photo as JPEG and keeps its type and name, so the copy's ending decides.
+  const heic = /^image\/hei[cf]/.test(file.mime) && !/\.jpe?g$/.test(file.uri);
+  if (heic) return { reason: 'heic' };
+  return file.sizeBytes > limits.attachmentBytes[file.kind] ? { reason: 'too_large', file } : null;
 }
 
 export function useAttaching(conversationId: string): Attaching {
@@ -28,12 +36,10 @@ export function useAttaching(conversationId: string): Attaching {
   async function pick(source: PickSource): Promise<Refusal | null> {
     const file = await pickAttachment(source).catch(() => 'unreadable' as const);
     if (typeof file === 'string') return { reason: file };
-    if (file && file.sizeBytes > limits.attachmentBytes[file.kind]) {
-      releasePicked(file.uri);
-      return { reason: 'too_large', file };
-    }
-    setPicked(file);
-    return null;
+    const refusal = file && refusalOf(file);
+    if (refusal) releasePicked(file.uri);
+    else setPicked(file);
+    return refusal;
   }
 
   async function send(
@@ -45,7 +51,7 @@ export function useAttaching(conversationId: string): Attaching {
     setSending(true);
     try {
       await files.keep(uri, path);
-      await sendMedia({ kind, files: [{ path, mime, fileName }], caption, width, height });
+      await sendMedia({ kind, files: [{ path, mime, fileName }], caption, width, height, fromDraft: 'text' });
       setPicked(null);
     } catch (error) {
       await files.remove(path);

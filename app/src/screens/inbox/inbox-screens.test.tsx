@@ -3,20 +3,37 @@ import { setMaxListeners } from 'node:events';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { Hardware } from '../../../test/memory-device';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  VideoExportPreset,
+} from 'expo-image-picker';
+import { dataUri, Hardware } from '../../../test/memory-device';
 import { EnginesContext, UserSessionContext, WorkspaceSessionContext } from '../../auth/contexts';
 import * as links from '../../lib/links';
 import { createConnection } from '../../state/connection';
 import { inboxKey, threadKey } from '../../state/queries';
 import { openUserSession } from '../../state/user-session';
 import { openWorkspace } from '../../state/workspace-session';
+import { toast } from '../../ui/Toast';
 import { ConversationsScreen } from './ConversationsScreen';
 import { ThreadScreen } from './ThreadScreen';
 
 jest.mock('expo-audio', () => require('../../../test/voice/audio-hardware').expoAudio);
 
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('../../native/attachments/temporary', () => ({ pickedSize: () => 6, releasePicked() {} }));
+jest.mock('../../ui/Toast', () => ({ ...jest.requireActual('../../ui/Toast'), toast: jest.fn() }));
+
 const Stack = createNativeStackNavigator();
+const patiently = { timeout: 20_000 };
 const HOUR = 3_600_000;
 const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
 const workspaceId = randomUUID();
@@ -153,4 +170,51 @@ test('a deleted contact, a deleted colleague and a closed window are each named'
   expect(await screen.findByText('Former member')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Choose a template' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('the camera asks first, iOS is asked for JPEG and H.264, and a HEIC that comes anyway is refused', async () => {
+  const hardware = await openOffline(chat('Dana Fox', ago(HOUR), [{ body: 'Hello?' }]));
+  await press(/^Dana Fox/);
+  const attach = (source: string) => press('Attach').then(() => press(source));
+  const told = (title: RegExp) =>
+    waitFor(
+      () =>
+        expect(toast).toHaveBeenLastCalledWith(
+          expect.objectContaining({ title: expect.stringMatching(title) }),
+        ),
+      patiently,
+    );
+  const photo = {
+    type: 'image',
+    uri: dataUri(Buffer.from('pixels')),
+    fileName: 'a.jpg',
+    mimeType: 'image/jpeg',
+  };
+
+  requestCameraPermissionsAsync
+    .mockResolvedValueOnce({ granted: false })
+    .mockResolvedValue({ granted: true });
+  await attach('Take a photo');
+  await told(/^Allow the camera/);
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...photo, mimeType: 'image/heic' }] });
+  await attach('Gallery');
+  await told(/^HEIC/);
+
+  launchCameraAsync.mockResolvedValue({ assets: [photo] });
+  await attach('Take a photo');
+  await userEvent.type(await screen.findByLabelText('Caption', {}, patiently), 'The shelf');
+  for (const picker of [launchCameraAsync, launchImageLibraryAsync]) {
+    const widelyReadable = {
+      preferredAssetRepresentationMode: 'compatible',
+      videoExportPreset: VideoExportPreset.H264_1280x720,
+    };
+    expect(picker.mock.lastCall[0]).toMatchObject(widelyReadable);
+  }
+  await userEvent.press(screen.getAllByRole('button', { name: 'Send' })[0]);
+  await screen.findByRole('button', { name: 'View photo' }, patiently);
+  expect([...hardware.files.values()].map(String)).toEqual(['pixels']);
+  expect(screen.getByText('The shelf')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
