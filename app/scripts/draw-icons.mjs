@@ -21,6 +21,8 @@ const icons = {
   icon: { size: 1024, share: 0.56, corner: 0 },
   // Android shows only a circle of 61% of this one for certain.
   'adaptive-icon': { size: 1024, share: 0.42 },
+  // Android draws only this one's outline, in the status bar.
+  'notification-icon': { size: 96, share: 0.92 },
   splash: { size: 512, share: 0.52, corner: 26 },
   favicon: { size: 96, share: 0.62, corner: 24 },
 };

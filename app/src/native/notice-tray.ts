@@ -36,6 +36,8 @@ export const noticeTray: NoticeTray = {
       body: literal(body),
       android: {
         channelId: category.id,
+        // Put in the build by plugins/notification-icon.js.
+        smallIcon: 'notification_icon',
         pressAction: { id: 'default' },
         visibility: AndroidVisibility.PRIVATE,
       },
