@@ -116,6 +116,7 @@ test('many contacts are tagged, deleted and brought back, and a tag is renamed e
   await openContacts(page, workspace);
   await row(page, 'Aisha Karim').click({ delay: 700 });
   for (const name of ['Amara Okafor', 'Ben Whitlock']) await page.getByRole('checkbox', { name }).click();
+  await expect(page.getByPlaceholder('Search name, phone').or(page.getByRole('slider'))).toHaveCount(0);
   await button(page, 'Trade 2 of 3').click();
   await photograph(page, 'contacts-select');
   await button(page, 'Add Trade to 1 contact').click();

@@ -18,6 +18,7 @@ export * from './SearchField';
 export * from './Segments';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './slider';
 export * from './Tap';
 export * from './TextField';
 export * from './Toast';

@@ -4,7 +4,7 @@ import { View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import type { BookSection } from '../../lib/contacts/book-entry';
 import { railStops } from '../../lib/contacts/rail-stops';
 import { radius, themedStyles, TOUCH } from '../../theme';
-import { Txt } from '../../ui';
+import { sliderProps, Txt } from '../../ui';
 
 interface IndexRailProps {
   sections: readonly BookSection[];
@@ -16,7 +16,6 @@ export const RAIL_WIDTH = 28;
 const LEAST_STOP_HEIGHT = 15;
 const MOST_STOP_HEIGHT = 22;
 const BUBBLE = 56;
-const KEY_STEPS: Record<string, number> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
 /** One control, dragged or stepped through. Where the letters don't fit, some are drawn and all can be reached. */
 export function IndexRail({ sections, current, onJump }: IndexRailProps): ReactElement {
@@ -41,26 +40,16 @@ export function IndexRail({ sections, current, onJump }: IndexRailProps): ReactE
     onJump(stops[at]?.section ?? 0);
   }
 
-  function step(by = 0): void {
-    if (by !== 0 && sections[current + by]) onJump(current + by);
-  }
-
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
       <View
-        accessible
-        tabIndex={0}
-        role="slider"
-        aria-label={t('contacts.index')}
-        aria-valuemin={0}
-        aria-valuemax={sections.length - 1}
-        aria-valuenow={current}
-        aria-valuetext={sections[current]?.heading}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
-        {...{
-          onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => step(KEY_STEPS[nativeEvent.key]),
-        }}
+        {...sliderProps({
+          label: t('contacts.index'),
+          value: current,
+          max: sections.length - 1,
+          valueText: sections[current]?.heading,
+          onStep: (by) => sections[current + by] && onJump(current + by),
+        })}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={(event) => {

@@ -40,7 +40,7 @@ export function LetteredList({
   );
   const letters = useMemo(() => sections.map(({ start }, section) => start + section), [sections]);
   const [current, setCurrent] = useState(0);
-  const railed = entries.length >= RAIL_FROM && sections.length > 1;
+  const railed = !selectedIds && entries.length >= RAIL_FROM && sections.length > 1;
   const jumps = useRef({ wanted: 0, running: false });
 
   // A jump takes a few frames and a finger is quicker, so letters passed meanwhile are skipped.

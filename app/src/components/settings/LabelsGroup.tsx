@@ -1,7 +1,6 @@
 import { labelFields, type Label } from '@staff-messaging/contract/labels';
 import { may } from '@staff-messaging/contract/roles';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,8 @@ import { useListItem } from '../../hooks/useListItem';
 import { useMembership } from '../../hooks/useMembership';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { space } from '../../theme';
-import { Card, Dot, FilterChip, FormField, ListRow, schemaResolver } from '../../ui';
+import { Dot, FilterChip, FormField, ListRow, schemaResolver } from '../../ui';
+import { EditableList } from './EditableList';
 import { EditorSheet } from './EditorSheet';
 
 const resolver = schemaResolver(labelFields);
@@ -66,22 +66,17 @@ function LabelForm({ label, onClose }: LabelFormProps): ReactElement {
 export function LabelsGroup(): ReactElement | null {
   const { t } = useTranslation();
   const labels = useWorkspaceList('labels');
-  const [editing, setEditing] = useState<{ label?: Label }>();
   if (!may(useMembership().role, 'manageLabels')) return null;
   return (
-    <Card title={t('thread.labels')} flush>
-      {labels.map((label) => (
-        <ListRow
-          key={label.id}
-          title={label.name}
-          leading={<Dot color={label.color} />}
-          chevron
-          onPress={() => setEditing({ label })}
-        />
-      ))}
-      <ListRow icon={Plus} title={t('preferences.label.new')} onPress={() => setEditing({})} />
-      {editing && <LabelForm label={editing.label} onClose={() => setEditing(undefined)} />}
-    </Card>
+    <EditableList
+      title={t('thread.labels')}
+      items={labels}
+      adding={{ title: t('preferences.label.new') }}
+      renderRow={({ name, color }, edit) => (
+        <ListRow title={name} leading={<Dot color={color} />} chevron onPress={edit} />
+      )}
+      renderEditor={(label, close) => <LabelForm label={label} onClose={close} />}
+    />
   );
 }
 

@@ -1,14 +1,14 @@
 import { newQuickReply, type QuickReply } from '@staff-messaging/contract/quick-replies';
 import { may } from '@staff-messaging/contract/roles';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListItem } from '../../hooks/useListItem';
 import { useMembership } from '../../hooks/useMembership';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
-import { Card, FormField, ListRow, schemaResolver, SwitchRow } from '../../ui';
+import { FormField, schemaResolver, SwitchRow } from '../../ui';
 import { QuickReplyRow } from '../quick-replies/QuickReplyRow';
+import { EditableList } from './EditableList';
 import { EditorSheet } from './EditorSheet';
 
 const resolver = schemaResolver(newQuickReply.omit({ workspaceId: true }));
@@ -59,25 +59,15 @@ export function QuickRepliesGroup(): ReactElement {
   const { t } = useTranslation();
   const replies = useWorkspaceList('quickReplies');
   const mayShare = may(useMembership().role, 'manageSharedQuickReplies');
-  const [editing, setEditing] = useState<{ reply?: QuickReply }>();
   return (
-    <Card title={t('quickReplies.title')} flush>
-      {replies.map((reply) => (
-        <QuickReplyRow
-          key={reply.id}
-          reply={reply}
-          onPress={reply.ownerUserId || mayShare ? () => setEditing({ reply }) : undefined}
-        />
-      ))}
-      <ListRow
-        icon={Plus}
-        title={t('quickReplies.new')}
-        subtitle={t('quickReplies.hint')}
-        onPress={() => setEditing({})}
-      />
-      {editing && (
-        <QuickReplyEditor reply={editing.reply} mayShare={mayShare} onClose={() => setEditing(undefined)} />
+    <EditableList
+      title={t('quickReplies.title')}
+      items={replies}
+      adding={{ title: t('quickReplies.new'), subtitle: t('quickReplies.hint') }}
+      renderRow={(reply, edit) => (
+        <QuickReplyRow reply={reply} onPress={reply.ownerUserId || mayShare ? edit : undefined} />
       )}
-    </Card>
+      renderEditor={(reply, close) => <QuickReplyEditor reply={reply} mayShare={mayShare} onClose={close} />}
+    />
   );
 }

@@ -1,23 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useScrubbing } from '../../hooks/voice/useScrubbing';
 import { durationText, timerText } from '../../i18n/format';
 import { resampled } from '../../lib/voice/waveform';
 import { space, themedStyles, TOUCH, usePalette, type Tone } from '../../theme';
-import { Txt } from '../../ui';
+import { sliderProps, Txt } from '../../ui';
 import { Bars, barsFitting } from './Bars';
 
 const STEP_MS = 5000;
 const THUMB_RADIUS = 6;
 const FLAG_WIDTH = 48;
-const steps: Record<string, number | undefined> = {
-  increment: 1,
-  ArrowRight: 1,
-  decrement: -1,
-  ArrowLeft: -1,
-};
 
 interface ScrubberProps {
   waveform: readonly number[] | null | undefined;
@@ -52,23 +46,16 @@ export function Scrubber({
   const share = scrubbing.share ?? positionMs / (durationMs || 1);
   const heard = Math.round(share * levels.length);
   const thumbX = THUMB_RADIUS + share * (width - 2 * THUMB_RADIUS);
-  const step = (name: string): void => {
-    if (steps[name]) seek(positionMs + steps[name] * STEP_MS);
-  };
 
   return (
     <View
-      accessible
-      tabIndex={0}
-      role="slider"
-      aria-label={t('voice.position')}
-      aria-valuemin={0}
-      aria-valuemax={Math.round(durationMs / 1000)}
-      aria-valuenow={Math.floor(positionMs / 1000)}
-      aria-valuetext={durationText(positionMs)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-      {...(Platform.OS === 'web' && { onKeyDown: ({ key }: KeyboardEvent) => step(key) })}
+      {...sliderProps({
+        label: t('voice.position'),
+        value: Math.floor(positionMs / 1000),
+        max: Math.round(durationMs / 1000),
+        valueText: durationText(positionMs),
+        onStep: (by) => seek(positionMs + by * STEP_MS),
+      })}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       {...scrubbing.handlers}
       style={styles.track}

@@ -26,9 +26,11 @@ export function ContactBookScreen(): ReactElement {
   return (
     <Screen header={<ContactsHeader selection={selection} found={search.everyRow} />}>
       <BookBanner />
-      <View style={styles.search}>
-        <SearchField value={typed} onChangeText={setTyped} placeholder={t('contacts.search')} />
-      </View>
+      {(!selection.ids || typed !== '') && (
+        <View style={styles.search}>
+          <SearchField value={typed} onChangeText={setTyped} placeholder={t('contacts.search')} />
+        </View>
+      )}
       {(!selection.ids || tags.length > 0) && (
         <TagFilters counts={search.tagCounts} chosen={tags} onChange={setTags} />
       )}

@@ -2,13 +2,16 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { startTestbed } from '@staff-messaging/testbed';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { SimulatedPhone } from '../../../test/simulated-phone';
 import { EnginesContext, UserSessionContext, WorkspaceSessionContext } from '../../auth/contexts';
 import { contactBookOf } from '../../state/contacts/contact-book';
 import { ContactBookScreen } from './ContactBookScreen';
 import { ContactEditScreen } from './ContactEditScreen';
 import { ContactScreen } from './ContactScreen';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const Stack = createNativeStackNavigator();
 const patiently = { timeout: 20_000 };
@@ -22,7 +25,7 @@ afterAll(async () => {
   await bed?.close();
 });
 
-test('a contact is searched for, added with a pasted number and shown, with a phone’s own components', async () => {
+test('a contact is searched for, added with a pasted number, shown and copied, with a phone’s own components', async () => {
   const { id, members } = await bed.createWorkspace({ members: { maya: 'agent' } });
   await members.maya.api.post('/contacts', {
     workspaceId: id,
@@ -56,5 +59,9 @@ test('a contact is searched for, added with a pasted number and shown, with a ph
   fireEvent.changeText(screen.getByLabelText('Phone number 1'), 'tel:+33 6 12 34 56 78');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText('Main number', {}, patiently);
-  expect(screen.getByRole('button', { name: '+33 6 12 34 56 78' })).toBeTruthy();
+  const number = screen.getByRole('button', { name: '+33 6 12 34 56 78' });
+  await userEvent.longPress(number);
+  fireEvent(number, 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+  await userEvent.longPress(screen.getByRole('heading', { name: 'Dana Fox' }));
+  expect(setStringAsync.mock.calls.flat()).toEqual(['+33612345678', '+33612345678', 'Dana Fox']);
 }, 180_000);
