@@ -58,7 +58,7 @@ export function PeopleChoice({ people, onChoose, onBack }: PeopleChoiceProps): R
   const selectAll = (
     <Button
       variant="link"
-      label={allChosen ? t('contactImport.addressBook.selectNone') : t('contactImport.addressBook.selectAll')}
+      label={allChosen ? t('contacts.select.none') : t('contacts.select.all')}
       onPress={() => mark(shown, !allChosen)}
     />
   );

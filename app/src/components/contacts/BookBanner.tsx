@@ -21,7 +21,7 @@ export function BookBanner(): ReactElement | null {
       kind="info"
       icon={CloudDownload}
       title={t('contacts.downloading')}
-      body={t('contacts.downloaded', progress)}
+      body={t('contacts.select.partial', progress)}
     />
   );
 }

@@ -70,7 +70,7 @@ export function ContactFormFields({ control, clashes }: ContactFormFieldsProps):
   const phones = useFieldArray({ control, name: 'phones' });
   const notes = useWatch({ control, name: 'notes' });
   const atMost = (most: number) => (code: string) =>
-    code === 'too_long' ? t('contacts.edit.tooLong', { most }) : undefined;
+    code === 'too_long' ? t('contacts.edit.tooLong', { count: most }) : undefined;
   return (
     <>
       <FormField
@@ -109,7 +109,7 @@ export function ContactFormFields({ control, clashes }: ContactFormFieldsProps):
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        errorFor={() => t('contacts.edit.badEmail')}
+        errorFor={() => t('signIn.emailInvalid')}
       />
       <FormField
         control={control}

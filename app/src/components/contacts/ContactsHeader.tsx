@@ -39,7 +39,7 @@ export function ContactsHeader({ selection, found }: ContactsHeaderProps): React
     const label = all ? t('contacts.select.none') : t('contacts.select.all');
     return (
       <Header
-        title={t('contacts.select.count', { total: chosen.length })}
+        title={t('contacts.select.count', { count: chosen.length })}
         onClose={end}
         actions={
           <Button variant="link" label={label} onPress={() => choose(all ? [] : [...chosen, ...found])} />

@@ -114,7 +114,7 @@ export function MergePreview({ survivor, source }: { survivor: Contact; source: 
           counter={notesCounter(values.notes)}
           error={
             overflow.includes('notes')
-              ? t('contacts.edit.tooLong', { most: contactLimits.notesChars })
+              ? t('contacts.edit.tooLong', { count: contactLimits.notesChars })
               : undefined
           }
           onChangeText={(notes) => setChosen({ ...chosen, notes })}

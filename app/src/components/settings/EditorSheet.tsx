@@ -60,8 +60,8 @@ export function EditorSheet<Typed extends FieldValues, Parsed>(
         onClose={() => setAsking(null)}
         icon={Trash}
         danger
-        title={t('preferences.discard')}
-        body={t('preferences.discardBody')}
+        title={t('contacts.edit.discard')}
+        body={t('contacts.edit.discardBody')}
         confirmLabel={t('common.discard')}
         onConfirm={onClose}
       />
