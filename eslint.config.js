@@ -1,6 +1,5 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
@@ -21,7 +20,23 @@ const sidedStyles = [
   'Property[key.name="textAlign"][value.value="right"]',
 ].map((selector) => ({ selector, message: 'Use start and end, which mirror in right-to-left languages.' }));
 
-const visibleProps = ['title', 'label', 'placeholder', 'hint', 'aria-label', 'accessibility(Label|Hint)'];
+const visibleName =
+  '/(^|-)(title|subtitle|label|placeholder|hint|body|text|reason|error)$|(Title|Label|accessibilityHint)$/';
+const shownPlaces = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${visibleName}]`,
+  `JSXAttribute[name.name=${visibleName}] > JSXExpressionContainer`,
+  'Property[key.name=/^(title|subtitle|body|label)$/]',
+];
+const words = ['Literal[value=/[A-Za-z]{2}/]', 'TemplateLiteral > TemplateElement[value.raw=/[A-Za-z]{2}/]'];
+const literalText = [
+  'JSXText[value=/[A-Za-z]/]',
+  ...shownPlaces.flatMap((place) =>
+    ['', ':matches(ConditionalExpression, LogicalExpression) >'].flatMap((choice) =>
+      words.map((text) => `${place} > ${choice} ${text}`),
+    ),
+  ),
+].map((selector) => ({ selector, message: 'Text that people see or hear goes through i18n.' }));
 
 // No rule here needs type information, which keeps a full run to seconds; tsc does the rest.
 export default defineConfig(
@@ -59,7 +74,6 @@ export default defineConfig(
   {
     files: ['app/src/**/*.{ts,tsx}'],
     ignores: tests,
-    plugins: { i18next },
     rules: {
       'no-restricted-syntax': ['error', ...hermesGaps, ...sidedStyles],
       '@typescript-eslint/no-restricted-imports': [
@@ -78,16 +92,7 @@ export default defineConfig(
     files: ['app/src/**/*.tsx'],
     ignores: tests,
     rules: {
-      'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
-      'no-restricted-syntax': [
-        'error',
-        ...hermesGaps,
-        ...sidedStyles,
-        {
-          selector: `JSXAttribute[name.name=/^(${visibleProps.join('|')})$/] > Literal[value=/[A-Za-z]/]`,
-          message: 'Text that people see or hear goes through i18n.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...hermesGaps, ...sidedStyles, ...literalText],
     },
   },
   {
