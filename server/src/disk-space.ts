@@ -6,7 +6,7 @@ import type { Settings } from './settings';
 export const RESERVED_BYTES = 256 * 2 ** 20;
 
 /** On the disk that holds the data folder. */
-export async function freeBytes({ DATA_DIR }: Settings): Promise<number> {
+export async function freeBytes({ DATA_DIR }: Pick<Settings, 'DATA_DIR'>): Promise<number> {
   const { bavail, bsize } = await statfs(DATA_DIR === ':memory:' ? tmpdir() : DATA_DIR);
   return bavail * bsize;
 }

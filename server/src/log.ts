@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
+
+const UNWRITTEN_BYTES = 4 * 2 ** 20;
 
 /** Database and parser errors quote the values that they were given, so only their codes and frames are kept. */
 function describe(thrown: unknown): object {
@@ -19,5 +21,7 @@ function describe(thrown: unknown): object {
 
 /** Always give a log call its own message: pino would otherwise use the error's. */
 export function createLog(level: string): Logger {
-  return pino({ level, base: { pid: process.pid }, serializers: { err: describe } });
+  // A log on a full disk loses lines; it must not end the server or fill its memory.
+  const output = destination({ maxLength: UNWRITTEN_BYTES }).on('error', () => undefined);
+  return pino({ level, base: { pid: process.pid }, serializers: { err: describe } }, output);
 }

@@ -14,4 +14,4 @@ server.postMessage('ready');
 await once(server, 'message');
 await socket.stop();
 await db.close();
-server.postMessage('closed');
+process.exit(0);

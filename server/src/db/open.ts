@@ -31,7 +31,7 @@ export async function openDatabase(
 ): Promise<pg.Pool> {
   const url = settings.DATABASE_URL;
   if (!url) {
-    const embedded = await startEmbedded(embeddedFolder);
+    const embedded = await startEmbedded(embeddedFolder, log);
     onClose(embedded.close);
     const pool = createPool(embedded.config, log);
     onClose(() => pool.end());

@@ -8,8 +8,11 @@ import { ApiError } from '../errors';
 const MAX_FAULTS = 20;
 /** PostgreSQL's class for a value that it can't hold, such as a NUL character or the year 0. */
 const BAD_VALUE = /^22/;
-const NO_ROOM = /^(53100|ENOSPC)$/;
-const NO_DATABASE = /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET)$/;
+const NO_ROOM = /^(53100|ENOSPC|EDQUOT)$/;
+const NO_DATABASE = /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+/** The driver gives these no code. */
+const CONNECTION_LOST =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
 export function asApiError(thrown: unknown, log: FastifyBaseLogger): ApiError {
   if (thrown instanceof ApiError) return thrown;
@@ -24,7 +27,10 @@ export function asApiError(thrown: unknown, log: FastifyBaseLogger): ApiError {
     statusCode = 500,
     code = '',
     message = '',
-  } = (thrown instanceof DrizzleQueryError ? thrown.cause : thrown) as Partial<FastifyError>;
+    syscall = '',
+  } = (thrown instanceof DrizzleQueryError ? thrown.cause : thrown) as Partial<
+    FastifyError & NodeJS.ErrnoException
+  >;
   if (statusCode === 413) return new ApiError('too_large', message);
   if (statusCode < 500) return new ApiError(statusCode === 404 ? 'not_found' : 'invalid_request', message);
   if (databaseError(thrown) && BAD_VALUE.test(code)) {
@@ -35,7 +41,7 @@ export function asApiError(thrown: unknown, log: FastifyBaseLogger): ApiError {
   }
   log.error({ err: thrown }, 'a request failed');
   if (NO_ROOM.test(code)) return new ApiError('storage_full', "The server's disk is full.");
-  if (NO_DATABASE.test(code))
+  if (NO_DATABASE.test(code) || CONNECTION_LOST.test(message) || ['connect', 'getaddrinfo'].includes(syscall))
     return new ApiError('unavailable', "The server can't reach its database. Try again.");
   return new ApiError('internal', 'Something went wrong on the server.');
 }
