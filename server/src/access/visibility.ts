@@ -31,6 +31,17 @@ export function seesConversation(member: Member): SQL {
   return within(member, sql`c.workspace_id`, 'seeAllConversations', own);
 }
 
+/**
+ * The same rule for a partner, in the form that indexes serve: one share for what is assigned to them and one
+ * for each team. `select` makes a query for the conversations `c` of a share.
+ */
+export function assignedConversations(scope: Scope, select: (share: SQL) => SQL): SQL {
+  const own = sql`c.assignee_id = ${userOf(scope)}`;
+  return sql`${select(own)} union all
+    select c.* from (select distinct unnest(${teamsOf(scope)}) as id) team,
+      lateral ${select(sql`c.team_id = team.id and (${own}) is not true`)} c`;
+}
+
 /** About the row `contacts`. */
 export function seesContact(member: Member): SQL {
   const bookIsOpen =

@@ -1,7 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Tx } from '../context';
-import { violates, type Db } from '../db/query';
-import { announceContacts } from '../live/announce';
+import { rows, violates, type Db } from '../db/query';
 import type { StoredValues } from './stored-values';
 
 /**
@@ -18,16 +16,16 @@ function advanced(workspaceId: string, count: number): SQL {
 
 /** Waits for other writers, so that what a transaction reads next stays true until it commits. */
 export async function lockBook(tx: Db, workspaceId: string): Promise<void> {
-  await tx.execute(advanced(workspaceId, 0));
+  await rows(tx, advanced(workspaceId, 0));
 }
 
 export interface ContactWrite extends StoredValues {
   id: string;
 }
 
-function given(rows: readonly ContactWrite[]): SQL {
+function given(writes: readonly ContactWrite[]): SQL {
   return sql`
-    select * from rows from (json_to_recordset(${JSON.stringify(rows)}::json) as (
+    select * from rows from (json_to_recordset(${JSON.stringify(writes)}::json) as (
       id uuid, name text, phones text[], email text, company text, tags text[], notes text,
       "searchText" text, "sortKey" text, "tagKeys" text[], "phoneKeys" text[], likeness text
     )) with ordinality`;
@@ -46,17 +44,17 @@ function asPhoneTaken(error: Error): never {
   throw violates(error, 'contact_phones_workspace_id_match_key_pk') ? new PhoneTaken() : error;
 }
 
-/** Adds all or none, and tells those who can see them. In a race for a number, the key of `contact_phones` decides. */
+/** Adds all or none, in one statement. In a race for a number, the key of `contact_phones` decides. */
 export async function insertContacts(
-  tx: Tx,
+  db: Db,
   workspaceId: string,
   createdBy: string | null,
-  rows: readonly ContactWrite[],
+  writes: readonly ContactWrite[],
   at: Date = new Date(),
 ): Promise<void> {
   const statement = sql`
-    with book as (${advanced(workspaceId, rows.length)}),
-    given as (${given(rows)}),
+    with book as (${advanced(workspaceId, writes.length)}),
+    given as (${given(writes)}),
     taken as (
       select from given, unnest("phoneKeys") key
       where (select true from contact_phones where workspace_id = ${workspaceId} and match_key = key)
@@ -75,13 +73,9 @@ export async function insertContacts(
     ),
     adopted as (${adoptCalls(workspaceId)})
     select from taken limit 1`;
-  const taken = await tx.execute(statement).catch(asPhoneTaken);
-  if (taken.rows.length > 0) throw new PhoneTaken();
-  announceContacts(
-    tx,
-    workspaceId,
-    rows.map(({ id }) => id),
-  );
+  // An import can outgrow a plan that was made for a small book.
+  const taken = await rows(db, statement, { replan: writes.length > 1 }).catch(asPhoneTaken);
+  if (taken.length > 0) throw new PhoneTaken();
 }
 
 /** `deleted` can be restored. `erased` is a tombstone: only its id is left, for phones that have yet to hear. */
@@ -91,14 +85,14 @@ export type Standing = 'live' | 'deleted' | 'erased';
 export async function rewriteContacts(
   tx: Db,
   workspaceId: string,
-  rows: readonly ContactWrite[],
+  writes: readonly ContactWrite[],
   standing: Standing = 'live',
 ): Promise<void> {
-  if (rows.length === 0) return;
+  if (writes.length === 0) return;
   const live = standing === 'live';
   await tx.execute(sql`
-    with book as (${advanced(workspaceId, rows.length)}),
-    given as (${given(rows)}),
+    with book as (${advanced(workspaceId, writes.length)}),
+    given as (${given(writes)}),
     held as (select unnest("phoneKeys") as match_key, id as contact_id from given where ${live}),
     changed as (
       update contacts set rev = rev + 1, change_seq = base + ordinality, updated_at = now(),

@@ -12,6 +12,7 @@ import type { Scope } from '../access/scope';
 import type { Context } from '../context';
 import type { Db } from '../db/query';
 import { ApiError } from '../errors';
+import { sendContactNews } from '../live/announce';
 import { insertContacts, PhoneTaken } from './book-writes';
 import { changeBook } from './change-book';
 import { contactsWithIds, liveContacts, readContact } from './contact-rows';
@@ -63,13 +64,14 @@ export async function createContact(ctx: Context, scope: Scope, typed: ContactFi
   const id = randomUUID();
   const at = new Date();
   try {
-    await ctx.write((tx) => insertContacts(tx, workspaceId, userId, [{ id, ...storedValues(values) }], at));
+    await insertContacts(db, workspaceId, userId, [{ id, ...storedValues(values) }], at);
   } catch (error) {
     if (!(error instanceof PhoneTaken)) throw error;
     await refuseTakenPhones(db, scope, typed.phones);
     // Its holder has let the number go since.
     return createContact(ctx, scope, typed);
   }
+  sendContactNews(ctx, workspaceId, [id]);
   return { id, workspaceId, rev: 1, ...values, createdBy: userId, updatedAt: at.toISOString() };
 }
 

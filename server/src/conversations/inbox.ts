@@ -1,16 +1,16 @@
-import { id, instant } from '@staff-messaging/contract/common';
+import { id, instant, type Page } from '@staff-messaging/contract/common';
 import type { InboxItem, InboxQuery, InboxTab } from '@staff-messaging/contract/conversations';
 import { limits } from '@staff-messaging/contract/limits';
 import { may } from '@staff-messaging/contract/roles';
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Scope } from '../access/scope';
-import { seesConversation } from '../access/visibility';
+import { assignedConversations, seesConversation } from '../access/visibility';
 import { pageFrom, readCursor } from '../db/keyset';
-import { rows, uuids, type Db } from '../db/query';
+import { rows, type Db } from '../db/query';
 import { NEWEST_FIRST } from './order';
 import { searchStatement } from './search';
-import { conversationJoins, conversationJson } from './view';
+import { asConversation, conversationColumns, conversationJoins, type ConversationRow } from './view';
 
 /** PostgreSQL has no year 0. */
 const position = z.tuple([instant.refine((time) => !time.startsWith('0000')), id]);
@@ -50,46 +50,25 @@ const LARGEST_PAGE = sql.raw(String(limits.pageItems + 1));
 const newest = (where: SQL): SQL =>
   sql`(select c.* from conversations c where ${where} ${NEWEST_FIRST} limit ${LARGEST_PAGE})`;
 
-/** A partner's few rows are gathered from the indexes by assignee and by team; `where` still decides access. */
 function candidates(scope: Scope, where: SQL): SQL {
   if (may(scope.role, 'seeAllConversations')) return newest(where);
-  const own = sql`c.assignee_id = (select ${scope.userId}::uuid)`;
-  const ofTeam = sql`c.team_id = team.id and (${own}) is not true and ${where}`;
-  return sql`(${newest(sql`${own} and ${where}`)} union all
-    select c.* from (select distinct unnest((select ${uuids(scope.teamIds)})) as id) team, lateral ${newest(ofTeam)} c
+  return sql`(${assignedConversations(scope, (share) => newest(sql`${share} and ${where}`))}
     order by last_message_at desc, id desc limit ${LARGEST_PAGE})`;
 }
 
-const positionOf = ({ lastMessageAt, id }: InboxItem): string[] => [lastMessageAt, id];
-
-/** A `Page<InboxItem>` as JSON text: the rows go out as PostgreSQL wrote them, without being parsed. */
-export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<string> {
+export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<Page<InboxItem>> {
   const where = listed(scope, query);
   const size = sql`${query.limit + 1}`;
-  if (query.q) {
-    const search = searchStatement(scope.workspaceId, query.q, where, size);
-    const hits = await rows<{ row: InboxItem; match: InboxItem['match'] }>(db, search, { replan: true });
-    return JSON.stringify(
-      pageFrom(
-        hits,
-        query.limit,
-        ({ row, match }) => ({ ...row, match }),
-        ({ row }) => positionOf(row),
-      ),
-    );
-  }
   // The page is cut before the joins, so that only its own rows pay for them. With nothing but a parameter
   // for its limit, PostgreSQL would plan the statement afresh each time.
-  const found = await rows<{ row: string }>(
-    db,
-    sql`select ${conversationJson}::text as row from ${candidates(scope, where)} c
-        ${conversationJoins} ${NEWEST_FIRST} limit ${size}`,
-  );
-  const { items, nextCursor } = pageFrom(
-    found,
+  const statement = query.q
+    ? searchStatement(scope.workspaceId, query.q, where, size)
+    : sql`select ${conversationColumns} from ${candidates(scope, where)} c
+          ${conversationJoins} ${NEWEST_FIRST} limit ${size}`;
+  return pageFrom(
+    await rows<ConversationRow & Pick<InboxItem, 'match'>>(db, statement, { replan: Boolean(query.q) }),
     query.limit,
-    ({ row }) => row,
-    ({ row }) => positionOf(JSON.parse(row) as InboxItem),
+    (row) => Object.assign(asConversation(row), { match: row.match }),
+    (row) => [row.lastMessageAt, row.id],
   );
-  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -25,11 +25,7 @@ export function conversationRoutes(api: Api, ctx: Context): void {
         response: { 200: pageOf(inboxItem) },
       },
     },
-    async ({ caller, query }, reply) => {
-      const page = await listInbox(ctx.db, caller.scope(query.workspaceId), query);
-      // Fastify sends a string of this type as it is, which the response schema's types don't know.
-      return reply.type('application/json').send(page as never);
-    },
+    ({ caller, query }) => listInbox(ctx.db, caller.scope(query.workspaceId), query),
   );
 
   api.post(

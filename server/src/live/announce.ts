@@ -4,10 +4,16 @@ import type { WorkspaceList } from '@staff-messaging/contract/events';
 import type { Message } from '@staff-messaging/contract/messages';
 import { eachMember, seesContact, seesConversation } from '../access/visibility';
 import type { Context, Tx } from '../context';
-import { conversationJoins, conversationJson } from '../conversations/view';
+import {
+  asConversation,
+  conversationColumns,
+  conversationJoins,
+  type ConversationRow,
+} from '../conversations/view';
 import { rows, uuids } from '../db/query';
 import { messageJoins, messageJson } from '../messages/view';
 import { emitTo } from './emit';
+import { gathered } from './gathered';
 import { recountSoon, sendMemberships } from './memberships';
 import { memberRoom, signInRoom } from './rooms';
 
@@ -15,8 +21,7 @@ import { memberRoom, signInRoom } from './rooms';
 // statement, so no writer chooses who hears and nobody gets a row that they may not see.
 
 type Assignment = Pick<Conversation, 'assigneeId' | 'teamId'>;
-interface Audience {
-  conversation: Conversation;
+interface Audience extends ConversationRow {
   viewers: string[];
   formerViewers: string[];
 }
@@ -30,19 +35,15 @@ function audienceColumns(before: Assignment | undefined): SQL {
   const formerViewers = before
     ? sql`(select ${viewers} from (select c.workspace_id, ${before.assigneeId}::uuid as assignee_id, ${before.teamId}::uuid as team_id) c)`
     : sql`null`;
-  return sql`${conversationJson} as conversation, ${viewers} as viewers, coalesce(${formerViewers}, '[]'::json) as "formerViewers"`;
+  return sql`${conversationColumns}, ${viewers} as viewers, coalesce(${formerViewers}, '[]'::json) as "formerViewers"`;
 }
 
 export const roomsOf = (workspaceId: string, userIds: string[]): string[] =>
   userIds.map((userId) => memberRoom(workspaceId, userId));
 
-function sendConversation(
-  ctx: Context,
-  { conversation, viewers, formerViewers }: Audience,
-  reassigned: boolean,
-): void {
-  const { id, workspaceId, rev } = conversation;
-  emitTo(ctx, roomsOf(workspaceId, viewers), 'conversation:update', conversation);
+function sendConversation(ctx: Context, audience: Audience, reassigned: boolean): void {
+  const { id, workspaceId, rev, viewers, formerViewers } = audience;
+  emitTo(ctx, roomsOf(workspaceId, viewers), 'conversation:update', asConversation(audience));
   if (!reassigned) return;
   const lost = formerViewers.filter((userId) => !viewers.includes(userId));
   const gained = viewers.filter((userId) => !formerViewers.includes(userId));
@@ -62,7 +63,7 @@ export function announceConversations(tx: Tx, ids: string[], { before }: { befor
     );
     for (const audience of found) {
       sendConversation(ctx, audience, before !== undefined);
-      recountSoon(ctx, audience.conversation.workspaceId, audience.viewers);
+      recountSoon(ctx, audience.workspaceId, audience.viewers);
     }
   });
 }
@@ -79,9 +80,8 @@ interface PushTargets {
 
 function sendPush(
   ctx: Context,
-  conversation: Conversation,
   message: Message,
-  { notified = [], devices }: PushTargets,
+  { name, address, notified = [], devices }: Audience & PushTargets,
 ): void {
   const { id, seq, direction, type, status, workspaceId, conversationId, attachment } = message;
   const wanted = new Set(notified);
@@ -93,7 +93,7 @@ function sendPush(
     kind: 'message',
     workspaceId,
     conversationId,
-    from: conversation.contact?.name ?? conversation.address,
+    from: name ?? address,
     message: {
       id,
       seq,
@@ -122,11 +122,11 @@ export function announceMessage(
           where m.id = ${messageId}`,
     );
     if (!found) return;
-    const { message, conversation, viewers } = found;
+    const { message, viewers } = found;
     emitTo(ctx, roomsOf(message.workspaceId, viewers), event, message);
     sendConversation(ctx, found, before !== undefined);
     if (event === 'message:new' && message.direction === 'in') recountSoon(ctx, message.workspaceId, viewers);
-    if (push) sendPush(ctx, conversation, message, found);
+    if (push) sendPush(ctx, message, found);
   });
 }
 
@@ -138,12 +138,16 @@ async function roomsWhere(ctx: Context, workspaceId: string, test: SQL): Promise
   return roomsOf(workspaceId, found?.members ?? []);
 }
 
-/** Reaches those who can see any of these contacts. */
-export function announceContacts(tx: Tx, workspaceId: string, contactIds: string[]): void {
+const BOOK_NEWS_AFTER_MS = 50;
+
+/** For contacts whose change is committed. It reaches those who can see any of them. */
+export const sendContactNews = gathered(BOOK_NEWS_AFTER_MS, async (ctx, workspaceId, contactIds) => {
   const seesOne = sql`exists (select from contacts where contacts.id = any(${uuids(contactIds)}) and ${seesContact(eachMember)})`;
-  tx.afterCommit(async (ctx) =>
-    emitTo(ctx, await roomsWhere(ctx, workspaceId, seesOne), 'contacts:changed', { workspaceId }),
-  );
+  emitTo(ctx, await roomsWhere(ctx, workspaceId, seesOne), 'contacts:changed', { workspaceId });
+});
+
+export function announceContacts(tx: Tx, workspaceId: string, contactIds: string[]): void {
+  tx.afterCommit((ctx) => sendContactNews(ctx, workspaceId, contactIds));
 }
 
 export function announceList(tx: Tx, workspaceId: string, list: WorkspaceList): void {

@@ -5,6 +5,7 @@ import { eachMember, seesConversation } from '../access/visibility';
 import type { Context } from '../context';
 import { rows, texts, uuids, type Db } from '../db/query';
 import { emitTo } from './emit';
+import { gathered } from './gathered';
 import { memberRoom, userRoom } from './rooms';
 
 const RECOUNT_AFTER_MS = 200;
@@ -47,18 +48,4 @@ export async function sendMemberships(ctx: Context, workspaceId: string, userIds
   for (const { membership, rooms } of alike.values()) emitTo(ctx, rooms, 'membership:update', membership);
 }
 
-const awaitingCount = new Map<string, Set<string>>();
-
-/** A burst of messages costs one count. */
-export function recountSoon(ctx: Context, workspaceId: string, userIds: string[]): void {
-  const waiting = awaitingCount.get(workspaceId) ?? new Set<string>();
-  for (const userId of userIds) waiting.add(userId);
-  if (awaitingCount.has(workspaceId)) return;
-  awaitingCount.set(workspaceId, waiting);
-  setTimeout(() => {
-    awaitingCount.delete(workspaceId);
-    sendMemberships(ctx, workspaceId, [...waiting]).catch((err: unknown) =>
-      ctx.log.warn({ err }, 'could not count unread conversations'),
-    );
-  }, RECOUNT_AFTER_MS).unref();
-}
+export const recountSoon = gathered(RECOUNT_AFTER_MS, sendMemberships);

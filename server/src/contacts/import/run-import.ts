@@ -5,6 +5,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Scope } from '../../access/scope';
 import type { Context } from '../../context';
 import type { Db } from '../../db/query';
+import { announceContacts } from '../../live/announce';
 import { insertContacts, type ContactWrite } from '../book-writes';
 import { changeBook } from '../change-book';
 import { contactPhones, contacts } from '../book-tables';
@@ -27,7 +28,7 @@ async function alreadyInBook(db: Db, workspaceId: string, batch: Candidate[]): P
   const matches = sql`
     select (select contact_id from ${contactPhones} where workspace_id = ${workspaceId} and match_key = key)
     from unnest(${phoneKeys}::text[]) key
-    union select (select ${id} from ${contacts} where ${inBook} and ${likeness} = key limit 1)
+    union select (select ${id} from (select * from ${contacts} where ${likeness} = key offset 0) contacts where ${inBook} limit 1)
     from unnest(${likenesses}::text[]) key`;
   const rows = await db
     .select({ id, name, phones, email, company, tags, notes, likeness })
@@ -90,6 +91,11 @@ export async function runImport(
       const { rows, writes } = await judgeBatch(book.tx, scope, batch, settled);
       if (writes.length === 0) return rows;
       await insertContacts(book.tx, scope.workspaceId, scope.userId, writes);
+      announceContacts(
+        book.tx,
+        scope.workspaceId,
+        writes.map(({ id }) => id),
+      );
       return rows;
     });
 
