@@ -1,5 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { foldText } from './fold';
+import { nationalDigits } from './phones';
 
 export interface SearchableContact {
   name: string;
@@ -47,11 +47,6 @@ export function searchWords(text: string): string[] {
     .replace(GAP_IN_NUMBER, '$1')
     .split(' ')
     .filter(Boolean);
-}
-
-/** A stored number's digits as they are dialled inside its own country. */
-export function nationalDigits(e164: string): string {
-  return parsePhoneNumberFromString(e164)?.formatNational().replace(/\D/g, '') ?? '';
 }
 
 /**

@@ -26,6 +26,14 @@ const DIALLED = /^[^\p{L}\d+*#@]*\+?[^\p{L}+*#@]*$/u;
 /** The "(0)" of "+44 (0)20", which is not dialled from abroad. */
 const OPTIONAL_TRUNK = /^(\D*(?:\+|00)\D*\d{1,3}\D*)\(\s*0\s*\)/;
 
+let lastParsed: { e164: string; number: PhoneNumber | undefined } | undefined;
+
+/** Parsing is most of the cost of saving a contact, whose number is read and then at once indexed. */
+function parsedE164(e164: string): PhoneNumber | undefined {
+  if (lastParsed?.e164 !== e164) lastParsed = { e164, number: parsePhoneNumberFromString(e164) };
+  return lastParsed.number;
+}
+
 function accepted(e164: string, parsed: PhoneNumber | undefined, extension: string | null): PhoneReading {
   if (e164Shape.safeParse(e164).success) {
     return {
@@ -43,12 +51,12 @@ function accepted(e164: string, parsed: PhoneNumber | undefined, extension: stri
 }
 
 function readInternational(digits: string, extension: string | null): PhoneReading {
-  const parsed = parsePhoneNumberFromString(`+${digits}`);
+  const parsed = parsedE164(`+${digits}`);
   if (parsed === undefined || parsed.number === `+${digits}`)
     return accepted(`+${digits}`, parsed, extension);
   // The library drops a trunk prefix typed after the country code. Trust that only where the rest fits and
   // reads back as itself, or saving a contact again would change its number.
-  const trusted = parsed.isPossible() && parsePhoneNumberFromString(parsed.number)?.number === parsed.number;
+  const trusted = parsed.isPossible() && parsedE164(parsed.number)?.number === parsed.number;
   return accepted(trusted ? parsed.number : `+${digits}`, parsed, extension);
 }
 
@@ -87,8 +95,13 @@ export function phoneMatchKey(e164: string): string {
   return e164.replace(BRAZILIAN_NINTH_DIGIT, '$1$2').replace(MEXICAN_OR_ARGENTINE_MOBILE, '$1$2$3');
 }
 
+/** A stored number's digits as they are dialled inside its own country. */
+export function nationalDigits(e164: string): string {
+  return parsedE164(e164)?.formatNational().replace(/\D/g, '') ?? '';
+}
+
 /** Grouped as its country writes it. Anything that is not a known number is shown as it is. */
 export function displayPhone(e164: string): string {
-  const parsed = PLAIN_E164.test(e164) ? parsePhoneNumberFromString(e164) : undefined;
+  const parsed = PLAIN_E164.test(e164) ? parsedE164(e164) : undefined;
   return parsed?.number === e164 ? parsed.formatInternational() : e164;
 }

@@ -11,7 +11,7 @@ import { changeBook } from '../change-book';
 import { contactPhones, contacts } from '../book-tables';
 import { spellingsInUse } from '../tag-spelling';
 import { findKnown, remember, wouldAdd, type KnownIndex } from './known-contacts';
-import { readOffThread, type Candidate } from './read-off-thread';
+import { readApart, type Candidate } from './read-apart';
 
 /** What an import has settled so far, which its later rows must agree with. */
 interface Settled {
@@ -101,8 +101,8 @@ export async function runImport(
 
   const pieces: string[] = [];
   let done = 0;
-  const task = { bytes, country: scope.country, choices: { columns, encoding } };
-  const reading = await readOffThread(task, async (batch, total) => {
+  const task = { country: scope.country, choices: { columns, encoding } };
+  const reading = await readApart(bytes, task, async (batch, total) => {
     const rows = dryRun ? (await judgeBatch(ctx.db, scope, batch, settled)).rows : await save(batch);
     pieces.push((done > 0 ? ',' : '') + JSON.stringify(rows).slice(1, -1));
     done += rows.length;

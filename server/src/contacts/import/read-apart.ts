@@ -1,11 +1,11 @@
-import { on } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { spawn } from 'node:child_process';
 import type {
   FileFault,
   ImportProblem,
   ImportReport,
   ReadingChoices,
 } from '@staff-messaging/contract/contact-import';
+import split from 'split2';
 import { ApiError } from '../../errors';
 import { workerFile } from '../../package-files';
 import type { StoredValues } from '../stored-values';
@@ -17,7 +17,6 @@ export interface Candidate {
 }
 
 export interface ReadingTask {
-  bytes: Uint8Array;
   country: string;
   choices: ReadingChoices;
 }
@@ -26,8 +25,8 @@ export interface FileOutline extends Omit<ImportReport, 'rows'> {
   total: number;
 }
 
-/** An outline or a fault, then batches of candidates as JSON: text that waits its turn takes little memory. */
-export type ReadingMessage = FileOutline | { fault: FileFault } | string;
+/** A line of JSON each: an outline or a fault, then batches of candidates. */
+export type ReadingMessage = FileOutline | { fault: FileFault } | Candidate[];
 
 const HEAP_MB = 768;
 const TIME_LIMIT_MS = 75_000;
@@ -47,38 +46,42 @@ function refusalFor(fault: FileFault): ApiError {
 }
 
 /**
- * Reads a file on a thread of its own, which is ended if it takes more memory or time than any real file. The
+ * Reads a file in a process of its own, which is ended if it takes more memory or time than any real file. The
  * whole file is parsed before the first batch is handed over; later ones are prepared while that is saved.
  */
-export async function readOffThread(
+export async function readApart(
+  bytes: Buffer,
   task: ReadingTask,
   onBatch: (batch: Candidate[], total: number) => Promise<void>,
 ): Promise<FileOutline> {
-  const worker = new Worker(workerFile('contact-file'), {
-    workerData: task,
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
-  });
-  const overdue = setTimeout(() => worker.emit('error', refusalFor('too_much_data')), TIME_LIMIT_MS);
-  worker.once('exit', () => clearTimeout(overdue));
+  const reader = spawn(
+    process.execPath,
+    [`--max-old-space-size=${HEAP_MB}`, workerFile('contact-file'), JSON.stringify(task)],
+    { stdio: ['pipe', 'pipe', 'ignore'], env: {} },
+  );
+  const killed = new Promise((resolve) =>
+    reader.on('error', () => resolve(null)).on('close', (_, signal) => resolve(signal)),
+  );
+  const overdue = setTimeout(() => reader.kill('SIGKILL'), TIME_LIMIT_MS);
+  // A reader that dies early is reported below.
+  reader.stdin.on('error', () => undefined).end(bytes);
   let outline: FileOutline | undefined;
   let done = 0;
   try {
-    for await (const [message] of on(worker, 'message') as AsyncIterable<[ReadingMessage]>) {
-      if (typeof message === 'string') {
-        const batch = JSON.parse(message) as Candidate[];
-        await onBatch(batch, outline?.total ?? 0);
-        done += batch.length;
+    for await (const line of reader.stdout.pipe(split({ readableHighWaterMark: 2 }))) {
+      clearTimeout(overdue);
+      const message = JSON.parse(line as string) as ReadingMessage;
+      if (Array.isArray(message)) {
+        await onBatch(message, outline?.total ?? 0);
+        done += message.length;
       } else if ('fault' in message) throw refusalFor(message.fault);
       else outline = message;
       if (outline?.total === done) return outline;
     }
-    throw new Error('The reader ended early');
-  } catch (error) {
-    throw (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY'
-      ? refusalFor('too_much_data')
-      : error;
+    throw (await killed) ? refusalFor('too_much_data') : new Error('The reader ended early');
   } finally {
     clearTimeout(overdue);
-    await worker.on('error', () => undefined).terminate();
+    reader.kill('SIGKILL');
+    reader.stdout.destroy();
   }
 }
