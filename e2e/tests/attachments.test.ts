@@ -74,7 +74,7 @@ test('a video plays, its upload can be cancelled, and it reaches the customer as
   await page.route('**/api/attachments?*', () => undefined);
   const clip = await page.evaluate(async () => {
     const canvas = document.createElement('canvas');
-    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm;codecs=vp9' });
     const painting = setInterval(() => canvas.getContext('2d')?.fillRect(0, 0, 99, 99), 30);
     const parts: Blob[] = [];
     recorder.ondataavailable = ({ data }) => {
