@@ -21,6 +21,8 @@ void i18n.use(initReactI18next).init({
   load: 'currentOnly',
   returnEmptyString: false,
   // React renders values as text, so they need no HTML escaping. In a right-to-left sentence each is
-  // isolated instead, so that a name or a phone number keeps its own order.
-  interpolation: { escape: (value) => (runsRightToLeft(i18n.language) ? `\u2068${value}\u2069` : value) },
+  // isolated instead, so that a name or a phone number keeps its own order and does not set the sentence's.
+  interpolation: {
+    escape: (value) => (runsRightToLeft(i18n.language) ? `\u200f\u2068${value}\u2069` : value),
+  },
 });

@@ -1,10 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isRightToLeft } from '../i18n/direction';
 import { radius, usePalette, type Tone } from '../theme';
 
 export type Glyph = LucideIcon;
+
+/** These mirror wherever they are used, in a button or a dialog too. */
+const POINTING: Glyph[] = [LogOut, Send];
 
 interface IconProps {
   glyph: Glyph;
@@ -20,7 +25,7 @@ export function Icon({
   size = 20,
   tone = 'inkSoft',
   color,
-  mirror,
+  mirror = POINTING.includes(Drawing),
 }: IconProps): ReactElement {
   const palette = usePalette();
   return (

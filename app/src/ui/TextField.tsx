@@ -17,10 +17,13 @@ export interface TextFieldProps extends InputProps {
   hint?: string;
   /** Shown opposite the label, such as "34 / 2,000". */
   counter?: string;
+  /** Puts what leads last, for a phone number in a right-to-left layout. */
+  reversed?: boolean;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, hideLabel, icon, leading, trailing, error, hint, counter, style, ...input } = props;
+  const { label, hideLabel, icon, leading, trailing, error, hint, counter, reversed, style, ...input } =
+    props;
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -37,7 +40,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           )}
         </View>
       )}
-      <FieldFrame focused={focused} invalid={Boolean(error)}>
+      <FieldFrame focused={focused} invalid={Boolean(error)} reversed={reversed}>
         {icon && <Icon glyph={icon} size={18} tone="inkFaint" />}
         {leading}
         <Input
@@ -71,12 +74,24 @@ export function TextField(props: TextFieldProps): ReactElement {
 interface FieldFrameProps {
   focused?: boolean;
   invalid?: boolean;
+  reversed?: boolean;
   children: ReactNode;
 }
 
-function FieldFrame({ focused, invalid, children }: FieldFrameProps): ReactElement {
+function FieldFrame({ focused, invalid, reversed, children }: FieldFrameProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.frame, focused && styles.focused, invalid && styles.invalid]}>{children}</View>;
+  return (
+    <View
+      style={[
+        styles.frame,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        reversed && styles.reversed,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
@@ -103,6 +118,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.fieldEdge,
     backgroundColor: palette.panel,
   },
+  reversed: { flexDirection: 'row-reverse' },
   focused: {
     borderColor: palette.accent,
     boxShadow: `0 0 0 1px ${palette.accent}, 0 0 0 4px ${palette.accent}29`,

@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { i18n } from '../i18n';
-import { layoutDirection, type Direction } from '../i18n/direction';
+import { keepLeftToRight, layoutDirection, type Direction } from '../i18n/direction';
 import { fontFamily, usePalette, type Tone, type typeScale } from '../theme';
 import { typeScaleFor } from '../theme/scripts';
 
@@ -15,6 +15,9 @@ export interface TxtProps extends TextProps {
   /** For something a person wrote, which may run against the layout. */
   direction?: Direction;
 }
+
+/** One often stands in for a name. With no letter to go by, a mirrored phone would reverse its groups. */
+const PHONE_NUMBER = /^\+\d[\d ()-]*$/;
 
 const InsideText = createContext(false);
 
@@ -32,6 +35,7 @@ export function Txt({
   tabular,
   direction,
   style,
+  children,
   ...rest
 }: TxtProps): ReactElement {
   const palette = usePalette();
@@ -53,7 +57,9 @@ export function Txt({
         tabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' && PHONE_NUMBER.test(children) ? keepLeftToRight(children) : children}
+    </Text>
   );
   return nested ? text : <InsideText value>{text}</InsideText>;
 }

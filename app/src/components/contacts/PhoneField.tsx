@@ -11,7 +11,7 @@ import MaskInput from 'react-native-mask-input';
 import { useContact } from '../../hooks/contacts/useContact';
 import type { PhoneClash } from '../../hooks/contacts/useContactSaving';
 import { useMembership } from '../../hooks/useMembership';
-import { keepLeftToRight } from '../../i18n/direction';
+import { isRightToLeft, keepLeftToRight } from '../../i18n/direction';
 import english from '../../i18n/en.json';
 import { errorText, fieldErrorText } from '../../i18n/errors';
 import type { ContactForm } from '../../lib/contacts/contact-form';
@@ -80,6 +80,7 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
         <View style={styles.grow}>
           <TextField
             hideLabel
+            reversed={isRightToLeft()}
             ref={field.ref}
             label={t('contacts.edit.phone', { position })}
             value={parts.number}
@@ -104,7 +105,7 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
             leading={
               <Tap
                 aria-label={t('contacts.edit.countryOf', { code })}
-                style={styles.code}
+                style={[styles.code, isRightToLeft() && styles.reversed]}
                 onPress={() => setChoosing(true)}
               >
                 <Txt variant="input" weight={600}>
@@ -142,7 +143,8 @@ const useStyles = themedStyles((palette) => ({
   grow: { flex: 1 },
   number: { writingDirection: 'ltr' },
   code: { minHeight: TOUCH, minWidth: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  rule: { width: 1, height: 22, marginStart: 6, backgroundColor: palette.edge },
+  reversed: { flexDirection: 'row-reverse' },
+  rule: { width: 1, height: 22, marginHorizontal: 3, backgroundColor: palette.edge },
   remove: { marginTop: 3, marginEnd: -space.sm },
   owner: {
     flexDirection: 'row',
