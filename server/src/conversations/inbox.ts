@@ -1,6 +1,5 @@
 import { id, instant, type Page } from '@staff-messaging/contract/common';
 import type { InboxItem, InboxQuery, InboxTab } from '@staff-messaging/contract/conversations';
-import { limits } from '@staff-messaging/contract/limits';
 import { may } from '@staff-messaging/contract/roles';
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -45,25 +44,27 @@ function listed(scope: Scope, { tab, status, channelId, contactId, labelId, curs
   );
 }
 
-const LARGEST_PAGE = sql.raw(String(limits.pageItems + 1));
+const PAGE_STEP = 20;
 
-const newest = (where: SQL): SQL =>
-  sql`(select c.* from conversations c where ${where} ${NEWEST_FIRST} limit ${LARGEST_PAGE})`;
-
-function candidates(scope: Scope, where: SQL): SQL {
+/**
+ * Cuts the page before the joins, so that only its own rows pay for them. With a parameter for its limit,
+ * PostgreSQL would plan the statement afresh each time, so the limit is written in, in one of a few sizes.
+ */
+function candidates(scope: Scope, where: SQL, limit: number): SQL {
+  const enough = sql.raw(String(Math.ceil(limit / PAGE_STEP) * PAGE_STEP + 1));
+  const newest = (test: SQL): SQL =>
+    sql`(select c.* from conversations c where ${test} ${NEWEST_FIRST} limit ${enough})`;
   if (may(scope.role, 'seeAllConversations')) return newest(where);
   return sql`(${assignedConversations(scope, (share) => newest(sql`${share} and ${where}`))}
-    order by last_message_at desc, id desc limit ${LARGEST_PAGE})`;
+    order by last_message_at desc, id desc limit ${enough})`;
 }
 
 export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<Page<InboxItem>> {
   const where = listed(scope, query);
   const size = sql`${query.limit + 1}`;
-  // The page is cut before the joins, so that only its own rows pay for them. With nothing but a parameter
-  // for its limit, PostgreSQL would plan the statement afresh each time.
   const statement = query.q
     ? searchStatement(scope.workspaceId, query.q, where, size)
-    : sql`select ${conversationColumns} from ${candidates(scope, where)} c
+    : sql`select ${conversationColumns} from ${candidates(scope, where, query.limit)} c
           ${conversationJoins} ${NEWEST_FIRST} limit ${size}`;
   return pageFrom(
     await rows<ConversationRow & Pick<InboxItem, 'match'>>(db, statement, { replan: Boolean(query.q) }),

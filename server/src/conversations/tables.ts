@@ -39,10 +39,17 @@ export const conversations = pgTable(
   },
   (table) => [
     unique('conversations_address_unique').on(table.channelId, table.addressKey),
-    index('conversations_by_time').on(table.workspaceId, table.lastMessageAt, table.id),
-    index('conversations_by_assignee').on(table.workspaceId, table.assigneeId, table.lastMessageAt, table.id),
+    // With the status in these, a filter passes over the others without reading their rows.
+    index('conversations_by_time').on(table.workspaceId, table.lastMessageAt, table.id, table.status),
+    index('conversations_by_assignee').on(
+      table.workspaceId,
+      table.assigneeId,
+      table.lastMessageAt,
+      table.id,
+      table.status,
+    ),
     index('conversations_by_team')
-      .on(table.teamId, table.lastMessageAt, table.id)
+      .on(table.teamId, table.lastMessageAt, table.id, table.status)
       .where(sql`team_id is not null`),
     index('conversations_by_contact').on(table.contactId),
     index('conversations_unread')
