@@ -1,5 +1,12 @@
 import type { ChannelKind } from '@staff-messaging/contract/channels';
-import type { Account, JoinedChannel, Member, StaffClient, Testbed } from '@staff-messaging/testbed';
+import type {
+  Account,
+  JoinedChannel,
+  JoinedNumber,
+  Member,
+  StaffClient,
+  Testbed,
+} from '@staff-messaging/testbed';
 import type { CompanyPlan, StaffName } from './cast';
 
 /** A workspace of the demo's, with its parts by the names that its plan gave them. */
@@ -10,6 +17,8 @@ export interface Company {
   support: StaffClient;
   members: Map<StaffName, Member>;
   channels: Map<ChannelKind, JoinedChannel>;
+  virtualNumbers: Map<StaffName, JoinedNumber>;
+  personalNumberIds: Map<StaffName, string>;
   teamIds: Map<string, string>;
   labelIds: Map<string, string>;
 }
@@ -63,15 +72,22 @@ export async function foundCompany(
     await support.post('/quick-replies', { workspaceId, shortcut, text, shared: true });
   }
 
+  const virtualNumbers = new Map<StaffName, JoinedNumber>();
+  const personalNumberIds = new Map<StaffName, string>();
   for (const { e164, kind, who } of plan.numbers) {
-    const bridgeUrl = kind === 'virtual' ? bed.standin.addBridge().url : undefined;
-    await bed.admin.createNumber({
-      workspaceId,
-      e164,
-      kind,
-      assignedUserId: named(members, who).id,
-      bridgeUrl,
-    });
+    const userId = named(members, who).id;
+    if (kind === 'virtual') virtualNumbers.set(who, await bed.addVirtualNumber(workspaceId, userId, e164));
+    else personalNumberIds.set(who, (await bed.addPersonalNumber(workspaceId, userId, e164)).id);
   }
-  return { id: workspaceId, name, support, members, channels, teamIds, labelIds };
+  return {
+    id: workspaceId,
+    name,
+    support,
+    members,
+    channels,
+    virtualNumbers,
+    personalNumberIds,
+    teamIds,
+    labelIds,
+  };
 }

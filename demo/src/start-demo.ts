@@ -5,6 +5,7 @@ import type { ChannelRow } from '@staff-messaging/contract/channels';
 import { startStandin } from '@staff-messaging/standin';
 import { StandinSite } from '@staff-messaging/standin/site';
 import { ServerProcess, Testbed } from '@staff-messaging/testbed';
+import { staff } from './cast';
 import { populate } from './populate';
 
 /** What the next start needs. It is written last, so a folder without it holds only a half-made demo. */
@@ -12,6 +13,7 @@ interface DemoKeys {
   password: string;
   adminToken: string;
   channels: (ChannelRow & { company: string; secret: string })[];
+  numbers: { id: string; e164: string; label: string; secret: string }[];
 }
 
 export interface DemoOptions {
@@ -38,7 +40,7 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
     for (const part of ['server', 'standin']) rmSync(join(folder, part), { recursive: true, force: true });
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const keys: DemoKeys = isNew
-    ? { password: secret(6), adminToken: secret(16), channels: [] }
+    ? { password: secret(6), adminToken: secret(16), channels: [], numbers: [] }
     : (JSON.parse(readFileSync(keysFile, 'utf8')) as DemoKeys);
 
   const site = new StandinSite(join(folder, 'standin'));
@@ -58,10 +60,15 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
 
   async function fill(bed: Testbed): Promise<void> {
     say('Making the demo’s invented companies and customers…');
-    await populate(bed, keys.password, ({ name: company, channels }) => {
+    await populate(bed, keys.password, ({ name: company, channels, virtualNumbers }) => {
       for (const { bridge, ...channel } of channels.values()) {
         keys.channels.push({ ...channel, company });
         site.show({ ...channel, company }, bridge);
+      }
+      for (const [who, { id, e164, secret, carrier }] of virtualNumbers) {
+        const number = { id, e164, secret, label: `${staff[who].displayName}, ${company}` };
+        keys.numbers.push(number);
+        site.showNumber(number, carrier);
       }
     });
     writeFileSync(`${keysFile}.new`, JSON.stringify(keys, null, 2), { mode: 0o600, flush: true });
@@ -75,6 +82,12 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
       site.show(channel, bridge);
       // The stand-in's port may have changed.
       await bed.admin.send('PATCH', `/admin/channels/${channel.id}`, { bridgeUrl: bridge.url });
+    }
+    for (const number of keys.numbers) {
+      const carrier = standin.addCarrier();
+      carrier.join({ serverUrl: server.url, numberId: number.id, secret: number.secret });
+      site.showNumber(number, carrier);
+      await bed.admin.send('PATCH', `/admin/numbers/${number.id}`, { bridgeUrl: carrier.url });
     }
   }
 

@@ -13,7 +13,7 @@ type Switch = {
 const SWITCHES: Switch[] = [
   {
     key: 'fault',
-    label: 'When the company sends',
+    label: 'When the company sends or dials',
     choices: {
       'Accept it': null,
       'Refuse it (422)': { status: 422, errorCode: 'recipient_unreachable' },
@@ -42,7 +42,7 @@ export function FaultSwitches({ behaviour }: FaultSwitchesProps): ReactElement {
     <section className="card panel">
       <h2>Make trouble</h2>
       <p className="hint">
-        Real channels are slow, fail and repeat themselves. These apply to every channel.
+        Real channels are slow, fail and repeat themselves. These apply to every channel and number.
       </p>
       {SWITCHES.map(({ key, label, choices }) => (
         <label key={key}>

@@ -40,14 +40,24 @@ export function PhoneDesk({ view: { numbers, calls, behaviour }, shown }: PhoneD
         </label>
         <label>
           Calling from
-          <input type="tel" required disabled={withheld} value={from} onChange={({ target }) => setFrom(target.value)} />
+          <input
+            type="tel"
+            required
+            disabled={withheld}
+            value={from}
+            onChange={({ target }) => setFrom(target.value)}
+          />
         </label>
         <label className="tick">
           <input type="checkbox" checked={withheld} onChange={({ target }) => setWithheld(target.checked)} />
           Withhold the number
         </label>
         <label className="tick">
-          <input type="checkbox" checked={sendsTone} onChange={({ target }) => setSendsTone(target.checked)} />
+          <input
+            type="checkbox"
+            checked={sendsTone}
+            onChange={({ target }) => setSendsTone(target.checked)}
+          />
           Send a test tone, not the microphone
         </label>
         <p className="hint">With the app on this same computer, wear headphones or it will echo.</p>
@@ -63,7 +73,12 @@ export function PhoneDesk({ view: { numbers, calls, behaviour }, shown }: PhoneD
         )}
         {calls.length === 0 && <p className="card empty">Ring a number, or dial any number from the app.</p>}
         {calls.map((call) => (
-          <CallCard key={call.id} call={call} number={numbers.find(({ id }) => id === call.numberId)} handset={handset} />
+          <CallCard
+            key={call.id}
+            call={call}
+            number={numbers.find(({ id }) => id === call.numberId)}
+            handset={handset}
+          />
         ))}
       </section>
       {shown && <FaultSwitches behaviour={behaviour} />}

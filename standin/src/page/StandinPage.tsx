@@ -1,12 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { CustomerDesk } from './CustomerDesk';
 import { MailList } from './MailList';
+import { PhoneDesk } from './PhoneDesk';
 import { useSiteView } from './site-api';
 
 export function StandinPage(): ReactElement {
   const { view, connected } = useSiteView();
-  const [inMailbox, setInMailbox] = useState(location.hash === '#mailbox');
-  const mailCount = view?.mail.length ?? 0;
+  const [opened, open] = useState(location.hash);
+  const tab = ['#phone', '#mailbox'].includes(opened) ? opened : '#';
+  const ringing = view?.calls.filter(({ caller, state }) => caller === 'company' && state === 'ringing');
+  const tabs = [
+    { href: '#', title: 'Chat', count: 0 },
+    { href: '#phone', title: 'Phone', count: ringing?.length ?? 0 },
+    { href: '#mailbox', title: 'Mailbox', count: view?.mail.length ?? 0 },
+  ];
   return (
     <>
       <header className="top">
@@ -17,12 +24,11 @@ export function StandinPage(): ReactElement {
           </p>
         </div>
         <nav className="tabs">
-          <a href="#" aria-current={!inMailbox} onClick={() => setInMailbox(false)}>
-            Customer
-          </a>
-          <a href="#mailbox" aria-current={inMailbox} onClick={() => setInMailbox(true)}>
-            Mailbox {mailCount > 0 && <span className="count">{mailCount}</span>}
-          </a>
+          {tabs.map(({ href, title, count }) => (
+            <a key={href} href={href} aria-current={tab === href} onClick={() => open(href)}>
+              {title} {count > 0 && <span className="count">{count}</span>}
+            </a>
+          ))}
         </nav>
       </header>
       {!connected && (
@@ -30,8 +36,9 @@ export function StandinPage(): ReactElement {
           The stand-in is not running. This page reconnects when it is started again.
         </p>
       )}
-      {view && <CustomerDesk view={view} shown={!inMailbox} />}
-      {view && inMailbox && <MailList mail={view.mail} />}
+      {view && <CustomerDesk view={view} shown={tab === '#'} />}
+      {view && <PhoneDesk view={view} shown={tab === '#phone'} />}
+      {view && tab === '#mailbox' && <MailList mail={view.mail} />}
     </>
   );
 }

@@ -34,7 +34,8 @@ export class CallAudio {
   }
 
   async takeAnswer(sdp: string): Promise<void> {
-    if (this.peer.signalingState === 'have-local-offer') await this.peer.setRemoteDescription({ type: 'answer', sdp });
+    if (this.peer.signalingState === 'have-local-offer')
+      await this.peer.setRemoteDescription({ type: 'answer', sdp });
   }
 
   /** The strongest pitch that the company's side is sending, in hertz, or null for silence. */

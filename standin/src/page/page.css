@@ -165,6 +165,24 @@
   font-weight: 700;
 }
 
+.calls {
+  display: grid;
+  gap: 10px;
+}
+.tick {
+  display: flex;
+  gap: 10px;
+  align-items: center;
+  font-size: 13px;
+}
+.tick input {
+  flex: none;
+  width: 20px;
+}
+.desk :disabled {
+  opacity: 0.5;
+}
+
 .mailbox {
   display: grid;
   gap: 10px;

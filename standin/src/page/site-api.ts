@@ -10,10 +10,11 @@ export interface Persona {
   address: string;
 }
 
-async function post(path: string, body: unknown): Promise<void> {
+async function post(path: string, body: unknown, keepalive = false): Promise<void> {
   const isFile = body instanceof Blob;
   const reply = await fetch(`/site/${path}`, {
     method: 'POST',
+    keepalive,
     headers: { 'content-type': isFile ? 'application/octet-stream' : 'application/json' },
     body: isFile ? body : JSON.stringify(body),
   });
@@ -31,6 +32,24 @@ export function sendFile(persona: Persona, kind: AttachmentKind, file: File): Pr
 
 export function reportRead({ channelId, id }: ChatLine): Promise<void> {
   return post('read', { channelId, id });
+}
+
+export function ringNumber(call: {
+  id: string;
+  numberId: string;
+  from: string | null;
+  sdp?: string;
+}): Promise<void> {
+  return post('ring', call);
+}
+
+export function answerCall(id: string, sdp?: string): Promise<void> {
+  return post('answer', { id, sdp });
+}
+
+/** Outlives the page, so that closing the tab hangs up. */
+export function hangUpCall(id: string, reason?: string): Promise<void> {
+  return post('hangup', { id, reason }, true);
 }
 
 export function changeBehaviour(change: Partial<Behaviour>): Promise<void> {

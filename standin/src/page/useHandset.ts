@@ -55,7 +55,8 @@ export function useHandset(calls: ShownCall[], sendsTone: boolean): Handset {
       const id = crypto.randomUUID();
       connect(id, async (sound) => ringNumber({ id, numberId, from, sdp: await sound.describe() }));
     },
-    answer: ({ id, sdp }) => connect(id, async (sound) => answerCall(id, sdp ? await sound.describe(sdp) : undefined)),
+    answer: ({ id, sdp }) =>
+      connect(id, async (sound) => answerCall(id, sdp ? await sound.describe(sdp) : undefined)),
     hangUp: ({ id }, reason) => void hangUpCall(id, reason).catch(report),
   };
 }

@@ -6,12 +6,14 @@ import { limits } from '@staff-messaging/contract/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { behaviour, wellBehaved, type Behaviour } from '../behaviour';
+import type { Carrier } from '../carrier';
 import type { ChatBridge } from '../chat-bridge';
 import type { Journal } from '../journal';
 import type { Mail } from '../mailbox';
 import { servePage } from './page-routes';
+import { Switchboard } from './switchboard';
 import { Transcript } from './transcript';
-import type { ShownChannel, SiteView } from './view';
+import type { ShownChannel, ShownNumber, SiteView } from './view';
 
 const SHOWN_MAIL = 100;
 
@@ -31,11 +33,12 @@ function isOwnPage({ hostname, host, headers }: FastifyRequest): boolean {
   );
 }
 
-/** The web page on which a person plays the customer. Pass `extend` to `startStandin`, then `show` each channel. */
+/** The web page on which a person plays the customer. Pass `extend` to `startStandin`, then `show` each channel and number. */
 export class StandinSite {
   private readonly channels = new Map<string, { shown: ShownChannel; bridge: ChatBridge }>();
   private readonly watchers = new Set<ServerResponse>();
   private readonly transcript: Transcript;
+  private readonly switchboard = new Switchboard(() => this.publish());
   private behaviour: Behaviour = { ...wellBehaved, ticks: 'delivered' };
   private mail: Mail[] = [];
 
@@ -48,6 +51,11 @@ export class StandinSite {
     this.transcript.follow(id, bridge);
     bridge.behave(this.behaviour);
     this.publish();
+  }
+
+  showNumber(number: ShownNumber, carrier: Carrier): void {
+    carrier.behave(this.behaviour);
+    this.switchboard.add(number, carrier);
   }
 
   readonly extend = async (http: FastifyInstance, mail: Journal<Mail>): Promise<void> => {
@@ -64,6 +72,7 @@ export class StandinSite {
     );
     this.serveView(http);
     this.serveActions(http);
+    this.switchboard.serve(http);
     await servePage(http);
   };
 
@@ -107,6 +116,7 @@ export class StandinSite {
     http.post('/site/behaviour', async (request) => {
       this.behaviour = { ...this.behaviour, ...behaviour.partial().parse(request.body) };
       for (const { bridge } of this.channels.values()) bridge.behave(this.behaviour);
+      this.switchboard.behave(this.behaviour);
       this.publish();
     });
   }
@@ -123,6 +133,7 @@ export class StandinSite {
       channels: Array.from(this.channels.values(), ({ shown }) => shown),
       lines: this.transcript.lines,
       mail: this.mail.slice(-SHOWN_MAIL).map(({ parsed, ...shown }) => shown),
+      ...this.switchboard.view,
       behaviour: this.behaviour,
     };
     const event = `data: ${JSON.stringify(view)}\n\n`;

@@ -31,10 +31,34 @@ export interface ShownMail {
   receivedAt: string;
 }
 
+export interface ShownNumber {
+  id: string;
+  e164: string;
+  /** Whose it is. */
+  label: string;
+}
+
+/** One call, as the customer's phone has it. */
+export interface ShownCall {
+  id: string;
+  numberId: string;
+  caller: 'customer' | 'company';
+  /** Null when withheld. */
+  customerNumber: string | null;
+  state: 'ringing' | 'active' | 'over';
+  reason?: string | null;
+  /** The company's offer or answer. */
+  sdp?: string | null;
+  digits: string;
+}
+
 /** All that the page shows. It is sent whole after each change. */
 export interface SiteView {
   channels: ShownChannel[];
   lines: ChatLine[];
   mail: ShownMail[];
+  numbers: ShownNumber[];
+  /** Newest first. */
+  calls: ShownCall[];
   behaviour: Behaviour;
 }
