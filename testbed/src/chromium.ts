@@ -11,6 +11,7 @@ export function chromiumLaunch(wavFile?: string): { executablePath: string | und
     executablePath: findChromium(),
     args: [
       '--disable-quic',
+      '--allow-loopback-in-peer-connection',
       '--use-fake-device-for-media-stream',
       '--autoplay-policy=no-user-gesture-required',
       ...(wavFile ? [`--use-file-for-fake-audio-capture=${wavFile}`] : []),

@@ -15,7 +15,12 @@ interface CustomerDeskProps {
 export function CustomerDesk({ view, shown }: CustomerDeskProps): ReactElement {
   const [chosen, choose] = useState<Persona>({ channelId: '', name: 'Sam Carter', address: '+447700900777' });
   const channel = view.channels.find(({ id }) => id === chosen.channelId) ?? view.channels[0];
-  if (!channel) return <p className="empty">No channel is joined to the stand-in yet.</p>;
+  if (!channel)
+    return (
+      <p className="empty" hidden={!shown}>
+        No channel is joined to the stand-in yet.
+      </p>
+    );
 
   const persona = { ...chosen, channelId: channel.id };
   const lines = view.lines.filter(
