@@ -1,0 +1,2 @@
+/** Plays the other person's voice. */
+export const farEnd = new Audio();
