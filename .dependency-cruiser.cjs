@@ -21,7 +21,7 @@ const layers = {
 const deviceModules = [
   'expo-(audio|clipboard|contacts|crypto|device|document-picker|file-system|haptics|image-picker)',
   'expo-(intent-launcher|keep-awake|localization|network|secure-store|sharing|video)',
-  '@react-native-async-storage|@react-native-firebase|@notifee|react-native-webrtc|idb-keyval',
+  '@react-native-async-storage|@react-native-firebase|@notifee|react-native-(webrtc|incall-manager)|idb-keyval',
 ];
 
 /** Types are erased before this runs, so a type may be imported from any layer. */

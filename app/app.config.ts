@@ -104,6 +104,7 @@ const config: ExpoConfig = {
     ],
     ['./plugins/storage-size', { megabytes: 512 }],
     './plugins/no-ios-backup',
+    './plugins/calls',
     './plugins/notification-icon',
     ...firebase,
   ],

@@ -80,4 +80,10 @@ const androidPermissions = (config) =>
   );
 
 module.exports = (config) =>
-  withPlugins(config, [androidTones, iosTones, iosBackgroundAudio, androidMicrophoneService, androidPermissions]);
+  withPlugins(config, [
+    androidTones,
+    iosTones,
+    iosBackgroundAudio,
+    androidMicrophoneService,
+    androidPermissions,
+  ]);

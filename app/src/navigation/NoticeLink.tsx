@@ -17,9 +17,10 @@ export function NoticeLink(): null {
     const look = (): void => viewing.setState(conversationOnScreen());
     look();
     const stopLooking = navigator.addListener('state', look);
-    const stopFollowing = followTaps(workspaceId, (conversationId) =>
-      navigator.navigate('Conversation', { conversationId }),
-    );
+    const stopFollowing = followTaps(workspaceId, {
+      conversation: (conversationId) => navigator.navigate('Conversation', { conversationId }),
+      calls: () => navigator.navigate('Tabs', { screen: 'CallsTab' }, { pop: true }),
+    });
     return () => {
       stopLooking();
       stopFollowing();

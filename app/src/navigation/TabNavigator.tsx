@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import AddressCard from 'lucide-react-native/icons/contact';
 import InboxTray from 'lucide-react-native/icons/inbox';
+import Phone from 'lucide-react-native/icons/phone';
 import Cog from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspaceSession } from '../auth/contexts';
 import { useBookWarmUp } from '../hooks/contacts/useBook';
 import { useMembership } from '../hooks/useMembership';
+import { CallsNavigator } from './CallsNavigator';
 import { ContactsNavigator } from './ContactsNavigator';
 import { InboxNavigator } from './InboxNavigator';
 import type { TabRoutes } from './routes';
@@ -34,6 +36,11 @@ export function TabNavigator(): ReactElement {
           name="ContactsTab"
           component={ContactsNavigator}
           options={tabOptions(t('common.tabs.contacts'), AddressCard)}
+        />
+        <Tabs.Screen
+          name="CallsTab"
+          component={CallsNavigator}
+          options={tabOptions(t('common.tabs.calls'), Phone)}
         />
         <Tabs.Screen
           name="SettingsTab"

@@ -10,6 +10,10 @@ export type ContactsRoutes = {
   Contacts: undefined;
 };
 
+export type CallsRoutes = {
+  Calls: undefined;
+};
+
 export type SettingsRoutes = {
   Settings: undefined;
 };
@@ -17,6 +21,7 @@ export type SettingsRoutes = {
 export type TabRoutes = {
   InboxTab: NavigatorScreenParams<InboxRoutes> | undefined;
   ContactsTab: NavigatorScreenParams<ContactsRoutes> | undefined;
+  CallsTab: NavigatorScreenParams<CallsRoutes> | undefined;
   SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
 

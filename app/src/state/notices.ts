@@ -8,30 +8,38 @@ import { atEnd, bestEffort } from '../lib/lifetime';
 import type { ShownNotice } from '../lib/notice-tray';
 import { noticeTray } from '../native/notice-tray';
 import { attached } from './attached';
+import { callsOf } from './calls/calls';
 import type { UserSession, WorkspaceSession } from './sessions';
 
 const ASKED = 'askedToNotify';
 
+interface Openers {
+  conversation(conversationId: string): void;
+  calls(): void;
+}
+
 interface Notices {
   /** The conversation on screen, if any. */
   viewing: StoreApi<string | null>;
-  /** Calls `open` for each tapped notice of this workspace, and switches to the workspace of any other. */
-  followTaps(workspaceId: string, open: (conversationId: string) => void): () => void;
+  /** Opens the screen of each tapped notice of this workspace, and switches to the workspace of any other. */
+  followTaps(workspaceId: string, open: Openers): () => void;
 }
 
 /** A notice's id says all that a tap or a clearing needs, so both work on those of an earlier launch. */
 const idOf = (userId: string, notice: PushNotice): string =>
   notice.kind === 'message'
     ? [userId, notice.workspaceId, notice.conversationId].join('/')
-    : [userId, notice.workspaceId, '', notice.callId].join('/');
+    : [userId, notice.workspaceId, '', notice.callId, notice.kind].join('/');
 
-function partsOf(id: string): Record<'userId' | 'workspaceId' | 'conversationId', string> {
-  const [userId = '', workspaceId = '', conversationId = ''] = id.split('/');
-  return { userId, workspaceId, conversationId };
+function partsOf(
+  id: string,
+): Record<'userId' | 'workspaceId' | 'conversationId' | 'callId' | 'kind', string> {
+  const [userId = '', workspaceId = '', conversationId = '', callId = '', kind = ''] = id.split('/');
+  return { userId, workspaceId, conversationId, callId, kind };
 }
 
 function worded(notice: PushNotice): Omit<ShownNotice, 'id'> {
-  const from = notice.from ?? i18n.t('common.unknownContact');
+  const from = notice.from ?? i18n.t('calls.withheld');
   const title = from.startsWith('+') ? keepLeftToRight(from) : from;
   if (notice.kind === 'message') {
     const category = { id: 'messages', name: i18n.t('notifications.messages') };
@@ -65,11 +73,22 @@ export const noticesOf = attached((session: UserSession): Notices => {
   const isOurs = (shown: ReturnType<typeof partsOf>): boolean =>
     shown.userId === userId &&
     !!workspaces.store.getState().memberships?.some(({ workspaceId }) => workspaceId === shown.workspaceId);
-  const tidy = (): void => dismiss((shown) => !isOurs(shown) || inSight(shown.conversationId));
+  const calls = callsOf(session).store;
+  const ringsUnseen = (callId: string): boolean =>
+    !device.foreground.get() && calls.getState().ringing.some(({ id }) => id === callId);
+  const tidy = (): void =>
+    dismiss(
+      (shown) =>
+        !isOurs(shown) ||
+        inSight(shown.conversationId) ||
+        (shown.kind === 'call' && !ringsUnseen(shown.callId)),
+    );
 
   function show(notice: PushNotice): void {
     const workspace = workspaces.get(notice.workspaceId);
     if (!workspace || (notice.kind === 'message' && inSight(notice.conversationId))) return;
+    // The incoming screen is already in front.
+    if (notice.kind === 'call' && device.foreground.get()) return;
     dismissAtClose(workspace);
     bestEffort(inTurn(() => noticeTray.show({ id: idOf(userId, notice), ...worded(notice) })));
   }
@@ -80,6 +99,7 @@ export const noticesOf = attached((session: UserSession): Notices => {
     session.live.on('conversation:removed', ({ id }) => dismiss((shown) => shown.conversationId === id)),
     workspaces.store.subscribe(tidy),
     viewing.subscribe(tidy),
+    calls.subscribe((now, before) => now.ringing !== before.ringing && tidy()),
     device.foreground.subscribe(tidy),
     () => dismiss((shown) => shown.userId === userId),
   );
@@ -92,10 +112,14 @@ export const noticesOf = attached((session: UserSession): Notices => {
       function follow(id: string | null): void {
         if (!id) return;
         const tap = partsOf(id);
+        // A call that is ringing or held shows over any workspace.
+        const hasScreen = isOurs(tap) && (tap.conversationId !== '' || tap.kind === 'missed_call');
         // The tap stays waiting, for the screens of its own workspace to take.
-        if (isOurs(tap) && tap.workspaceId !== workspaceId) return workspaces.choose(tap.workspaceId);
+        if (hasScreen && tap.workspaceId !== workspaceId) return workspaces.choose(tap.workspaceId);
         noticeTray.tapped.setState(null);
-        if (isOurs(tap) && tap.conversationId) open(tap.conversationId);
+        if (!hasScreen) return;
+        if (tap.conversationId) open.conversation(tap.conversationId);
+        else open.calls();
       }
       follow(noticeTray.tapped.getState());
       return noticeTray.tapped.subscribe(follow);

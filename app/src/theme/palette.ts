@@ -63,3 +63,5 @@ export const nightPalette: Palette = {
 /** Marks that keep their colour in both themes. */
 export const channelColors = { external_chat: '#047857', sms: '#0369a1', email: '#475569', web: '#7c3aed' };
 export const statusColors = { open: '#10b981', pending: '#f59e0b', closed: '#8492a6' };
+/** From top to bottom, behind a call. */
+export const callBackdrop = ['#0f2744', '#07101c'] as const;

@@ -1,4 +1,3 @@
-import type { Call } from '@staff-messaging/contract/calls';
 import type { Page } from '@staff-messaging/contract/common';
 import type { MergeRequest } from '@staff-messaging/contract/contact-merge';
 import type { SyncPage } from '@staff-messaging/contract/contact-sync';
@@ -68,12 +67,4 @@ export function listDeletedContacts(
   signal: AbortSignal,
 ): Promise<Page<DeletedContact>> {
   return http.get('/contacts/deleted', request, signal);
-}
-
-export function listContactCalls(
-  http: Http,
-  request: PageRequest & { contactId: string },
-  signal: AbortSignal,
-): Promise<Page<Call>> {
-  return http.get('/calls', request, signal);
 }

@@ -41,7 +41,13 @@ export function CallBar({ call, onOpen }: CallBarProps): ReactElement {
         selected={call.muted}
         onPress={() => setMuted(!call.muted)}
       />
-      <IconButton icon={PhoneOff} tone="onFill" label={t('calls.hangUp')} onPress={hangUp} style={styles.end} />
+      <IconButton
+        icon={PhoneOff}
+        tone="onFill"
+        label={t('calls.hangUp')}
+        onPress={hangUp}
+        style={styles.end}
+      />
     </View>
   );
 }

@@ -42,7 +42,9 @@ export function CallRows({ filter, onDial }: CallRowsProps): ReactElement {
         ref={list}
         data={log.items}
         keyExtractor={(item) => item.call.id}
-        renderItem={({ item }) => <CallRow item={item} when={ageText(item.call.startedAt, now)} onCall={call} />}
+        renderItem={({ item }) => (
+          <CallRow item={item} when={ageText(item.call.startedAt, now)} onCall={call} />
+        )}
         maintainVisibleContentPosition={unanchored}
         onEndReached={log.loadMore}
         onEndReachedThreshold={1}

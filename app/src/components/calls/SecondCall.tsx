@@ -28,7 +28,13 @@ export function SecondCall({ call }: { call: LiveCall }): ReactElement {
       </View>
       <View style={styles.line}>
         <Button pill small variant="secondary" label={t('calls.decline')} onPress={() => decline(call.id)} />
-        <Button pill small label={t('calls.endAndAccept')} onPress={() => void accept(call.id)} style={styles.words} />
+        <Button
+          pill
+          small
+          label={t('calls.endAndAccept')}
+          onPress={() => void accept(call.id)}
+          style={styles.words}
+        />
       </View>
     </Card>
   );

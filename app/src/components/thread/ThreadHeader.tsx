@@ -1,3 +1,4 @@
+import { e164 } from '@staff-messaging/contract/common';
 import type { Conversation } from '@staff-messaging/contract/conversations';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Tag from 'lucide-react-native/icons/tag';
@@ -9,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { space, statusColors } from '../../theme';
 import { FilterChip, Header, IconButton } from '../../ui';
+import { CallButton } from '../calls/CallButton';
 import { LabelChips } from '../LabelChips';
 import { AssignSheet } from './AssignSheet';
 import { CustomerTitle } from './CustomerTitle';
@@ -21,6 +23,12 @@ interface ThreadHeaderProps {
   onBack: () => void;
 }
 
+/** The contact's numbers, or the one that the customer writes from once the contact is deleted. */
+function phonesOf({ contact, address }: Conversation): string[] {
+  if (contact?.phones.length) return contact.phones;
+  return e164.safeParse(address).success ? [address] : [];
+}
+
 export function ThreadHeader({ conversation, onBack }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'status' | 'labels' | 'assign' | null>(null);
@@ -30,6 +38,7 @@ export function ThreadHeader({ conversation, onBack }: ThreadHeaderProps): React
 
   const actions = (
     <View style={styles.actions}>
+      <CallButton shape="icon" phones={phonesOf(conversation)} />
       <IconButton icon={Tag} label={t('thread.labels')} onPress={() => setSheet('labels')} />
       <IconButton
         icon={conversation.assigneeId || conversation.teamId ? UserCheck : UserPlus}

@@ -28,5 +28,9 @@ export function useParty({ workspaceId, farE164, contactId, contactName }: Party
   const owner = workspace && farE164 ? contactBookOf(workspace).ownerOf(farE164) : undefined;
   // The server's match covers the moment before the book is read.
   const named = contactId && contactName ? { id: contactId, name: contactName } : undefined;
-  return identify(farE164, owner ?? named, workspace?.queryClient.getQueryData<PhoneNumber[]>(queryKey) ?? []);
+  return identify(
+    farE164,
+    owner ?? named,
+    workspace?.queryClient.getQueryData<PhoneNumber[]>(queryKey) ?? [],
+  );
 }

@@ -1,7 +1,7 @@
 import type { Call } from '@staff-messaging/contract/calls';
 import type { Conversation } from '@staff-messaging/contract/conversations';
 import { useEffect } from 'react';
-import { listContactCalls } from '../../api/contacts/contacts';
+import { listCalls } from '../../api/calls';
 import { failureCode } from '../../api/failure';
 import { useWorkspaceSession } from '../../auth/contexts';
 import { bestEffort } from '../../lib/lifetime';
@@ -28,7 +28,7 @@ export function useContactHistory(contactId: string): ContactHistory {
   const { http, workspaceId, queryClient, on } = useWorkspaceSession();
   const inbox = useInbox({ tab: 'all', contactId });
   const calls = usePagedQuery(contactCallsKey(contactId), (cursor, signal) =>
-    listContactCalls(http, { workspaceId, contactId, cursor }, signal),
+    listCalls(http, { workspaceId, contactId, cursor }, signal),
   );
   useEffect(
     () =>

@@ -1,6 +1,7 @@
 import { isLive, type Call } from '@staff-messaging/contract/calls';
 
-export type Outcome = 'live' | 'answered' | 'missed' | 'noAnswer' | 'declined' | 'busy' | 'failed' | 'cancelled';
+export type Outcome =
+  'live' | 'answered' | 'missed' | 'noAnswer' | 'declined' | 'busy' | 'failed' | 'cancelled';
 
 /** Null for a call from a personal phone, of which only the dialling is known. */
 export function outcomeOf(call: Call, personal: boolean): Outcome | null {

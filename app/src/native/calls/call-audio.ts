@@ -17,12 +17,17 @@ if (Platform.OS === 'android') notifee.registerForegroundService(() => new Promi
 const inTurn = takingTurns();
 
 async function startService({ id, title }: OngoingNotice): Promise<void> {
-  const channelId = await notifee.createChannel({ id: 'ongoing-call', name: title, importance: AndroidImportance.LOW });
+  const channelId = await notifee.createChannel({
+    id: 'ongoing-call',
+    name: title,
+    importance: AndroidImportance.LOW,
+  });
   await notifee.displayNotification({
     id,
     title,
     android: {
       channelId,
+      smallIcon: 'notification_icon',
       ongoing: true,
       asForegroundService: true,
       foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],

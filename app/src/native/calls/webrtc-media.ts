@@ -33,7 +33,9 @@ export async function openWebRtcMedia({ iceServers, onHealth }: MediaRequest): P
     close,
     async describe(offer) {
       if (offer) await connection.setRemoteDescription({ type: 'offer', sdp: offer });
-      await connection.setLocalDescription(await (offer ? connection.createAnswer() : connection.createOffer()));
+      await connection.setLocalDescription(
+        await (offer ? connection.createAnswer() : connection.createOffer()),
+      );
       await gathered(connection);
       return connection.localDescription?.sdp ?? null;
     },

@@ -47,7 +47,12 @@ export function HeldCallScreen({ call, second, onMinimise }: HeldCallScreenProps
       </PartyCard>
       {keypad && <Keypad onKey={sendDigit} />}
       <RoundButtons>
-        <RoundButton icon={MicOff} label={t('calls.mute')} selected={muted} onPress={() => setMuted(!muted)} />
+        <RoundButton
+          icon={MicOff}
+          label={t('calls.mute')}
+          selected={muted}
+          onPress={() => setMuted(!muted)}
+        />
         <RoundButton
           icon={Grip}
           label={t('calls.keypad')}

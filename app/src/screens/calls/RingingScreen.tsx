@@ -19,8 +19,18 @@ export function RingingScreen({ call }: { call: LiveCall }): ReactElement {
         </Txt>
       </PartyCard>
       <RoundButtons>
-        <RoundButton icon={PhoneOff} fill="dangerFill" label={t('calls.decline')} onPress={() => decline(call.id)} />
-        <RoundButton icon={Phone} fill="goodFill" label={t('calls.accept')} onPress={() => void accept(call.id)} />
+        <RoundButton
+          icon={PhoneOff}
+          fill="dangerFill"
+          label={t('calls.decline')}
+          onPress={() => decline(call.id)}
+        />
+        <RoundButton
+          icon={Phone}
+          fill="goodFill"
+          label={t('calls.accept')}
+          onPress={() => void accept(call.id)}
+        />
       </RoundButtons>
     </>
   );

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { CallButton } from '../../components/calls/CallButton';
 import { AddressCard, NotesCard, ProfileCard } from '../../components/contacts/ContactFacts';
 import { ContactPending } from '../../components/contacts/ContactPending';
 import { ContactPickerSheet } from '../../components/contacts/ContactPickerSheet';
@@ -54,6 +55,7 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
       {contact ? (
         <ScrollView contentContainerStyle={styles.cards}>
           <ProfileCard contact={contact}>
+            <CallButton shape="pill" phones={contact.phones} style={styles.action} />
             <Button
               pill
               small

@@ -12,6 +12,7 @@ import { useVoice } from '../../hooks/voice/useVoice';
 import { serverAddressProblem } from '../../lib/server-address';
 import { thisDevice } from '../../native/this-device';
 import { startEngines, type Engines } from '../../state/engines';
+import { CallHost } from '../calls/CallHost';
 import { SignInScreens } from './SignInScreens';
 import { StartProblemScreen } from './StartProblemScreen';
 import { WorkspacePickerScreen } from './WorkspacePickerScreen';
@@ -42,7 +43,9 @@ function UserGate({ children }: GateProps): ReactElement | null {
     case 'signedIn':
       return (
         <UserSessionContext key={state.signInId} value={state.session}>
-          <WorkspaceGate>{children}</WorkspaceGate>
+          <CallHost>
+            <WorkspaceGate>{children}</WorkspaceGate>
+          </CallHost>
         </UserSessionContext>
       );
   }

@@ -66,7 +66,9 @@ export function createCalls(session: UserSession, device: CallDevice): Calls {
     calls.forEach(take);
     // Its sound went with a crash, or it was hung up while offline. Another tab that has it keeps the lock.
     for (const { id } of calls.filter((call) => call.heldHere && isLive(call) && call.id !== line?.id)) {
-      bestEffort(session.device.tabs.exclusively(lineLock(id), () => postCallStep(http, id, 'end').then(take)));
+      bestEffort(
+        session.device.tabs.exclusively(lineLock(id), () => postCallStep(http, id, 'end').then(take)),
+      );
     }
   }
 

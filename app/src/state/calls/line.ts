@@ -103,7 +103,8 @@ export function createLine(parts: LineParts): Line {
   }
 
   function whyNot(error: unknown): CallNotice {
-    if (!(error instanceof ApiFailure)) return media ? { kind: 'failed', code: 'call_failed' } : { kind: 'microphoneFailed' };
+    if (!(error instanceof ApiFailure))
+      return media ? { kind: 'failed', code: 'call_failed' } : { kind: 'microphoneFailed' };
     return error.code === 'wrong_state' ? { kind: 'gone' } : { kind: 'failed', code: error.code };
   }
 

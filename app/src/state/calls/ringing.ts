@@ -15,7 +15,11 @@ export interface Ringing {
 }
 
 /** The calls that ring this phone. None rings for ever, even if no word of its end arrives. */
-export function createRinging(http: Http, signal: AbortSignal, onChange: (calls: LiveCall[]) => void): Ringing {
+export function createRinging(
+  http: Http,
+  signal: AbortSignal,
+  onChange: (calls: LiveCall[]) => void,
+): Ringing {
   const rings = new Map<string, { call: LiveCall; until: number }>();
   const declined = new Set<string>();
   const expiry = createAlarm(signal, publish);
