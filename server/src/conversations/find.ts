@@ -5,7 +5,7 @@ import type { Caller } from '../access/scope';
 import { reachesConversation } from '../access/visibility';
 import { iso, rows, type Db } from '../db/query';
 import { notFound } from '../errors';
-import { asConversation, conversationColumns, conversationJoins, type ConversationRow } from './view';
+import { conversationJoins, conversationJson } from './view';
 
 export interface LockedConversation extends Pick<
   Conversation,
@@ -16,11 +16,11 @@ export interface LockedConversation extends Pick<
 }
 
 export async function conversationWhere(db: Db, where: SQL): Promise<Conversation | undefined> {
-  const [found] = await rows<ConversationRow>(
+  const [found] = await rows<{ row: Conversation }>(
     db,
-    sql`select ${conversationColumns} from conversations c ${conversationJoins} where ${where}`,
+    sql`select ${conversationJson} as row from conversations c ${conversationJoins} where ${where}`,
   );
-  return found && asConversation(found);
+  return found?.row;
 }
 
 export async function findConversation(db: Db, caller: Caller, id: string): Promise<Conversation> {

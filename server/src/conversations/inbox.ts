@@ -1,4 +1,4 @@
-import { id, instant, type Page } from '@staff-messaging/contract/common';
+import { id, instant } from '@staff-messaging/contract/common';
 import type { InboxItem, InboxQuery, InboxTab } from '@staff-messaging/contract/conversations';
 import { may } from '@staff-messaging/contract/roles';
 import { sql, type SQL } from 'drizzle-orm';
@@ -9,7 +9,7 @@ import { pageFrom, readCursor } from '../db/keyset';
 import { rows, type Db } from '../db/query';
 import { NEWEST_FIRST } from './order';
 import { searchStatement } from './search';
-import { asConversation, conversationColumns, conversationJoins, type ConversationRow } from './view';
+import { conversationJoins, conversationText } from './view';
 
 /** PostgreSQL has no year 0. */
 const position = z.tuple([instant.refine((time) => !time.startsWith('0000')), id]);
@@ -59,17 +59,34 @@ function candidates(scope: Scope, where: SQL, limit: number): SQL {
     order by last_message_at desc, id desc limit ${enough})`;
 }
 
-export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<Page<InboxItem>> {
+const positionOf = ({ lastMessageAt, id }: InboxItem): string[] => [lastMessageAt, id];
+
+/** A `Page<InboxItem>` as JSON text: the rows go out as PostgreSQL wrote them, without being parsed. */
+export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promise<string> {
   const where = listed(scope, query);
   const size = sql`${query.limit + 1}`;
-  const statement = query.q
-    ? searchStatement(scope.workspaceId, query.q, where, size)
-    : sql`select ${conversationColumns} from ${candidates(scope, where, query.limit)} c
-          ${conversationJoins} ${NEWEST_FIRST} limit ${size}`;
-  return pageFrom(
-    await rows<ConversationRow & Pick<InboxItem, 'match'>>(db, statement, { replan: Boolean(query.q) }),
-    query.limit,
-    (row) => Object.assign(asConversation(row), { match: row.match }),
-    (row) => [row.lastMessageAt, row.id],
+  if (query.q) {
+    const search = searchStatement(scope.workspaceId, query.q, where, size);
+    const hits = await rows<{ row: InboxItem; match: InboxItem['match'] }>(db, search, { replan: true });
+    return JSON.stringify(
+      pageFrom(
+        hits,
+        query.limit,
+        ({ row, match }) => ({ ...row, match }),
+        ({ row }) => positionOf(row),
+      ),
+    );
+  }
+  const found = await rows<{ row: string }>(
+    db,
+    sql`select ${conversationText} as row from ${candidates(scope, where, query.limit)} c
+        ${conversationJoins} ${NEWEST_FIRST} limit ${size}`,
   );
+  const { items, nextCursor } = pageFrom(
+    found,
+    query.limit,
+    ({ row }) => row,
+    ({ row }) => positionOf(JSON.parse(row) as InboxItem),
+  );
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

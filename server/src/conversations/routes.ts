@@ -25,7 +25,11 @@ export function conversationRoutes(api: Api, ctx: Context): void {
         response: { 200: pageOf(inboxItem) },
       },
     },
-    ({ caller, query }) => listInbox(ctx.db, caller.scope(query.workspaceId), query),
+    async ({ caller, query }, reply) => {
+      const page = await listInbox(ctx.db, caller.scope(query.workspaceId), query);
+      // Fastify sends a string of this type as it is, which the response schema's types don't know.
+      return reply.type('application/json').send(page as never);
+    },
   );
 
   api.post(

@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { passing } from '../contacts/search';
 import { searchQuery } from '../messages/search-words';
 import { NEWEST_FIRST } from './order';
-import { conversationColumns, conversationJoins } from './view';
+import { conversationJoins, conversationJson } from './view';
 
 /** With this many matching messages, walking the inbox from the top fills a page sooner than gathering them all. */
 const COMMON_HITS = sql.raw('5000');
@@ -17,7 +17,7 @@ function namedContacts(workspaceId: string, typed: string): SQL {
 
 /**
  * A page of the conversations that pass `where` and whose contact's name or one of whose messages holds what
- * was typed, each with its `match`. Only one of its two branches runs, and `hits` is read no further than needed.
+ * was typed, as `row` and `match`. Only one of its two branches runs, and `hits` is read no further than needed.
  */
 export function searchStatement(workspaceId: string, typed: string, where: SQL, size: SQL): SQL {
   const holdsWords = sql`m.search @@ ${searchQuery(typed)}::tsquery`;
@@ -51,7 +51,7 @@ export function searchStatement(workspaceId: string, typed: string, where: SQL, 
     ),
     words as (select exists (select from hits offset ${COMMON_HITS}) as common),
     named as (${namedContacts(workspaceId, typed)})
-    select ${conversationColumns}, (
+    select ${conversationJson} as row, (
       select json_build_object('id', m.id, 'seq', m.seq, 'body', m.body)
       from messages m where m.conversation_id = c.id and m.seq = c.match_seq
     ) as match

@@ -4,56 +4,50 @@ import {
   type Conversation,
   type MessagePreview,
 } from '@staff-messaging/contract/conversations';
-import { iso } from '../db/query';
+import { escaped, ifFound, number, object, time, token } from '../db/json-text';
 
-type Contact = NonNullable<Conversation['contact']>;
+const contact = object<NonNullable<Conversation['contact']>>({
+  id: token('ct.id'),
+  name: escaped('ct.name'),
+  phones: escaped('ct.phones'),
+  email: escaped('ct.email'),
+});
 
-/** Flat, because PostgreSQL takes three times as long to build a page of JSON as to find its rows. */
-export interface ConversationRow
-  extends
-    Omit<Conversation, 'contact' | 'lastMessage'>,
-    Omit<Contact, 'id'>,
-    Omit<MessagePreview, 'id' | 'status'> {
-  messageId: string | null;
-  messageStatus: MessagePreview['status'];
-}
+const lastMessage = object<MessagePreview>({
+  id: token('lm.id'),
+  seq: number('lm.seq'),
+  direction: token('lm.direction'),
+  type: token('lm.type'),
+  body: escaped(`left(lm.body, ${PREVIEW_CHARS})`),
+  status: token('lm.status'),
+  durationMs: number('la.duration_ms'),
+  fileName: escaped('la.file_name'),
+});
 
-/** The `ConversationRow` of the conversation `c`. It needs `conversationJoins`. */
-export const conversationColumns = sql`c.id, c.workspace_id as "workspaceId", c.rev, c.channel_id as "channelId",
-  ch.type as "channelType", c.address, c.status, c.assignee_id as "assigneeId", c.team_id as "teamId",
-  c.label_ids as "labelIds", c.unread_count as "unreadCount",
-  ${iso(sql`c.last_message_at`)} as "lastMessageAt", ${iso(sql`c.last_inbound_at`)} as "lastInboundAt",
-  ct.id as "contactId", ct.name, ct.phones, ct.email,
-  lm.id as "messageId", lm.seq, lm.direction, lm.type, lm.status as "messageStatus",
-  left(lm.body, ${sql.raw(String(PREVIEW_CHARS))}) as body, la.duration_ms as "durationMs", la.file_name as "fileName"`;
+/** The conversation `c` as the API gives it, in lists, replies and events alike. It needs `conversationJoins`. */
+export const conversationText = sql.raw(
+  object<Conversation>({
+    id: token('c.id'),
+    workspaceId: token('c.workspace_id'),
+    rev: number('c.rev'),
+    channelId: token('c.channel_id'),
+    channelType: token('ch.type'),
+    address: escaped('c.address'),
+    contactId: token('ct.id'),
+    contact: ifFound('ct.id', contact),
+    status: token('c.status'),
+    assigneeId: token('c.assignee_id'),
+    teamId: token('c.team_id'),
+    labelIds: escaped('c.label_ids'),
+    lastMessageAt: time('c.last_message_at'),
+    lastInboundAt: time('c.last_inbound_at'),
+    unreadCount: number('c.unread_count'),
+    lastMessage: ifFound('lm.id', lastMessage),
+  }),
+);
+export const conversationJson = sql`${conversationText}::json`;
 
 export const conversationJoins = sql`join channels ch on ch.id = c.channel_id
   left join contacts ct on ct.id = c.contact_id and ct.deleted_at is null
   left join messages lm on lm.id = c.last_message_id
   left join attachments la on la.id = lm.attachment_id`;
-
-/** A conversation as the API gives it, in lists, replies and events alike. */
-export function asConversation(row: ConversationRow): Conversation {
-  const { contactId, name, phones, email, messageId, seq, direction, type, body, durationMs, fileName } = row;
-  return {
-    id: row.id,
-    workspaceId: row.workspaceId,
-    rev: row.rev,
-    channelId: row.channelId,
-    channelType: row.channelType,
-    address: row.address,
-    contactId,
-    contact: contactId === null ? null : { id: contactId, name, phones, email },
-    status: row.status,
-    assigneeId: row.assigneeId,
-    teamId: row.teamId,
-    labelIds: row.labelIds,
-    lastMessageAt: row.lastMessageAt,
-    lastInboundAt: row.lastInboundAt,
-    unreadCount: row.unreadCount,
-    lastMessage:
-      messageId === null
-        ? null
-        : { id: messageId, seq, direction, type, body, status: row.messageStatus, durationMs, fileName },
-  };
-}

@@ -25,8 +25,9 @@ export async function rows<Row>(db: Db, query: SQL, { replan = false } = {}): Pr
 
 export const uuids = (list: readonly string[]): SQL => sql`${sql.param(list)}::uuid[]`;
 export const texts = (list: readonly string[]): SQL => sql`${sql.param(list)}::text[]`;
-export const iso = (time: SQL): SQL =>
-  sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+/** The rest of `to_char`'s arguments, after a time. */
+export const AS_ISO = `at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+export const iso = (time: SQL): SQL => sql`to_char(${time} ${sql.raw(AS_ISO)})`;
 
 export function databaseError(thrown: unknown): pg.DatabaseError | undefined {
   const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;

@@ -4,12 +4,7 @@ import type { WorkspaceList } from '@staff-messaging/contract/events';
 import type { Message } from '@staff-messaging/contract/messages';
 import { eachMember, seesContact, seesConversation } from '../access/visibility';
 import type { Context, Tx } from '../context';
-import {
-  asConversation,
-  conversationColumns,
-  conversationJoins,
-  type ConversationRow,
-} from '../conversations/view';
+import { conversationJoins, conversationJson } from '../conversations/view';
 import { rows, uuids } from '../db/query';
 import { messageJoins, messageJson } from '../messages/view';
 import { emitTo } from './emit';
@@ -21,7 +16,8 @@ import { memberRoom, signInRoom } from './rooms';
 // statement, so no writer chooses who hears and nobody gets a row that they may not see.
 
 type Assignment = Pick<Conversation, 'assigneeId' | 'teamId'>;
-interface Audience extends ConversationRow {
+interface Audience {
+  conversation: Conversation;
   viewers: string[];
   formerViewers: string[];
 }
@@ -35,15 +31,19 @@ function audienceColumns(before: Assignment | undefined): SQL {
   const formerViewers = before
     ? sql`(select ${viewers} from (select c.workspace_id, ${before.assigneeId}::uuid as assignee_id, ${before.teamId}::uuid as team_id) c)`
     : sql`null`;
-  return sql`${conversationColumns}, ${viewers} as viewers, coalesce(${formerViewers}, '[]'::json) as "formerViewers"`;
+  return sql`${conversationJson} as conversation, ${viewers} as viewers, coalesce(${formerViewers}, '[]'::json) as "formerViewers"`;
 }
 
 export const roomsOf = (workspaceId: string, userIds: string[]): string[] =>
   userIds.map((userId) => memberRoom(workspaceId, userId));
 
-function sendConversation(ctx: Context, audience: Audience, reassigned: boolean): void {
-  const { id, workspaceId, rev, viewers, formerViewers } = audience;
-  emitTo(ctx, roomsOf(workspaceId, viewers), 'conversation:update', asConversation(audience));
+function sendConversation(
+  ctx: Context,
+  { conversation, viewers, formerViewers }: Audience,
+  reassigned: boolean,
+): void {
+  const { id, workspaceId, rev } = conversation;
+  emitTo(ctx, roomsOf(workspaceId, viewers), 'conversation:update', conversation);
   if (!reassigned) return;
   const lost = formerViewers.filter((userId) => !viewers.includes(userId));
   const gained = viewers.filter((userId) => !formerViewers.includes(userId));
@@ -63,7 +63,7 @@ export function announceConversations(tx: Tx, ids: string[], { before }: { befor
     );
     for (const audience of found) {
       sendConversation(ctx, audience, before !== undefined);
-      recountSoon(ctx, audience.workspaceId, audience.viewers);
+      recountSoon(ctx, audience.conversation.workspaceId, audience.viewers);
     }
   });
 }
@@ -81,7 +81,7 @@ interface PushTargets {
 function sendPush(
   ctx: Context,
   message: Message,
-  { name, address, notified = [], devices }: Audience & PushTargets,
+  { conversation, notified = [], devices }: Audience & PushTargets,
 ): void {
   const { id, seq, direction, type, status, workspaceId, conversationId, attachment } = message;
   const wanted = new Set(notified);
@@ -93,7 +93,7 @@ function sendPush(
     kind: 'message',
     workspaceId,
     conversationId,
-    from: name ?? address,
+    from: conversation.contact?.name ?? conversation.address,
     message: {
       id,
       seq,
