@@ -142,7 +142,9 @@ const BOOK_NEWS_AFTER_MS = 50;
 
 /** For contacts whose change is committed. It reaches those who can see any of them. */
 export const sendContactNews = gathered(BOOK_NEWS_AFTER_MS, async (ctx, workspaceId, contactIds) => {
-  const seesOne = sql`exists (select from contacts where contacts.id = any(${uuids(contactIds)}) and ${seesContact(eachMember)})`;
+  // The offset keeps the look-up by id, where a new workspace's statistics would suggest reading its whole book.
+  const changed = sql`(select * from contacts where id = any(${uuids(contactIds)}) offset 0)`;
+  const seesOne = sql`exists (select from ${changed} contacts where ${seesContact(eachMember)})`;
   emitTo(ctx, await roomsWhere(ctx, workspaceId, seesOne), 'contacts:changed', { workspaceId });
 });
 
