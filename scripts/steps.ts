@@ -44,8 +44,8 @@ async function prebuild(options: ShellOptions): Promise<Outcome> {
 }
 
 const { workspaces } = JSON.parse(readFileSync('package.json', 'utf8')) as { workspaces: string[] };
-const typedFolders = [...workspaces, 'standin/src/page', 'scripts'].filter((folder) =>
-  existsSync(`${folder}/tsconfig.json`),
+const typedFolders = [...workspaces, 'standin/src/page', 'server/src/web-chat/page', 'scripts'].filter(
+  (folder) => existsSync(`${folder}/tsconfig.json`),
 );
 
 /** In the order in which they start: the longest chains first. */

@@ -8,9 +8,17 @@ import { bridgeTransport } from '../bridge/transport';
 import type { Context, Tx } from '../context';
 import { iso, rows } from '../db/query';
 import { defineJob, enqueue } from '../jobs/job';
+import { mailboxTransport } from '../mailbox/transport';
+import { webChatTransport } from '../web-chat/transport';
 import { nextAttemptInMs } from './patience';
 import { recordAcceptance, recordFailure } from './statuses';
-import type { Outcome, Outgoing } from './transport';
+import type { Outcome, Outgoing, Transport } from './transport';
+
+const transports: Record<ChannelVia, Transport> = {
+  bridge: bridgeTransport,
+  mailbox: mailboxTransport,
+  web_chat: webChatTransport,
+};
 
 interface Queued extends Omit<Outgoing, 'file'> {
   attachmentId: string | null;
@@ -50,7 +58,7 @@ async function attemptDelivery(ctx: Context, queued: Queued, stopping: AbortSign
     ctx.log.error({ err, messageId }, 'a file could not be made ready for its channel');
     return { errorCode: 'media_unprepared', refused: false };
   }
-  return bridgeTransport.send(ctx, { ...queued, file }, stopping);
+  return transports[queued.via].send(ctx, { ...queued, file }, stopping);
 }
 
 export const deliverMessage = defineJob<{ messageId: string }>({

@@ -11,6 +11,7 @@ import { authenticate } from '../access/scope';
 import type { Context } from '../context';
 import { ApiError, notFound } from '../errors';
 import { measureRequests } from '../metrics/routes';
+import { webChatPages } from '../web-chat/pages';
 import type { Routes } from './api';
 import { replyWithError } from './error-reply';
 import { pages } from './pages';
@@ -102,5 +103,6 @@ export async function buildApp(ctx: Context, adminToken: string): Promise<Fastif
     return { ok: true };
   });
   void app.register(pages);
+  void app.register(async (own) => webChatPages(own.withTypeProvider(), ctx));
   return app;
 }

@@ -17,16 +17,25 @@ import { conversationRoutes } from '../conversations/routes';
 import { failedDeliveryRoutes } from '../delivery/admin-routes';
 import { labelRoutes } from '../labels/routes';
 import { membershipCountRoutes } from '../live/routes';
+import { mailboxAdminRoutes } from '../mailbox/admin-routes';
 import { messageRoutes } from '../messages/routes';
 import { metricsRoutes } from '../metrics/routes';
 import { quickReplyRoutes } from '../quick-replies/routes';
 import { adminUserRoutes, profileRoutes } from '../users/routes';
+import { webChatAdminRoutes } from '../web-chat/admin-routes';
+import { visitorRoutes } from '../web-chat/routes';
 import { adminTeamRoutes, adminWorkspaceRoutes } from '../workspaces/admin-routes';
 import { teamRoutes } from '../workspaces/routes';
 import type { Routes } from './api';
 
 /** No bearer token: each of these checks a password, code, signature or link of its own. */
-export const publicRoutes: Routes[] = [signInRoutes, channelHookRoutes, numberHookRoutes, mediaLinkRoutes];
+export const publicRoutes: Routes[] = [
+  signInRoutes,
+  channelHookRoutes,
+  numberHookRoutes,
+  mediaLinkRoutes,
+  visitorRoutes,
+];
 
 export const staffRoutes: Routes[] = [
   profileRoutes,
@@ -54,6 +63,8 @@ export const adminRoutes: Routes[] = [
   adminAuditRoutes,
   metricsRoutes,
   channelAdminRoutes,
+  mailboxAdminRoutes,
+  webChatAdminRoutes,
   channelLifetimeRoutes,
   adminTemplateRoutes,
   adminNumberRoutes,

@@ -8,6 +8,8 @@ import { watchCall } from '../calls/watch';
 import { eraseDeletedContacts } from '../contacts/deleted';
 import { deliverMessage } from '../delivery/deliver';
 import { forgetEarlyStatuses } from '../delivery/statuses';
+import { readMailbox } from '../mailbox/reader';
+import { forgetWebChatUsage } from '../web-chat/rate-limits';
 import type { Job } from './job';
 
 export const allJobs: Job<never>[] = [
@@ -21,4 +23,6 @@ export const allJobs: Job<never>[] = [
   eraseDeletedContacts,
   watchCall,
   hangUpCall,
+  readMailbox,
+  forgetWebChatUsage,
 ];

@@ -1,5 +1,5 @@
 import type { MailFault } from '@staff-messaging/contract/admin-channels';
-import { bigint, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { channels } from '../channels/tables';
 import { instant } from '../db/columns';
 
@@ -14,6 +14,8 @@ export const mailboxes = pgTable('mailboxes', {
   /** Mail up to `lastUid` is dealt with, for as long as the inbox keeps this UIDVALIDITY. */
   uidValidity: bigint('uid_validity', { mode: 'number' }).notNull(),
   lastUid: bigint('last_uid', { mode: 'number' }).notNull(),
+  /** How often the mail after `lastUid` has been begun. */
+  tries: integer('tries').notNull().default(0),
   /** Mail that reached the inbox before this is never imported, whatever its UID has become. */
   importsFrom: instant('imports_from').notNull(),
   readAt: instant('read_at'),

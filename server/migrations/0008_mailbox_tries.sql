@@ -1,0 +1,1 @@
+ALTER TABLE "mailboxes" ADD COLUMN "tries" integer DEFAULT 0 NOT NULL;

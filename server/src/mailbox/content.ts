@@ -1,0 +1,100 @@
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import type { InboundMedia } from '@staff-messaging/contract/bridge';
+import { limits } from '@staff-messaging/contract/limits';
+import type { ImapFlow, MessageStructureObject as Part } from 'imapflow';
+import { keepCustomerFile, type KeptFile } from '../attachments/inbound';
+import { saveStream } from '../attachments/save-stream';
+import { inScratch } from '../attachments/workshop';
+import { storable } from '../bridge/json';
+import type { Context } from '../context';
+import { fileNameOf, fileParts, kindOf, textParts } from './parts';
+
+const TEXT_BYTES = 512 * 1024;
+const MOST_PARTS = 20;
+const CHUNK_BYTES = 256 * 1024;
+const ORIGINAL = { kind: 'file', mime: 'message/rfc822', fileName: 'original.eml' } as const;
+
+/** One mail in an open inbox. Its parts are streamed one by one, so its size never reaches memory. */
+export interface StoredMail {
+  client: ImapFlow;
+  uid: string;
+  workspaceId: string;
+}
+
+export interface Content {
+  text: string;
+  files: KeptFile[];
+  /** False when there is more in the mail than this. */
+  whole: boolean;
+}
+
+/** A mail that is a single part has no number for it. */
+const numberOf = (part: Part): string => part.part ?? '1';
+
+async function plainText(html: string): Promise<string> {
+  const { convert } = await import('html-to-text');
+  const asWritten = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({
+    selector,
+    options: { uppercase: false },
+  }));
+  return convert(html, {
+    wordwrap: false,
+    selectors: [
+      ...asWritten,
+      { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
+      { selector: 'img', format: 'skip' },
+      { selector: 'title', format: 'skip' },
+      ...['tr', 'td', 'th'].map((selector) => ({ selector, format: 'block' })),
+    ],
+  });
+}
+
+async function keepPart(
+  ctx: Context,
+  { client, uid, workspaceId }: StoredMail,
+  partNumber: string | undefined,
+  media: Omit<InboundMedia, 'id'>,
+): Promise<KeptFile> {
+  return inScratch(ctx, async (folder) => {
+    const path = join(folder, 'part');
+    const options = { uid: true, chunkSize: CHUNK_BYTES, decodeText: false };
+    const { content } = await client.download(uid, partNumber, options);
+    if (!content) return { kind: 'file', errorCode: 'media_unavailable' };
+    const size = await saveStream(content, path, limits.attachmentBytes.file);
+    if (size === null) return { kind: 'file', errorCode: 'too_large' };
+    // No second attempt: what can't be converted now is kept as a plain file.
+    return keepCustomerFile(ctx, workspaceId, { ...media, path, size }, Infinity);
+  });
+}
+
+/** The mail exactly as it came, as a file. */
+export function keepOriginal(ctx: Context, mail: StoredMail): Promise<KeptFile> {
+  return keepPart(ctx, mail, undefined, ORIGINAL);
+}
+
+async function readText({ client, uid }: StoredMail, parts: Part[]): Promise<Omit<Content, 'files'>> {
+  const texts: string[] = [];
+  let room = TEXT_BYTES;
+  for (const part of parts) {
+    const { content } = await client.download(uid, numberOf(part), { uid: true, maxBytes: room });
+    if (!content) throw new Error('A part of the mail is missing');
+    const bytes = await buffer(content);
+    texts.push(part.type === 'text/html' ? await plainText(bytes.toString()) : bytes.toString());
+    if ((room -= bytes.length) <= 0) break;
+  }
+  return { text: storable(texts.join('\n\n')).replaceAll('\r\n', '\n').trim(), whole: room > 0 };
+}
+
+export async function readContent(ctx: Context, mail: StoredMail): Promise<Content> {
+  const found = await mail.client.fetchOne(mail.uid, { bodyStructure: true }, { uid: true });
+  if (!found || !found.bodyStructure) throw new Error('The mail has no structure');
+  const [texts, attached] = [textParts(found.bodyStructure), fileParts(found.bodyStructure)];
+  const { text, whole } = await readText(mail, texts.slice(0, MOST_PARTS));
+  const files: KeptFile[] = [];
+  for (const part of attached.slice(0, MOST_PARTS)) {
+    const fileName = fileNameOf(part) ?? (part.type === ORIGINAL.mime ? 'forwarded.eml' : null);
+    files.push(await keepPart(ctx, mail, numberOf(part), { kind: kindOf(part), mime: part.type, fileName }));
+  }
+  return { text, files, whole: whole && Math.max(texts.length, attached.length) <= MOST_PARTS };
+}
