@@ -1,7 +1,7 @@
 // The way in for every npm script. It is plain JavaScript because it runs before anything is installed.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 const STAMP = 'node_modules/.installed-from';
@@ -28,10 +28,16 @@ if (major < 20 || (major === 20 && minor < 19))
   fail(`Node 20.19 or newer is needed; this is ${process.version}.`);
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
-Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
-install();
-
 const [name, ...args] = process.argv.slice(2);
+// npm also runs `prepare` after installing the checkout's own packages, when there is nothing to pack.
+const { npm_command: npmCommand, npm_config_local_prefix: npmProject = '.' } = process.env;
+const packing = npmCommand === 'pack' || realpathSync(npmProject) !== process.cwd();
+if (name === 'prepare' && !packing) process.exit(0);
+
+Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
+// For a git URL, npm has just installed them itself.
+if (name !== 'prepare' || npmCommand === 'pack') install();
+
 (await import('tsx/esm/api')).register();
 const { main } = await import(`./commands/${name}.ts`);
 await main(args).catch((error) => fail(error.message));

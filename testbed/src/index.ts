@@ -1,8 +1,9 @@
 export { AdminClient } from './admin-client';
 export { ApiClient, type FilePart } from './api-client';
 export { chromiumLaunch, findChromium } from './chromium';
-export { freePort, repoRoot } from './places';
-export { findPostgres, startPostgres, type Postgres } from './postgres';
+export { findProgram, freePort, repoRoot } from './places';
+export { createDatabase, findPostgres, startPostgres, type Postgres } from './postgres';
+export { findSeaweed, startSeaweed, type Seaweed } from './seaweed';
 export { ServerProcess, startServer, type ServerSettings } from './server-process';
 export { StaffClient, type Credentials } from './staff-client';
 export {

@@ -1,4 +1,4 @@
-import { execFile, execFileSync, spawn } from 'node:child_process';
+import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -14,6 +14,8 @@ const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 export interface Postgres {
   /** A superuser's, so more databases can be made through it. */
   url: string;
+  /** Crashes it, runs `meanwhile`, and starts it again with its port and data. */
+  whileDown: (meanwhile: () => Promise<void>) => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -65,24 +67,33 @@ export async function startPostgres({ durable = false } = {}): Promise<Postgres>
     'lc_messages=C',
     `fsync=${durable}`,
   ];
-  const child = spawn(join(bin, 'postgres'), ['-D', folder, ...settings.map((setting) => `--${setting}`)], {
-    ...as,
-    stdio: ['ignore', 'ignore', 'pipe'],
-  });
-  endWithThisProcess(child, 'SIGQUIT');
-  await new Promise<void>((resolve, reject) => {
-    let lastLine = '';
-    createInterface(child.stderr).on('line', (line) => {
-      lastLine = line;
-      if (line.includes('ready to accept connections')) resolve();
+  const program = join(bin, 'postgres');
+  async function launch(): Promise<ChildProcess> {
+    const child = spawn(program, ['-D', folder, ...settings.map((setting) => `--${setting}`)], {
+      ...as,
+      stdio: ['ignore', 'ignore', 'pipe'],
     });
-    child.once('close', () => reject(new Error(`PostgreSQL did not start: ${lastLine}`)));
-  });
+    endWithThisProcess(child, 'SIGQUIT');
+    await new Promise<void>((resolve, reject) => {
+      let lastLine = '';
+      createInterface(child.stderr).on('line', (line) => {
+        lastLine = line;
+        if (line.includes('ready to accept connections')) resolve();
+      });
+      child.once('close', () => reject(new Error(`PostgreSQL did not start: ${lastLine}`)));
+    });
+    return child;
+  }
+  let running = await launch();
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    async whileDown(meanwhile): Promise<void> {
+      await endProcess(running, 'SIGQUIT');
+      await meanwhile().finally(async () => (running = await launch()));
+    },
     async stop(): Promise<void> {
-      await endProcess(child, 'SIGQUIT');
+      await endProcess(running, 'SIGQUIT');
       rmSync(folder, { recursive: true, force: true });
     },
   };

@@ -1,9 +1,12 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess, type ChildProcessByStdio } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { endProcess, endWithThisProcess } from './child';
 import { repoRoot } from './places';
 import { createDatabase } from './postgres';
@@ -23,7 +26,10 @@ export class ServerProcess {
   private readonly scratch = mkdtempSync(join(tmpdir(), 'staff-messaging-'));
   private child: ChildProcess | undefined;
 
-  constructor(settings: ServerSettings = {}) {
+  constructor(
+    settings: ServerSettings = {},
+    private readonly program = join(repoRoot, 'server/dist/cli.js'),
+  ) {
     this.adminToken = settings.ADMIN_TOKEN ?? randomUUID();
     this.settings = { PORT: '0', DATA_DIR: this.scratch, ...settings, ADMIN_TOKEN: this.adminToken };
   }
@@ -40,16 +46,32 @@ export class ServerProcess {
     return this.child?.exitCode === null && this.child.signalCode === null;
   }
 
-  /** Resolves once it is ready, and rejects with its last words if it ends first. */
-  async start(): Promise<void> {
-    const child = spawn(process.execPath, [join(repoRoot, 'server/dist/cli.js'), 'serve'], {
+  private launch(words: string[]): ChildProcessByStdio<null, Readable, Readable> {
+    const child = spawn(process.execPath, [this.program, ...words], {
       // Nothing else is inherited: a developer's own DATABASE_URL or SMTP_URL must never reach a test.
       env: { PATH: process.env.PATH, ...this.settings } as unknown as NodeJS.ProcessEnv,
       cwd: this.scratch,
       stdio: ['ignore', 'pipe', 'pipe'],
     });
-    this.child = child;
     endWithThisProcess(child, 'SIGKILL');
+    return child;
+  }
+
+  /** Runs another of its commands, such as `backup`, on the same settings. */
+  async command(...words: string[]): Promise<{ code: number | null; output: string }> {
+    const child = this.launch(words);
+    const [said, complained] = await Promise.all([
+      text(child.stdout),
+      text(child.stderr),
+      once(child, 'close'),
+    ]);
+    return { code: child.exitCode, output: said + complained };
+  }
+
+  /** Resolves once it is ready, and rejects with its last words if it ends first. */
+  async start(): Promise<void> {
+    const child = this.launch(['serve']);
+    this.child = child;
     this.url = await new Promise((resolve, reject) => {
       const read = (line: string): void => {
         if (this.log.push(line) > KEPT_LOG_LINES) this.log.shift();
