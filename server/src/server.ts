@@ -23,6 +23,8 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
   const log = createLog(settings.LOG_LEVEL);
   const folder = openDataFolder(settings);
   onClose(folder.close);
+  let serving = false;
+  onClose(() => serving && log.info('stopped'));
   const signer = signerWith(settings.SIGNING_KEY ?? storedSecret(folder, 'signing-key'));
   const pool = await openDatabase({ settings, log, onClose }, databaseFolder(folder), connectionName(signer));
   if (settings.DATABASE_URL) await demandSameKey(pool, signer);
@@ -63,5 +65,7 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
   ownUrl = `${settings.TLS_CERT_FILE ? 'https' : 'http'}://${host}:${(app.server.address() as AddressInfo).port}`;
   await jobs.start();
   onClose(() => jobs.stop());
+  serving = true;
+  onClose(() => log.info('stopping'));
   log.info({ url: ownUrl }, 'ready');
 }
