@@ -1,6 +1,12 @@
 import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import { findChromium, findPostgres, startPostgres } from '@staff-messaging/testbed';
+import {
+  findChromium,
+  findPostgres,
+  findProgram,
+  findSeaweed,
+  startPostgres,
+} from '@staff-messaging/testbed';
 import { build } from './builds';
 import { shell, type Outcome, type ShellOptions } from './shell';
 
@@ -43,6 +49,13 @@ async function prebuild(options: ShellOptions): Promise<Outcome> {
   return shell('npx --no-workspaces expo prebuild --no-install', { ...options, cwd: copy, env: { CI: '1' } });
 }
 
+const operations =
+  (file: string): Step['run'] =>
+  (options) =>
+    shell(`npx --no-workspaces vitest run --mode operations ${file}.test.ts`, { ...options, cwd: 'server' });
+const unless = (found: unknown, name: string): string | undefined =>
+  found ? undefined : `${name} is not installed`;
+
 const { workspaces } = JSON.parse(readFileSync('package.json', 'utf8')) as { workspaces: string[] };
 const typedFolders = [...workspaces, 'standin/src/page', 'server/src/web-chat/page', 'scripts'].filter(
   (folder) => existsSync(`${folder}/tsconfig.json`),
@@ -54,6 +67,12 @@ export const steps: Step[] = [
   { name: 'build:web', run: () => build('web') },
   { name: 'build:console', run: () => build('console') },
   { name: 'e2e', needs: ['build:server', 'build:web', 'build:console'], run: browserTests },
+  {
+    name: 'install',
+    needs: ['build:server', 'build:web', 'build:console'],
+    obstacle: () => unless(findProgram(['git']), 'Git'),
+    run: operations('install'),
+  },
   {
     name: 'server:pglite',
     needs: ['build:server'],
@@ -69,6 +88,25 @@ export const steps: Step[] = [
     run: serverTestsOnPostgres,
   },
   { name: 'app', needs: ['build:server'], run: command('npm test -w app') },
+  { name: 'operations:embedded', needs: ['build:server'], run: operations('embedded') },
+  {
+    name: 'operations:s3',
+    needs: ['build:server'],
+    obstacle: () => unless(findPostgres(), 'PostgreSQL') ?? unless(findSeaweed(), 'SeaweedFS (weed)'),
+    run: operations('s3'),
+  },
+  {
+    name: 'operations:postgres',
+    needs: ['build:server'],
+    obstacle: () => unless(findPostgres(), 'PostgreSQL'),
+    run: operations('postgres'),
+  },
+  {
+    name: 'operations:disk',
+    needs: ['build:server'],
+    obstacle: () => unless(findProgram(['prlimit']), "Linux's prlimit"),
+    run: operations('failing-disk'),
+  },
   { name: 'bundles', run: command('npm run bundle:native -w app') },
   { name: 'unit', needs: ['build:server'], quick: true, run: command('npx vitest run') },
   ...typedFolders.map((folder) => ({

@@ -59,7 +59,9 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
   });
   onClose(async () => {
     ctx.live.engine.close();
-    await app.close();
+    // A connection whose request ends after this would otherwise be kept alive to the deadline.
+    const closing = setInterval(() => app.server.closeIdleConnections(), 100);
+    await app.close().finally(() => clearInterval(closing));
   });
   const host = settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST;
   ownUrl = `${settings.TLS_CERT_FILE ? 'https' : 'http'}://${host}:${(app.server.address() as AddressInfo).port}`;

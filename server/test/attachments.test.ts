@@ -9,6 +9,7 @@ import { startTestbed } from '@staff-messaging/testbed';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { createConverter } from '../src/attachments/ffmpeg/converter';
+import { wavTone } from './support/wav';
 
 let bed, workspace, maya, omar, pat;
 const patiently = { timeout: 30_000, interval: 100 };
@@ -26,15 +27,7 @@ const part = (bytes, fileName = 'file', mime = 'application/octet-stream') => ({
   mime,
 });
 
-/** Mono 8-bit WAV at 8 kHz. */
-function tone(seconds) {
-  const samples = Uint8Array.from({ length: seconds * 8000 }, (_, at) => 128 + 90 * Math.sin(at / 3));
-  const header = Buffer.from('RIFF....WAVEfmt ....................data....');
-  header.writeUInt32LE(36 + samples.length, 4);
-  [16, 0x1_0001, 8000, 8000, 0x8_0001].forEach((value, index) => header.writeUInt32LE(value, 16 + 4 * index));
-  header.writeUInt32LE(samples.length, 40);
-  return part(Buffer.concat([header, samples]));
-}
+const tone = (seconds) => part(wavTone(seconds));
 
 const photo = () =>
   sharp({ create: { width: 1600, height: 800, channels: 3, background: 'red' } })

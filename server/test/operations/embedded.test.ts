@@ -95,7 +95,7 @@ test('uploads have a quota, metrics need the admin token, and a shutdown lets a 
   const replies = await Promise.all(slow.map((sending) => once(sending.end(form.slice(-5)), 'response')));
   expect(replies.map(([reply]) => reply.resume().statusCode)).toEqual(Array(10).fill(201));
   await stopped;
-  expect(server.log.at(-1)).toContain('stopped');
+  await expect.poll(() => server.log.at(-1), patiently).toContain('stopped');
 });
 
 test('the upkeep vacuums, analyses and checkpoints once enough has been written', async () => {

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { repoRoot } from '@staff-messaging/testbed';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { wavTone } from '../support/wav';
 import { download, patiently, scratchFolder, startCompany } from './company';
 
 const SLOW = { timeout: 20 * 60_000 };
@@ -45,7 +46,7 @@ async function installAndUse(source) {
   await api.reply(conversationId, 'On its way');
   await api.replyWithMedia(conversationId, 'image', { bytes: photo, mime: 'image/png', fileName: 'a.png' });
   const note = await api.replyWithMedia(conversationId, 'voice', {
-    bytes: silence(2),
+    bytes: wavTone(2),
     mime: 'audio/wav',
     fileName: 'a.wav',
   });
