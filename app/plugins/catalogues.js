@@ -45,12 +45,14 @@ const PROMPTS = {
 
 /** For Expo's `locales`, which puts each text between quotes as it is. Android words its prompts itself. */
 function permissionPrompts() {
-  const promptsOf = ({ permissions = {} }) =>
+  const promptsOf = ({ permissions }) =>
     Object.entries(PROMPTS)
       .filter(([, name]) => permissions[name])
       .map(([key, name]) => [key, JSON.stringify(permissions[name]).slice(1, -1)]);
+  // Expo stops at the first locale that has none.
+  const worded = readCatalogues().filter(([, tree]) => tree.permissions);
   return Object.fromEntries(
-    readCatalogues().map(([locale, tree]) => [locale, { ios: Object.fromEntries(promptsOf(tree)) }]),
+    worded.map(([locale, tree]) => [locale, { ios: Object.fromEntries(promptsOf(tree)) }]),
   );
 }
 

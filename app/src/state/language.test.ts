@@ -16,6 +16,8 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.f
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 const mockSilence = jest.fn();
 jest.mock('./voice/voice', () => ({ voiceOf: () => ({ silence: mockSilence }) }));
+let mockHeld = null;
+jest.mock('./calls/calls', () => ({ callsOf: () => ({ store: { getState: () => ({ held: mockHeld }) } }) }));
 
 const lab = withRealServer();
 const restarts = jest.mocked(reloadAppAsync);
@@ -50,6 +52,9 @@ test('acceptance 11: Arabic restarts the phone once, loses nothing, and is still
   const phone = await lab.phoneOf(members.omar);
   const language = await start(phone);
   const { drafts, outbox } = phone.session;
+  mockHeld = { phase: 'active' };
+  expect(await language.choose('ar')).toBe(false);
+  mockHeld = null;
   phone.setNetwork(false);
   await outbox.send(to, { kind: 'text', body: 'Queued' });
   // These two are only in memory: a draft that the disk refused, and a recording under way.

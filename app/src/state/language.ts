@@ -9,6 +9,7 @@ import { atEnd, bestEffort } from '../lib/lifetime';
 import { readStored } from '../lib/stored-json';
 import { deviceLocale } from '../native/device-locale';
 import { declareLanguage, needsRestart } from '../native/screen-language';
+import { callsOf } from './calls/calls';
 import { OUTBOX_TOPIC } from './outbox-queue';
 import type { UserSession } from './sessions';
 import { voiceOf } from './voice/voice';
@@ -28,7 +29,8 @@ export interface Language {
   store: StoreApi<LanguageRecord>;
   /** Shows the stored language, or the device's. */
   restore(): Promise<void>;
-  choose(choice: Locale | null): Promise<void>;
+  /** False if nothing changed, because the restart would have ended a call. */
+  choose(choice: Locale | null): Promise<boolean>;
   /** Keeps the account's language in step, until the function returned is called. */
   follow(session: UserSession): () => void;
 }
@@ -67,13 +69,17 @@ export function createLanguage(storage: KeyValueStore): Language {
   }
 
   /** Whatever can fail comes first, so that a failure changes nothing. */
-  function change(choice: Locale | null): Promise<void> {
+  function change(choice: Locale | null): Promise<boolean> {
     return inTurn(async () => {
       const locale = choice ?? deviceLocale();
       await load(locale);
-      if (signedIn && needsRestart(locale)) await putAway(signedIn);
+      if (signedIn && needsRestart(locale)) {
+        if (callsOf(signedIn).store.getState().held) return false;
+        await putAway(signedIn);
+      }
       await keep({ choice, restartedFor: null });
       await show(locale);
+      return true;
     });
   }
 
@@ -84,7 +90,8 @@ export function createLanguage(storage: KeyValueStore): Language {
       // Someone new to this device brings their language, unless one was just picked. Accounts start in English.
       const own = closestLocale(user.getState().locale);
       const justPicked = choice !== null && choice !== saved?.locale;
-      if (saved?.userId !== userId && !justPicked && own !== 'en' && own !== wanted()) await change(own);
+      const brought = saved?.userId !== userId && !justPicked && own !== 'en' && own !== wanted();
+      if (brought && !(await change(own))) return;
       const locale = wanted();
       if (saved?.userId === userId && saved.locale === locale) return;
       if (user.getState().locale !== locale) await session.changeProfile({ locale });
@@ -103,8 +110,9 @@ export function createLanguage(storage: KeyValueStore): Language {
         await show(wanted());
       }),
     async choose(choice) {
-      await change(choice);
+      const changed = await change(choice);
       if (signedIn) bestEffort(saveOn(signedIn));
+      return changed;
     },
     follow(session) {
       signedIn = session;

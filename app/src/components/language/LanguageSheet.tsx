@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguageChoice } from '../../hooks/useLanguage';
 import { space } from '../../theme';
-import { OptionRow, Pill, SearchField, Sheet, Txt } from '../../ui';
+import { OptionRow, Pill, SearchField, Sheet, toast, Txt } from '../../ui';
 import { toastSaveFailure } from '../toast-failure';
 
 interface LanguageSheetProps {
@@ -33,7 +33,10 @@ function Languages({ onClose }: Pick<LanguageSheetProps, 'onClose'>): ReactEleme
       }
       onPress={() => {
         onClose();
-        choose(value).catch(toastSaveFailure);
+        choose(value).then(
+          (changed) => changed || toast({ title: t('calls.notice.inCall') }),
+          toastSaveFailure,
+        );
       }}
     />
   );
