@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Switch, View } from 'react-native';
-import { isRightToLeft } from '../i18n/direction';
+import { Switch, View } from 'react-native';
 import { radius, space, themedStyles, usePalette } from '../theme';
 import { CheckMark } from './Badge';
 import { Icon, IconDisc, type Glyph } from './Icon';
@@ -66,8 +65,6 @@ interface SwitchRowProps extends Omit<RowContent, 'trailing' | 'danger'> {
 export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  // A browser's switch slides off its track when it runs right to left, so its picture is flipped instead.
-  const flipped = Platform.OS === 'web' && isRightToLeft();
   return (
     <Tap
       role="switch"
@@ -77,7 +74,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
       style={[styles.row, disabled && styles.disabled]}
     >
       <RowBody {...content} />
-      <View aria-hidden style={[styles.picture, flipped && styles.flipped]} {...{ inert: true, dir: 'ltr' }}>
+      <View aria-hidden style={styles.picture} {...{ inert: true }}>
         <Switch
           value={value}
           thumbColor={palette.onFill}
@@ -130,7 +127,6 @@ const useStyles = themedStyles((palette) => ({
   },
   words: { flex: 1, gap: 1 },
   picture: { pointerEvents: 'none' },
-  flipped: { transform: [{ scaleX: -1 }] },
   option: {
     minHeight: 52,
     paddingHorizontal: space.md,
