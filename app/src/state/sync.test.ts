@@ -141,6 +141,26 @@ describe('access', () => {
     await eventually(() => expect(counts()).toEqual([2, 1]));
   });
 
+  test('a push registration that failed is made at the next launch', async () => {
+    const { members, bridge } = await lab.office();
+    const phone = await lab.phoneOf(members.maya);
+    await phone.session.push.unregister();
+    const route = 'PUT /api/devices/current/push';
+    phone.link.failNext(route, ...Array(20).fill(500));
+    await expect(phone.session.push.register(phone.workspace.workspaceId)).rejects.toThrow('internal');
+    await holds(phone, 'workspaceChoice');
+    phone.hardware.kill();
+    phone.link.failNext(route);
+    await phone.restart();
+
+    const notices = [];
+    phone.session.push.onReceive((notice) => notices.push(notice));
+    await eventually(async () => {
+      await bridge.write(CUSTOMER, 'Anyone?');
+      expect(notices).not.toEqual([]);
+    });
+  });
+
   test('signing out offline leaves nothing for the next person, and ends the sign-in once online', async () => {
     const office = await lab.office();
     const { maya, priya } = office.members;

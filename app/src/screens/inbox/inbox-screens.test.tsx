@@ -205,6 +205,7 @@ test('the camera asks first, iOS is asked for JPEG and H.264, and a HEIC that co
   launchCameraAsync.mockResolvedValue({ assets: [photo] });
   await attach('Take a photo');
   await userEvent.type(await screen.findByLabelText('Caption', {}, patiently), 'The shelf');
+  await waitFor(() => expect(hardware.dump()).toMatch(/draft.*The shelf/), patiently);
   for (const picker of [launchCameraAsync, launchImageLibraryAsync]) {
     const widelyReadable = {
       preferredAssetRepresentationMode: 'compatible',
