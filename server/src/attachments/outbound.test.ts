@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { packageFile } from '../package-files';
-import { loadSigner } from '../signer';
+import { signerWith } from '../signer';
 import { workspaces } from '../workspaces/tables';
 import { linkedFile, mediaLink, outboundFile } from './outbound';
 import { attachments } from './tables';
@@ -26,7 +26,7 @@ test(
       .insert(attachments)
       .values({ ...file, workspaceId, kind: 'file', sizeBytes: 1 })
       .returning();
-    const ctx = { db, signer: await loadSigner(db), publicUrl: () => 'http://127.0.0.1' };
+    const ctx = { db, signer: signerWith('a key for this test'), publicUrl: () => 'http://127.0.0.1' };
     const newToken = async () =>
       new URL(mediaLink(ctx, await outboundFile(ctx, id, 'aac'), 3600).url).searchParams.get('token');
 
