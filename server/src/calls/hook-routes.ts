@@ -24,7 +24,7 @@ export function numberHookRoutes(api: Api, ctx: Context): void {
         const [number] = await rows<VirtualNumber & { secret: string; retired: boolean }>(
           ctx.db,
           sql`select n.id, n.workspace_id as "workspaceId", n.e164, n.assigned_user_id as "assignedUserId",
-                n.secret, false as retired, w.country
+                n.secret, n.retired, w.country
               from phone_numbers n join workspaces w on w.id = n.workspace_id
               where n.id = ${request.params.id} and n.secret is not null`,
         );

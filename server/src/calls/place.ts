@@ -21,7 +21,7 @@ async function logOutgoing(tx: Tx, scope: Scope, signInId: string, wanted: NewCa
     .from(phoneNumbers)
     .where(and(eq(phoneNumbers.id, numberId), eq(phoneNumbers.workspaceId, workspaceId)))
     .for('key share');
-  if (!number) throw badReference('numberId');
+  if (!number || number.retired) throw badReference('numberId');
   if (!mayCallFrom(number, scope))
     throw new ApiError('forbidden', 'This number is not assigned to you. Ask your administrator.');
 
