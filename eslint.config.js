@@ -96,6 +96,11 @@ export default defineConfig(
     },
   },
   {
+    files: ['console/src/**/*.tsx'],
+    plugins: { i18next },
+    rules: { 'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }] },
+  },
+  {
     files: tests,
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',

@@ -34,6 +34,7 @@
 .shell > header nav {
   display: flex;
   flex-wrap: wrap;
+  justify-content: space-between;
   order: 1;
   inline-size: 100%;
 }
@@ -42,7 +43,7 @@ nav a {
   align-items: center;
   gap: 12px;
   min-block-size: var(--target);
-  padding-inline: 8px;
+  padding-inline: 6px;
   border-radius: 12px;
   color: var(--ink-soft);
   font-size: 0.8125rem;
@@ -77,7 +78,9 @@ nav a[aria-current] {
   background: var(--well);
 }
 .tabs a {
-  padding-inline: 16px;
+  flex: auto;
+  justify-content: center;
+  padding-inline: 12px;
   border-radius: 999px;
 }
 .tabs a[aria-current] {
@@ -121,6 +124,7 @@ nav a[aria-current] {
   .shell > header nav {
     flex: 1;
     flex-flow: column;
+    justify-content: start;
     order: 0;
     gap: 4px;
   }

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { queryClient } from '../api/lists';
 import { Refusal } from '../api/request';
 import { closeDialog, Modal, openDialog, useLeaveWarning } from './dialogs';
-import { showNotice } from './Notice';
+import { flashConfirmation } from './Notice';
 
 interface SavingProps<Typed extends FieldValues, Parsed> {
   /** The server's own, so that most faults are shown without asking it. */
@@ -79,7 +79,7 @@ export function FormDialog<Typed extends FieldValues, Parsed>(
     async save(values: Parsed) {
       const next = await props.save(values);
       openDialog(next ?? null);
-      if (!next) showNotice(t('common.saved'));
+      if (!next) flashConfirmation(t('common.saved'));
     },
   });
   const { isDirty, isSubmitting } = form.formState;

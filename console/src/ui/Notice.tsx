@@ -6,7 +6,7 @@ const SHOWN_MS = 2600;
 const useNotice = create<{ text: string }>(() => ({ text: '' }));
 let hiding: ReturnType<typeof setTimeout> | undefined;
 
-export function showNotice(text: string): void {
+export function flashConfirmation(text: string): void {
   useNotice.setState({ text });
   clearTimeout(hiding);
   hiding = setTimeout(() => useNotice.setState({ text: '' }), SHOWN_MS);

@@ -5,6 +5,7 @@ import type { Tx } from '../context';
 import { conversations } from '../conversations/tables';
 import { ApiError, notFound } from '../errors';
 import { announceList } from '../live/announce';
+import { demandSoleChannel } from '../mailbox/set-up';
 import { reportSetUp } from './report';
 import { channels, templates } from './tables';
 
@@ -27,6 +28,7 @@ export async function replaceChannelSecret(tx: Tx, origin: Origin, id: string): 
 export async function setChannelRetired(tx: Tx, origin: Origin, id: string, retired: boolean): Promise<void> {
   const channel = await lockChannel(tx, id);
   if (channel.retired === retired) return;
+  if (!retired && channel.via === 'mailbox') await demandSoleChannel(tx, id, channel.externalId);
   await tx.update(channels).set({ retired }).where(eq(channels.id, id));
   const action = retired ? 'channel_retired' : 'channel_restored';
   await reportSetUp(tx, origin, action, channel, { name: channel.displayName });

@@ -55,7 +55,7 @@ async function tryLogin(login: MailLogin): Promise<Position> {
 }
 
 /** Two channels on one address would each answer the same mail. */
-async function demandSoleChannel(tx: Tx, id: string, address: string): Promise<void> {
+export async function demandSoleChannel(tx: Tx, id: string, address: string): Promise<void> {
   await rows(tx, sql`select pg_advisory_xact_lock(hashtextextended(${`mailbox ${address}`}, 0))`);
   const rivals = and(
     eq(channels.via, 'mailbox'),
