@@ -58,11 +58,8 @@ export const contacts = pgTable(
     index('contacts_by_deletion')
       .on(table.workspaceId, table.deletedAt, table.id)
       .where(sql`deleted_at is not null and not erased`),
-    // Every search reads the list of entries that wait to be indexed, so it is kept short.
-    index('contacts_by_text')
-      .using('gin', sql`search_text gin_trgm_ops`)
-      .with({ gin_pending_list_limit: 128 }),
-    index('contacts_by_tag').using('gin', table.tagKeys).with({ gin_pending_list_limit: 128 }),
+    index('contacts_by_text').using('gin', sql`search_text gin_trgm_ops`),
+    index('contacts_by_tag').using('gin', table.tagKeys),
   ],
 );
 

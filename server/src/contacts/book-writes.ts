@@ -3,6 +3,14 @@ import { rows, violates, type Db } from '../db/query';
 import type { StoredValues } from './stored-values';
 
 /**
+ * Every search reads the entries that wait to be indexed, so their list is kept short. A large write is a third
+ * quicker with a long one, which the next small write or vacuum clears.
+ */
+function indexBacklog(count: number): SQL {
+  return sql`set_config('gin_pending_list_limit', ${count > 100 ? '2MB' : '128kB'}, true)`;
+}
+
+/**
  * Every write to a workspace's contacts takes its next numbers from one counter, whose row stays locked until
  * the commit. So the order of `change_seq` is the order of commits, and a phone that asks for "everything
  * after n" misses nothing.
@@ -11,7 +19,7 @@ function advanced(workspaceId: string, count: number): SQL {
   return sql`
     insert into contact_books (workspace_id, counter) values (${workspaceId}, ${count})
     on conflict (workspace_id) do update set counter = contact_books.counter + excluded.counter
-    returning counter - ${count} as base`;
+    returning counter - ${count} as base, ${indexBacklog(count)}`;
 }
 
 /** Waits for other writers, so that what a transaction reads next stays true until it commits. */
