@@ -52,7 +52,7 @@ async function installAndUse(source) {
   });
   expect(await download(api, note.attachment.id)).toHaveLength(note.attachment.sizeBytes);
   await expect
-    .poll(() => bridge.arrivals.all.map(({ type }) => type), patiently)
+    .poll(() => bridge.arrivals.all.map(({ kind }) => kind), patiently)
     .toEqual(['text', 'image', 'voice']);
 }
 
