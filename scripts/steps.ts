@@ -2,6 +2,7 @@ import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import {
   findChromium,
+  findDovecot,
   findPostgres,
   findProgram,
   findSeaweed,
@@ -106,6 +107,12 @@ export const steps: Step[] = [
     needs: ['build:server'],
     obstacle: () => unless(findProgram(['prlimit']), "Linux's prlimit"),
     run: operations('failing-disk'),
+  },
+  {
+    name: 'operations:mailbox',
+    needs: ['build:server'],
+    obstacle: () => unless(findDovecot(), 'Dovecot 2.3 (dovecot-imapd)'),
+    run: operations('mailbox'),
   },
   { name: 'bundles', run: command('npm run bundle:native -w app') },
   { name: 'unit', needs: ['build:server'], quick: true, run: command('npx vitest run') },

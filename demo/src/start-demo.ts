@@ -12,6 +12,7 @@ import { populate } from './populate';
 interface DemoKeys {
   password: string;
   adminToken: string;
+  webChatId?: string;
   channels: (ChannelRow & { company: string; secret: string })[];
   numbers: { id: string; e164: string; label: string; secret: string }[];
 }
@@ -26,6 +27,7 @@ export interface DemoOptions {
 export interface Demo {
   bed: Testbed;
   password: string;
+  webChatUrl: string;
   stop: () => Promise<void>;
 }
 
@@ -60,7 +62,9 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
 
   async function fill(bed: Testbed): Promise<void> {
     say('Making the demo’s invented companies and customers…');
-    await populate(bed, keys.password, ({ name: company, channels, virtualNumbers }) => {
+    let firstWorkspaceId: string | undefined;
+    await populate(bed, keys.password, ({ id: workspaceId, name: company, channels, virtualNumbers }) => {
+      firstWorkspaceId ??= workspaceId;
       for (const { bridge, ...channel } of channels.values()) {
         keys.channels.push({ ...channel, company });
         site.show({ ...channel, company }, bridge);
@@ -71,6 +75,8 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
         site.showNumber(number, carrier);
       }
     });
+    const webChat = { workspaceId: firstWorkspaceId, displayName: 'Ask Harbour' };
+    keys.webChatId = (await bed.admin.post<ChannelRow>('/admin/web-chats', webChat)).id;
     writeFileSync(`${keysFile}.new`, JSON.stringify(keys, null, 2), { mode: 0o600, flush: true });
     renameSync(`${keysFile}.new`, keysFile);
   }
@@ -95,7 +101,7 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
     await server.start();
     const bed = new Testbed(server, standin);
     await (isNew ? fill(bed) : rejoin(bed));
-    return { bed, password: keys.password, stop };
+    return { bed, password: keys.password, webChatUrl: `${server.url}/chat/${keys.webChatId}`, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -9,13 +9,14 @@ function rolesOf(who: string): string {
     .join(', ');
 }
 
-export function welcome({ bed: { server, standin }, password }: Demo, folder: string): string {
+export function welcome({ bed: { server, standin }, password, webChatUrl }: Demo, folder: string): string {
   const accounts = Object.entries(staff).map(([who, { email }]) => `  ${email.padEnd(19)}${rolesOf(who)}`);
   return `
 Staff Messaging is running.
 
   App        ${server.url}/
   Stand-in   ${standin.url}/   (play a customer; sign-in codes arrive in its mailbox)
+  Web chat   ${webChatUrl}   (write as a visitor to ${harbour.name})
   Console    ${server.url}/console/   (sign in with the admin token: ${server.adminToken})
   API        ${server.url}/api/docs
 

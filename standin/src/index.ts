@@ -17,7 +17,7 @@ export type {
   CustomerMedia,
   CustomerMessage,
 } from './chat-bridge';
-export type { Mail } from './mailbox';
+export { openMailbox, type Mail, type Mailbox } from './mailbox';
 
 const HOST = '127.0.0.1';
 

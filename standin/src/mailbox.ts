@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime, { type Email } from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { Journal } from './journal';
 
 export interface Mail {
@@ -23,12 +23,13 @@ export interface Mailbox {
 }
 
 /** A real SMTP server on loopback that keeps whatever it is sent and forwards nothing. */
-export async function openMailbox(host: string): Promise<Mailbox> {
+export async function openMailbox(host: string, rules: SMTPServerOptions = {}): Promise<Mailbox> {
   const mail = new Journal<Mail>('mail');
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    ...rules,
     onData(stream, { envelope }, done): void {
       buffer(stream)
         .then(async (source) => {

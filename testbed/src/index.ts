@@ -1,6 +1,7 @@
 export { AdminClient } from './admin-client';
 export { ApiClient, type FilePart } from './api-client';
 export { chromiumLaunch, findChromium } from './chromium';
+export { Dovecot, findDovecot } from './dovecot';
 export { findProgram, freePort, repoRoot } from './places';
 export { createDatabase, findPostgres, startPostgres, type Postgres } from './postgres';
 export { findSeaweed, startSeaweed, type Seaweed } from './seaweed';

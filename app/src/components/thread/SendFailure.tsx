@@ -23,6 +23,8 @@ const OWN_CODES = [
   'bridge_unreachable',
   'channel_refused',
   'media_unprepared',
+  'mail_bounced',
+  'mail_too_large',
 ] as const;
 
 /** The outbox, delivery and the API have codes that we can word; a bridge's own are shown as they came. */
