@@ -97,8 +97,7 @@ export default defineConfig(
   },
   {
     files: ['console/src/**/*.tsx'],
-    plugins: { i18next },
-    rules: { 'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }] },
+    rules: { 'no-restricted-syntax': ['error', ...literalText] },
   },
   {
     files: tests,
