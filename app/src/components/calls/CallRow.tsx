@@ -55,7 +55,7 @@ export function CallRow({ item: { call, party, outcome }, when, onCall }: CallRo
     </>
   );
   return (
-    <View style={styles.row}>
+    <View testID="call" style={styles.row}>
       {party.kind === 'contact' ? (
         <Tap onPress={() => navigation.navigate('Contact', { contactId: party.id })} style={styles.summary}>
           {summary}
