@@ -9,6 +9,7 @@ import type { ShownNotice } from '../lib/notice-tray';
 import { noticeTray } from '../native/notice-tray';
 import { attached } from './attached';
 import { callsOf } from './calls/calls';
+import { onUntoldMissedCall } from './calls/missed';
 import type { UserSession, WorkspaceSession } from './sessions';
 
 const ASKED = 'askedToNotify';
@@ -104,6 +105,7 @@ export const noticesOf = attached((session: UserSession): Notices => {
     () => dismiss((shown) => shown.userId === userId),
   );
   tidy();
+  onUntoldMissedCall(session, show);
   bestEffort(askOnce(session));
 
   return {

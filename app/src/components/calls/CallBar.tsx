@@ -15,16 +15,20 @@ import { partyWords } from './wording';
 interface CallBarProps {
   call: HeldCall;
   onOpen: () => void;
+  onHeight: (height: number) => void;
 }
 
 /** A minimised call, above every screen. */
-export function CallBar({ call, onOpen }: CallBarProps): ReactElement {
+export function CallBar({ call, onOpen, onHeight }: CallBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hangUp, setMuted } = useCalls();
   const { title, avatarName } = partyWords(useParty(call));
   return (
-    <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+    <View
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}
+    >
       <Tap onPress={onOpen} style={styles.call}>
         <Avatar name={avatarName} size={36} />
         <View style={styles.words}>

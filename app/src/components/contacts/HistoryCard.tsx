@@ -38,8 +38,8 @@ function CallLine({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation();
   const { direction, state, durationSec, startedAt, fromE164, toE164 } = call;
   const unanswered: Partial<Record<Call['state'], string>> = {
-    missed: t('contacts.detail.callMissed'),
-    declined: t('contacts.detail.callDeclined'),
+    missed: direction === 'in' ? t('contacts.detail.callMissed') : t('calls.outcome.noAnswer'),
+    declined: call.problem === 'busy' ? t('calls.outcome.busy') : t('contacts.detail.callDeclined'),
     failed: t('contacts.detail.callFailed'),
   };
   const number = keepLeftToRight(displayPhone((direction === 'in' ? fromE164 : toE164) ?? ''));

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CallBarHeight } from '../../components/calls/bar-height';
 import { CallBar } from '../../components/calls/CallBar';
 import { CallNotices } from '../../components/calls/CallNotices';
 import { CallStage } from '../../components/calls/CallStage';
@@ -14,6 +15,7 @@ export function CallHost({ children }: { children: ReactNode }): ReactElement {
   const held = useCallsState((state) => state.held);
   const ringing = useCallsState((state) => state.ringing.find(({ id }) => id !== state.held?.id));
   const [minimisedId, setMinimisedId] = useState<string>();
+  const [barHeight, setBarHeight] = useState(0);
   const minimise = (): void => setMinimisedId(held?.id);
   const inBar = held !== null && held.id === minimisedId;
   const onStage = ringing !== undefined || (held !== null && !inBar);
@@ -22,8 +24,10 @@ export function CallHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      {inBar && <CallBar call={held} onOpen={() => setMinimisedId(undefined)} />}
-      <SafeAreaInsetsContext value={belowBar}>{children}</SafeAreaInsetsContext>
+      {inBar && <CallBar call={held} onHeight={setBarHeight} onOpen={() => setMinimisedId(undefined)} />}
+      <SafeAreaInsetsContext value={belowBar}>
+        <CallBarHeight value={inBar ? barHeight : 0}>{children}</CallBarHeight>
+      </SafeAreaInsetsContext>
       {onStage ? (
         <CallStage label={held ? t('calls.company') : t('notifications.incoming')} onBack={minimise}>
           {held ? (
