@@ -4,6 +4,7 @@ import { openCarrierPage } from '../support/carrier-page';
 import { button, inboxRow } from '../support/inbox';
 import { photograph } from '../support/screenshots';
 import { signIn } from '../support/sign-in';
+import { storedText } from '../support/stored';
 import { expect, test } from '../support/test';
 
 const DANA = '+15550100';
@@ -120,6 +121,32 @@ test('a call rings over a sheet of another workspace, and calling says why it is
   await expect(dialler.getByRole('textbox')).toHaveValue(DANA);
   await context.setOffline(true);
   await expect(dialler.getByText('Calls need a connection.')).toBeVisible();
+});
+
+test('the log pages, and is there when the app starts without the server', async ({
+  page,
+  testbed,
+  workspace,
+}) => {
+  const { maya } = workspace.members;
+  const { id: numberId } = await testbed.addPersonalNumber(workspace.id, maya.id);
+  for (let last = 100; last <= 155; last++) {
+    await maya.api.post('/calls', { workspaceId: workspace.id, numberId, toE164: `+442079460${last}` });
+  }
+  await signIn(page, maya);
+  await tab(page, 'Calls').click();
+  await expect(page.getByText('7946 0155')).toBeVisible();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('7946 0100')).toBeVisible({ timeout: 500 });
+  }).toPass();
+
+  await expect.poll(() => storedText(page)).toContain('+442079460155');
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await tab(page, 'Calls').click();
+  await expect(page.getByText('7946 0155')).toBeVisible();
 });
 
 test.describe('with a tone at the microphone', () => {
