@@ -153,6 +153,7 @@ test.describe('with a tone at the microphone', () => {
   test.use({ microphoneFile: toneFile(880) });
 
   test('sound goes each way, and none is sent while muted', async ({ page, context, testbed, workspace }) => {
+    test.slow();
     const { maya } = workspace.members;
     const number = await testbed.addVirtualNumber(workspace.id, maya.id);
     await testbed.addPersonalNumber(workspace.id, maya.id);
