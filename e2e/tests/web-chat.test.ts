@@ -74,7 +74,7 @@ test('a visitor and an agent talk through the snippet, over a connection that lo
     fileName: 'Sizes.txt',
   });
   await expect
-    .poll(() => chat.getByLabel('Voice note').evaluate((audio: { duration: number }) => audio.duration))
+    .poll(() => chat.getByLabel('Voice note').evaluate((audio) => (audio as HTMLAudioElement).duration))
     .toBeGreaterThan(1);
   const href = await chat.getByRole('link', { name: 'Sizes.txt' }).getAttribute('href');
   expect(await (await fetch(href!)).text()).toBe('Oak');

@@ -19,7 +19,9 @@ let maya: StaffClient;
 
 beforeAll(async () => {
   const postgres = process.env.TEST_DATABASE_URL;
-  const shared = postgres ? { DATABASE_URL: await createDatabase(postgres) } : undefined;
+  const shared = postgres
+    ? { DATABASE_URL: await createDatabase(postgres), SIGNING_KEY: randomUUID() + randomUUID() }
+    : undefined;
   bed = await startTestbed(shared);
   other = shared && (await startServer(shared));
   maya = (await bed.createWorkspace({ members: { maya: 'agent' } })).members.maya.api;
