@@ -88,8 +88,8 @@ export function openWorkspace(
   const media = createMediaCache({ storage, files }, http, tokens, device.serverUrl);
 
   const on: Subscribe = (event, handler) => {
-    const ifOurs = (payload: { workspaceId: string }): void => {
-      if (payload.workspaceId === workspaceId) handler(payload as never);
+    const ifOurs = (payload: object): void => {
+      if ('workspaceId' in payload && payload.workspaceId === workspaceId) handler(payload as never);
     };
     return atEnd(signal, live.on(event, ifOurs));
   };
