@@ -26,7 +26,12 @@ test(
       .insert(attachments)
       .values({ ...file, workspaceId, kind: 'file', sizeBytes: 1 })
       .returning();
-    const ctx = { db, signer: signerWith('a key for this test'), publicUrl: () => 'http://127.0.0.1' };
+    const $client = { query: ({ text, values }) => postgres.query(text, values) };
+    const ctx = {
+      db: { $client },
+      signer: signerWith('a key for this test'),
+      publicUrl: () => 'http://127.0.0.1',
+    };
     const newToken = async () =>
       new URL(mediaLink(ctx, await outboundFile(ctx, id, 'aac'), 3600).url).searchParams.get('token');
 
