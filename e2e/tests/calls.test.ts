@@ -81,7 +81,7 @@ test('acceptance 8: an incoming call shows the contact, and declining logs it as
   expect(dial.to).toBe(DANA);
   await carrier.hangUp(dial.id, 'busy');
   await expect(held(page)).toBeHidden();
-  await expect(page.getByText('Busy').first()).toBeVisible();
+  await expect(page.getByText('Busy').filter({ visible: true }).first()).toBeVisible();
   await photograph(page, 'contact-calls');
 });
 
