@@ -12,6 +12,7 @@ import { fileNameOf, fileParts, kindOf, textParts } from './parts';
 
 const TEXT_BYTES = 512 * 1024;
 const MOST_PARTS = 20;
+/** Larger pieces bring a big file sooner, but raise the peak of memory. */
 const CHUNK_BYTES = 256 * 1024;
 const ORIGINAL = { kind: 'file', mime: 'message/rfc822', fileName: 'original.eml' } as const;
 
