@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -31,7 +31,12 @@ export async function startSeaweed(): Promise<Seaweed> {
   const identities = [{ name: 'server', credentials: [key], actions: ['Read', 'Write', 'List'] }];
   writeFileSync(join(folder, 's3.json'), JSON.stringify({ identities }));
   const free = new Set<number>();
-  while (free.size < PORTS.length) free.add(await freePort());
+  // It binds some only after seconds, so they come from below the range that the system gives to others.
+  while (free.size < PORTS.length)
+    await freePort(randomInt(20_000, 30_000)).then(
+      (port) => free.add(port),
+      () => undefined,
+    );
   const ports = Object.fromEntries(PORTS.map((name, index) => [name, [...free][index]]));
   const flags = {
     ...ports,

@@ -149,3 +149,11 @@ test('a refetch turns a deleted sender into a former member, and leaves other me
   expect(thread[0]).toBe(held[0]);
   expect(thread[1].senderName).toBeNull();
 });
+
+test('after the server is restored, a new message takes the place of a lost one with a higher rev', async () => {
+  const arrived = { id: 'new', conversationId: 'c', seq: 1, rev: 1 };
+  const http = httpFrom(async () => ({ items: [arrived], nextCursor: null }));
+  const queryClient = clientFor();
+  queryClient.setQueryData(threadKey('c'), [{ ...arrived, id: 'lost', rev: 3 }]);
+  expect(await createThreads({ http, queryClient, onHidden() {} }).fetch('c')).toEqual([arrived]);
+});
