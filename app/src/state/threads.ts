@@ -34,7 +34,7 @@ const bySeq = (one: Message, other: Message): number => one.seq - other.seq;
 /** A sender who is renamed or deleted changes their messages' `senderName` without a new `rev`. */
 function supersedes(message: Message, held: Message | undefined): boolean {
   // After the server is restored from a backup, another message can take a lost one's place.
-  if (held?.id !== message.id) return true;
+  if (!held || held.id !== message.id) return true;
   return message.rev === held.rev ? message.senderName !== held.senderName : message.rev > held.rev;
 }
 
