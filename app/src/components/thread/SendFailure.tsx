@@ -22,6 +22,7 @@ const OWN_CODES = [
   'file_missing',
   'bridge_unreachable',
   'channel_refused',
+  'channel_retired',
   'media_unprepared',
   'mail_bounced',
   'mail_too_large',
