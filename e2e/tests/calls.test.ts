@@ -158,7 +158,10 @@ test.describe('with a tone at the microphone', () => {
     const number = await testbed.addVirtualNumber(workspace.id, maya.id);
     await testbed.addPersonalNumber(workspace.id, maya.id);
     await workspace.bridge.write({ address: '+442079460123', name: 'Dana Fox' }, 'Can you ring me?');
-    const phone = await openCarrierPage(context, number);
+    // A window of its own, since Chromium draws a covered tab only once a second.
+    const farSide = await context.browser()!.newContext();
+    await watchCallSound(farSide);
+    const phone = await openCarrierPage(farSide, number);
     const heard = async () => /Silence|\d+/.exec(await phone.getByLabel('Heard').innerText())?.[0];
     const often = { intervals: [70], timeout: 40_000 };
     async function expectSoundEachWay() {
@@ -220,5 +223,6 @@ test.describe('with a tone at the microphone', () => {
     await button(phone, 'Hang up').click();
     await expectLog(page, [/withheld.*Declined/, /Dana Fox.*Outgoing.*Answered/, /Incoming.*Answered/]);
     await expect(held(page)).toBeHidden();
+    await farSide.close();
   });
 });
