@@ -3,7 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { channelColors, radius, themedStyles } from '../theme';
 import { Avatar, Icon, type Glyph } from '../ui';
@@ -22,15 +22,24 @@ interface ChannelAvatarProps {
   size: number;
 }
 
-export function ChannelAvatar({ name, channel, size }: ChannelAvatarProps): ReactElement {
+/** Apart from the face, since a recycled row is mostly given the same channel. */
+const ChannelBadge = memo(function ChannelBadge({
+  channel,
+  size,
+}: Omit<ChannelAvatarProps, 'name'>): ReactElement {
   const styles = useStyles();
-  const badge = size >= 48 ? 22 : 18;
+  return (
+    <View style={[styles.badge, { width: size, height: size, backgroundColor: channelColors[channel] }]}>
+      <Icon glyph={channelGlyphs[channel]} size={size / 2} tone="onFill" />
+    </View>
+  );
+});
+
+export function ChannelAvatar({ name, channel, size }: ChannelAvatarProps): ReactElement {
   return (
     <View style={{ width: size, height: size }}>
       <Avatar name={name} size={size} />
-      <View style={[styles.badge, { width: badge, height: badge, backgroundColor: channelColors[channel] }]}>
-        <Icon glyph={channelGlyphs[channel]} size={badge / 2} tone="onFill" />
-      </View>
+      <ChannelBadge channel={channel} size={size >= 48 ? 22 : 18} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isRightToLeft } from '../i18n/direction';
 import { radius, usePalette, type Tone } from '../theme';
@@ -20,19 +20,27 @@ interface IconProps {
   mirror?: boolean;
 }
 
+interface DrawnProps {
+  glyph: Glyph;
+  size: number;
+  color: string;
+}
+
+/** An icon is half a dozen components, which its owner's renders need not reach. */
+const Drawn = memo(function Drawn({ glyph: Drawing, size, color }: DrawnProps): ReactElement {
+  return <Drawing aria-hidden size={size} color={color} strokeWidth={2} style={styles.drawing} />;
+});
+
 export function Icon({
-  glyph: Drawing,
+  glyph,
   size = 20,
   tone = 'inkSoft',
   color,
-  mirror = POINTING.includes(Drawing),
+  mirror = POINTING.includes(glyph),
 }: IconProps): ReactElement {
   const palette = usePalette();
-  return (
-    <View aria-hidden style={mirror && isRightToLeft() ? styles.mirrored : undefined}>
-      <Drawing size={size} color={color ?? palette[tone]} strokeWidth={2} />
-    </View>
-  );
+  const drawn = <Drawn glyph={glyph} size={size} color={color ?? palette[tone]} />;
+  return mirror && isRightToLeft() ? <View style={styles.mirrored}>{drawn}</View> : drawn;
 }
 
 interface IconDiscProps {
@@ -60,6 +68,8 @@ export function IconDisc({
 }
 
 const styles = StyleSheet.create({
+  // What a view is by default, and a browser's drawing is not.
+  drawing: { flexShrink: 0, position: 'relative' },
   mirrored: { transform: [{ scaleX: -1 }] },
   disc: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { i18n } from '../i18n';
 import { keepLeftToRight, layoutDirection, type Direction } from '../i18n/direction';
-import { fontFamily, usePalette, type Tone, type typeScale } from '../theme';
+import { fontFamily, usePalette, type Palette, type Tone, type typeScale } from '../theme';
 import { typeScaleFor } from '../theme/scripts';
 
 export interface TxtProps extends TextProps {
@@ -26,45 +26,43 @@ export function startAlignment(direction: Direction = layoutDirection()): TextSt
   return direction === (Platform.OS === 'web' ? 'ltr' : layoutDirection()) ? 'left' : 'right';
 }
 
-/** Text in the app's type. Inside another `Txt` it inherits whatever it does not set. */
-export function Txt({
-  variant,
-  tone,
-  weight,
-  center,
-  tabular,
-  direction,
-  style,
-  children,
-  ...rest
-}: TxtProps): ReactElement {
-  const palette = usePalette();
-  const nested = useContext(InsideText);
-  const scale = typeScaleFor(i18n.language);
-  const text = (
-    <Text
-      {...rest}
-      style={[
-        !nested && [
-          styles.base,
-          scale.body,
-          { color: palette.ink, textAlign: center ? 'center' : startAlignment(direction) },
-        ],
-        variant && scale[variant],
-        tone && { color: palette[tone] },
-        weight && { fontWeight: weight },
-        direction && { writingDirection: direction },
-        tabular && styles.tabular,
-        style,
-      ]}
-    >
-      {typeof children === 'string' && PHONE_NUMBER.test(children) ? keepLeftToRight(children) : children}
-    </Text>
-  );
-  return nested ? text : <InsideText value>{text}</InsideText>;
+type Look = Pick<TxtProps, 'variant' | 'tone' | 'weight' | 'center' | 'tabular' | 'direction'>;
+
+const looks = new Map<string, TextStyle>();
+
+/** Each look is made into one style once. Merging its parts again for each text was much of a row's cost. */
+function styleOf(look: Look, palette: Palette, nested: boolean): TextStyle {
+  const { variant, tone, weight, center, tabular, direction } = look;
+  const { language } = i18n;
+  const key = `${language} ${palette.dark} ${nested} ${variant} ${tone} ${weight} ${center} ${tabular} ${direction}`;
+  const known = looks.get(key);
+  if (known) return known;
+  const scale = typeScaleFor(language);
+  const textAlign = center ? 'center' : startAlignment(direction);
+  const { style } = StyleSheet.create({
+    style: {
+      ...(!nested && { fontFamily, ...scale.body, color: palette.ink, textAlign }),
+      ...(variant && scale[variant]),
+      ...(tone && { color: palette[tone] }),
+      ...(weight && { fontWeight: weight }),
+      ...(direction && { writingDirection: direction }),
+      ...(tabular && { fontVariant: ['tabular-nums'] }),
+    },
+  });
+  looks.set(key, style);
+  return style;
 }
 
-const styles = StyleSheet.create({
-  base: { fontFamily },
-  tabular: { fontVariant: ['tabular-nums'] },
-});
+/** Text in the app's type. Inside another `Txt` it inherits whatever it does not set. */
+export function Txt(props: TxtProps): ReactElement {
+  const { variant, tone, weight, center, tabular, direction, style, children, ...rest } = props;
+  const nested = useContext(InsideText);
+  const look = styleOf({ variant, tone, weight, center, tabular, direction }, usePalette(), nested);
+  const plain = typeof children === 'string';
+  const text = (
+    <Text {...rest} style={style ? [look, style] : look}>
+      {plain && PHONE_NUMBER.test(children) ? keepLeftToRight(children) : children}
+    </Text>
+  );
+  return nested || plain ? text : <InsideText value>{text}</InsideText>;
+}

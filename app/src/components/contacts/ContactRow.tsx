@@ -1,6 +1,6 @@
 import type { ContactQuery } from '@staff-messaging/contract/contact-search';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { keepLeftToRight } from '../../i18n/direction';
 import { numberText } from '../../i18n/format';
 import type { BookEntry } from '../../lib/contacts/book-entry';
@@ -21,49 +21,52 @@ interface ContactRowProps extends RowActions {
   last: boolean;
   /** Undefined when not selecting. */
   checked?: boolean;
+  style?: ViewStyle;
 }
 
-function Runs({ runs }: { runs: readonly TextRun[] }): ReactElement {
-  return (
-    <>
-      {runs.map(({ text, matched }, at) =>
-        matched ? (
-          <Txt key={at} weight={800} tone="accent">
-            {text}
-          </Txt>
-        ) : (
-          text
-        ),
-      )}
-    </>
+function bolded(runs: readonly TextRun[]): ReactNode {
+  return runs.map(({ text, matched }, at) =>
+    matched ? (
+      <Txt key={at} weight={800} tone="accent">
+        {text}
+      </Txt>
+    ) : (
+      text
+    ),
   );
 }
 
 export const ContactRow = memo(function ContactRow(props: ContactRowProps): ReactElement {
-  const { entry, query = null, first, last, checked, onPress, onLongPress } = props;
+  const { entry, query = null, first, last, checked, onPress, onLongPress, style } = props;
   const { id, name, tags } = entry;
   const styles = useStyles();
   const detail = detailLine(entry, query);
-  const [before, after] = detail?.leftToRight ? keepLeftToRight('|').split('|') : [];
+  const [before = '', after = ''] = detail?.leftToRight ? keepLeftToRight('|').split('|') : [];
   return (
     <Tap
       role={checked === undefined ? 'button' : 'checkbox'}
       checked={checked}
       onPress={() => onPress(id)}
       onLongPress={onLongPress && (() => onLongPress(id))}
-      style={[styles.row, first && styles.first, last && styles.last, checked && styles.checked]}
+      style={[styles.row, first && styles.first, last && styles.last, checked && styles.checked, style]}
     >
       {checked !== undefined && <CheckMark checked={checked} />}
       <Avatar name={name} />
       <View style={styles.words}>
         <Txt variant="name" weight={query ? 500 : 600} numberOfLines={1}>
-          <Runs runs={matchRuns(name, query)} />
+          {query ? bolded(matchRuns(name, query)) : name}
         </Txt>
         {detail && (
           <Txt variant="preview" tone="inkSoft" numberOfLines={1}>
-            {before}
-            <Runs runs={detail.runs} />
-            {after}
+            {query ? (
+              <>
+                {before}
+                {bolded(detail.runs)}
+                {after}
+              </>
+            ) : (
+              `${before}${detail.runs[0]?.text}${after}`
+            )}
           </Txt>
         )}
       </View>

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react
 import { View } from 'react-native';
 import { sectionsOf, type BookEntry, type BookSection } from '../../lib/contacts/book-entry';
 import { space, themedStyles } from '../../theme';
-import { Txt } from '../../ui';
+import { scrollPace, Txt } from '../../ui';
 import { ContactRow, type RowActions } from './ContactRow';
 import { IndexRail, RAIL_WIDTH } from './IndexRail';
 
@@ -21,6 +21,8 @@ const typeOf = (item: Item): string => (isLetter(item) ? 'letter' : 'contact');
 const UNANCHORED = { disabled: true };
 /** Fewer contacts than this are quicker to scroll than to index. */
 const RAIL_FROM = 8;
+/** A phone's default; a browser's is twice that. */
+const DRAW_DISTANCE = 250;
 
 export function LetteredList({
   entries,
@@ -40,6 +42,7 @@ export function LetteredList({
   );
   const letters = useMemo(() => sections.map(({ start }, section) => start + section), [sections]);
   const [current, setCurrent] = useState(0);
+  const [pinned, setPinned] = useState(-1);
   const railed = !selectedIds && entries.length >= RAIL_FROM && sections.length > 1;
   const jumps = useRef({ wanted: 0, running: false });
 
@@ -57,30 +60,30 @@ export function LetteredList({
   }
 
   const onScroll = useCallback(() => {
-    if (jumps.current.running) return;
-    const top = (list.current?.getFirstVisibleIndex() ?? 0) + 1;
-    setCurrent(Math.max(0, letters.filter((position) => position <= top).length - 1));
+    const offset = list.current?.getAbsoluteLastScrollOffset() ?? 0;
+    const passed = (position: number): boolean => (list.current?.getLayout(position)?.y ?? 0) <= offset + 1;
+    const atTop = letters.filter(passed).length - 1;
+    setPinned(offset > 0 ? atTop : -1);
+    if (!jumps.current.running) setCurrent(Math.max(0, atTop));
   }, [letters]);
 
   const renderItem = useCallback(
-    ({ item, index }: ListRenderItemInfo<Item>) => (
-      <View style={[styles.gutter, railed && styles.besideRail]}>
-        {'heading' in item ? (
-          <Txt variant="label" tone="inkSoft" role="heading" style={styles.letter}>
-            {item.heading}
-          </Txt>
-        ) : (
-          <ContactRow
-            entry={item}
-            first={isLetter(items[index - 1])}
-            last={isLetter(items[index + 1])}
-            checked={selectedIds?.has(item.id)}
-            onPress={onPress}
-            onLongPress={onLongPress}
-          />
-        )}
-      </View>
-    ),
+    ({ item, index }: ListRenderItemInfo<Item>) =>
+      'heading' in item ? (
+        <Txt variant="label" tone="inkSoft" role="heading" style={styles.letter}>
+          {item.heading}
+        </Txt>
+      ) : (
+        <ContactRow
+          entry={item}
+          first={isLetter(items[index - 1])}
+          last={isLetter(items[index + 1])}
+          checked={selectedIds?.has(item.id)}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={railed ? styles.besideRail : styles.gutter}
+        />
+      ),
     [items, railed, selectedIds, onPress, onLongPress, styles],
   );
 
@@ -92,7 +95,8 @@ export function LetteredList({
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        stickyHeaderIndices={letters}
+        {...scrollPace}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={UNANCHORED}
         onScroll={onScroll}
         keyboardDismissMode="on-drag"
@@ -100,6 +104,12 @@ export function LetteredList({
         showsVerticalScrollIndicator={!railed}
         contentContainerStyle={styles.content}
       />
+      {/* Not the list's own sticky heading, which a browser renders again on every frame of a scroll. */}
+      {sections[pinned] && (
+        <Txt aria-hidden variant="label" tone="inkSoft" style={[styles.letter, styles.pinned]}>
+          {sections[pinned].heading}
+        </Txt>
+      )}
       {railed && <IndexRail sections={sections} current={current} onJump={(section) => void jump(section)} />}
     </View>
   );
@@ -108,7 +118,8 @@ export function LetteredList({
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1, overflow: 'hidden' },
   content: { paddingBottom: space.lg },
-  gutter: { paddingHorizontal: space.lg, backgroundColor: palette.canvas },
-  besideRail: { paddingEnd: RAIL_WIDTH },
-  letter: { paddingHorizontal: 14, paddingTop: space.sm, paddingBottom: 5 },
+  gutter: { marginHorizontal: space.lg },
+  besideRail: { marginStart: space.lg, marginEnd: RAIL_WIDTH },
+  letter: { paddingHorizontal: space.lg + 14, paddingTop: space.sm, paddingBottom: 5 },
+  pinned: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: palette.canvas },
 }));

@@ -1,8 +1,8 @@
 import type { InboxItem } from '@staff-messaging/contract/conversations';
 import type { Label } from '@staff-messaging/contract/labels';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '../../i18n/useTranslate';
 import { space, themedStyles } from '../../theme';
 import { Avatar, CountBadge, Tap, Txt } from '../../ui';
 import { ChannelAvatar } from '../ChannelAvatar';
@@ -29,7 +29,7 @@ export const InboxRow = memo(function InboxRow({
   owner,
   onOpen,
 }: InboxRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const preview = useRowPreview(item, query);
   const name = item.contact?.name ?? t('common.unknownContact');

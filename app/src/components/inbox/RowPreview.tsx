@@ -1,10 +1,10 @@
 import { PREVIEW_CHARS, type InboxItem } from '@staff-messaging/contract/conversations';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
 import { useUnsentMessage } from '../../hooks/useUnsentMessage';
 import { previewText } from '../../i18n/preview';
+import { useTranslate } from '../../i18n/useTranslate';
 import { excerpt } from '../../lib/excerpt';
 import type { Tone } from '../../theme';
 import { Icon, Txt, type Glyph } from '../../ui';
@@ -20,7 +20,7 @@ interface Preview {
 
 /** What a row says: the message found, a failed send or a draft, or else the latest message. */
 export function useRowPreview({ id, match, lastMessage, unreadCount }: InboxItem, query: string): Preview {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const written = useDraft(id, 'text')?.body?.trim().slice(0, PREVIEW_CHARS);
   const recorded = useDraft(id, 'voice');
   const unsent = useUnsentMessage(id);

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import dayjs from 'dayjs';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import type { ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -9,9 +8,10 @@ import { useServerNow } from '../../hooks/useServerNow';
 import type { ThreadView } from '../../hooks/useThread';
 import { useThreadScroll } from '../../hooks/useThreadScroll';
 import { dayText } from '../../i18n/format';
+import { placedRows, type PlacedRow } from '../../state/placed-rows';
 import type { ThreadRow } from '../../state/thread-rows';
 import { shadow, space, usePalette } from '../../theme';
-import { IconButton } from '../../ui';
+import { IconButton, scrollPace } from '../../ui';
 import { MessageRow } from './MessageRow';
 
 interface MessageListProps {
@@ -22,6 +22,10 @@ interface MessageListProps {
 }
 
 const fromBottom = { startRenderingFromBottom: true };
+const keyOf = ({ row }: PlacedRow): string => row.clientId;
+/** A recycled row then has the same parts and styles as before, and only its words change. */
+const typeOf = ({ row }: PlacedRow): string => `${row.type} ${row.direction}`;
+const dayOf = ({ at }: ThreadRow): string => new Date(at).toDateString();
 
 export function MessageList({ thread, foundSeq, onChooseTemplate }: MessageListProps): ReactElement {
   const { t } = useTranslation();
@@ -32,30 +36,35 @@ export function MessageList({ thread, foundSeq, onChooseTemplate }: MessageListP
   const foundIndex = foundSeq === undefined ? -1 : rows.findIndex(({ seq }) => seq === foundSeq);
   const { listProps, scrolledUp, toLatest } = useThreadScroll(rows, foundIndex);
 
-  function renderRow({ item: row, index }: { item: ThreadRow; index: number }): ReactElement {
-    const before = rows[index - 1];
-    const sameDay = before !== undefined && dayjs(before.at).isSame(row.at, 'day');
-    const sameSender = sameDay && before.direction === 'out' && before.senderUserId === row.senderUserId;
-    const named = row.direction === 'out' && row.senderUserId !== me && !sameSender;
-    return (
-      <MessageRow
-        row={row}
-        day={sameDay ? undefined : dayText(row.at, now)}
-        sender={named ? (row.senderName ?? t('thread.formerMember')) : undefined}
-        found={index === foundIndex}
-        onChooseTemplate={onChooseTemplate}
-      />
-    );
-  }
+  const items = useMemo(() => placedRows(rows), [rows]);
+
+  const renderRow = useCallback(
+    ({ item: { row, before } }: ListRenderItemInfo<PlacedRow>) => {
+      const sameDay = before !== undefined && dayOf(before) === dayOf(row);
+      const sameSender = sameDay && before.direction === 'out' && before.senderUserId === row.senderUserId;
+      const named = row.direction === 'out' && row.senderUserId !== me && !sameSender;
+      return (
+        <MessageRow
+          row={row}
+          day={sameDay ? undefined : dayText(row.at, now)}
+          sender={named ? (row.senderName ?? t('thread.formerMember')) : undefined}
+          found={row.seq === foundSeq}
+          onChooseTemplate={onChooseTemplate}
+        />
+      );
+    },
+    [me, now, foundSeq, onChooseTemplate, t],
+  );
 
   return (
     <View style={styles.fill}>
       <FlashList
         {...listProps}
+        {...scrollPace}
         testID="thread"
-        data={rows}
-        keyExtractor={({ clientId }) => clientId}
-        getItemType={({ type }) => type}
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
         renderItem={renderRow}
         maintainVisibleContentPosition={fromBottom}
         onStartReached={thread.loadOlder}

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ThreadRow } from '../../state/thread-rows';
-import { blend, shadow, space, themedStyles, usePalette } from '../../theme';
+import { blend, shadow, space, themedStyles } from '../../theme';
 import { Pill, Txt } from '../../ui';
-import { bubbleLook } from './bubble-look';
 import { copyMessage } from './copy-message';
 import { MessageContent } from './MessageContent';
 import { SendFailure } from './SendFailure';
@@ -27,12 +26,11 @@ export const MessageRow = memo(function MessageRow({
   onChooseTemplate,
 }: MessageRowProps): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
-  const { fill, edge } = bubbleLook(row);
   const { body } = row;
   const ours = row.direction === 'out';
+  const failed = ours && row.status === 'failed';
   return (
-    <View>
+    <>
       {day !== undefined && (
         <View role="heading" accessible style={styles.day}>
           <Pill label={day} wash="rule" />
@@ -49,19 +47,13 @@ export const MessageRow = memo(function MessageRow({
           accessible={false}
           tabIndex={-1}
           onLongPress={body ? () => copyMessage(body) : undefined}
-          style={[
-            styles.bubble,
-            ours ? styles.sent : styles.received,
-            { backgroundColor: palette[fill], borderColor: palette[edge] },
-          ]}
+          style={[styles.bubble, ours ? styles.sent : styles.received, failed && styles.failed]}
         >
           <MessageContent row={row} />
         </Pressable>
-        {ours && row.status === 'failed' && (
-          <SendFailure key={row.clientId} row={row} onChooseTemplate={onChooseTemplate} />
-        )}
+        {failed && <SendFailure key={row.clientId} row={row} onChooseTemplate={onChooseTemplate} />}
       </View>
-    </View>
+    </>
   );
 });
 
@@ -83,6 +75,17 @@ const useStyles = themedStyles((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  received: { borderRadius: 18, borderBottomStartRadius: 6 },
-  sent: { borderRadius: 20, borderBottomEndRadius: 6 },
+  received: {
+    borderRadius: 18,
+    borderBottomStartRadius: 6,
+    backgroundColor: palette.panel,
+    borderColor: palette.edge,
+  },
+  sent: {
+    borderRadius: 20,
+    borderBottomEndRadius: 6,
+    backgroundColor: palette.accentFill,
+    borderColor: palette.accentFill,
+  },
+  failed: { backgroundColor: palette.dangerWash, borderColor: palette.dangerEdge },
 }));

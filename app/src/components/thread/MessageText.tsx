@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { textDirection } from '../../i18n/direction';
+import { useTranslate } from '../../i18n/useTranslate';
 import { splitLinks } from '../../lib/links';
 import { toast, Txt } from '../../ui';
 import type { BubbleLook } from './bubble-look';
@@ -9,7 +9,7 @@ import { copyMessage } from './copy-message';
 
 /** A message's words or caption, in their own direction, with web addresses that can be tapped. */
 export function MessageText({ body, look }: { body: string; look: BubbleLook }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   function open(url: string): void {
     Linking.openURL(url).catch(() => toast({ kind: 'error', title: t('thread.linkFailed') }));
   }

@@ -4,6 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReplyTimeLeft } from '../../hooks/useReplyTimeLeft';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { OnceOpened } from '../../ui';
 import { QuickReplySheet } from '../quick-replies/QuickReplySheet';
 import { VoiceComposer } from '../voice/VoiceComposer';
 import { AttendanceLine } from './AttendanceLine';
@@ -27,6 +28,7 @@ export function ThreadBody({ conversation, foundSeq }: ThreadBodyProps): ReactEl
   const [picker, setPicker] = useState<'offered' | 'asked' | null>(
     closed && foundSeq === undefined && lastMessage?.type !== 'template' ? 'offered' : null,
   );
+  const picking = picker === 'asked' || (picker === 'offered' && closed && templates.length > 0);
   const chooseTemplate = useCallback(() => setPicker('asked'), []);
   const input = useRef<TextInput>(null);
 
@@ -48,13 +50,15 @@ export function ThreadBody({ conversation, foundSeq }: ThreadBodyProps): ReactEl
           />
         )}
       </VoiceComposer>
-      <TemplatePicker
-        conversationId={id}
-        templates={templates}
-        windowClosed={closed}
-        open={picker === 'asked' || (picker === 'offered' && closed && templates.length > 0)}
-        onClose={() => setPicker(null)}
-      />
+      <OnceOpened open={picking}>
+        <TemplatePicker
+          conversationId={id}
+          templates={templates}
+          windowClosed={closed}
+          open={picking}
+          onClose={() => setPicker(null)}
+        />
+      </OnceOpened>
     </KeyboardAvoidingView>
   );
 }

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { space, statusColors } from '../../theme';
-import { FilterChip, Header, IconButton } from '../../ui';
+import { FilterChip, Header, IconButton, OnceOpened } from '../../ui';
 import { CallButton } from '../calls/CallButton';
 import { LabelChips } from '../LabelChips';
 import { AssignSheet } from './AssignSheet';
@@ -62,9 +62,11 @@ export function ThreadHeader({ conversation, onBack }: ThreadHeaderProps): React
         </View>
         <ReplyTime conversation={conversation} />
       </View>
-      <StatusSheet {...editing} open={sheet === 'status'} />
-      <LabelSheet {...editing} open={sheet === 'labels'} />
-      <AssignSheet {...editing} open={sheet === 'assign'} />
+      <OnceOpened open={sheet !== null}>
+        <StatusSheet {...editing} open={sheet === 'status'} />
+        <LabelSheet {...editing} open={sheet === 'labels'} />
+        <AssignSheet {...editing} open={sheet === 'assign'} />
+      </OnceOpened>
     </Header>
   );
 }

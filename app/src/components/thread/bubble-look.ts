@@ -1,25 +1,18 @@
 import type { ThreadRow } from '../../state/thread-rows';
 import type { Tone } from '../../theme';
 
+/** The colours of what is inside a bubble. */
 export interface BubbleLook {
-  fill: Tone;
-  edge: Tone;
+  /** On the accent's fill. */
+  inverted: boolean;
   text: Tone;
   faint: Tone;
   link: Tone;
 }
 
-const received: BubbleLook = { fill: 'panel', edge: 'edge', text: 'ink', faint: 'inkFaint', link: 'accent' };
-const sent: BubbleLook = {
-  fill: 'accentFill',
-  edge: 'accentFill',
-  text: 'onFill',
-  faint: 'onFillSoft',
-  link: 'onFill',
-};
-const failed: BubbleLook = { ...received, fill: 'dangerWash', edge: 'dangerEdge' };
+const onPanel: BubbleLook = { inverted: false, text: 'ink', faint: 'inkFaint', link: 'accent' };
+const onAccent: BubbleLook = { inverted: true, text: 'onFill', faint: 'onFillSoft', link: 'onFill' };
 
 export function bubbleLook({ direction, status }: Pick<ThreadRow, 'direction' | 'status'>): BubbleLook {
-  if (direction === 'in') return received;
-  return status === 'failed' ? failed : sent;
+  return direction === 'in' || status === 'failed' ? onPanel : onAccent;
 }

@@ -41,7 +41,7 @@ export function VoiceBubble({ row }: { row: ThreadRow }): ReactElement {
       <View style={styles.controls}>
         <PlayButton
           playback={playback}
-          inverted={look.fill === 'accentFill'}
+          inverted={look.inverted}
           waiting={!audio && !row.errorCode}
           disabled={!audio}
         />
