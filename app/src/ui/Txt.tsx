@@ -39,7 +39,7 @@ function styleOf(look: Look, palette: Palette, nested: boolean): TextStyle {
   if (known) return known;
   const scale = typeScaleFor(language);
   const textAlign = center ? 'center' : startAlignment(direction);
-  const { style } = StyleSheet.create({
+  const { style } = StyleSheet.create<{ style: TextStyle }>({
     style: {
       ...(!nested && { fontFamily, ...scale.body, color: palette.ink, textAlign }),
       ...(variant && scale[variant]),

@@ -1,10 +1,11 @@
 import type { Conversation } from '@staff-messaging/contract/conversations';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { use, useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReplyTimeLeft } from '../../hooks/useReplyTimeLeft';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { OnceOpened } from '../../ui';
+import { CallBarHeight } from '../calls/bar-height';
 import { QuickReplySheet } from '../quick-replies/QuickReplySheet';
 import { VoiceComposer } from '../voice/VoiceComposer';
 import { AttendanceLine } from './AttendanceLine';
@@ -33,7 +34,7 @@ export function ThreadBody({ conversation, foundSeq }: ThreadBodyProps): ReactEl
   const input = useRef<TextInput>(null);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.body}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={use(CallBarHeight)} style={styles.body}>
       <View style={styles.body}>
         <ThreadMessages conversationId={id} foundSeq={foundSeq} onChooseTemplate={chooseTemplate} />
         <AttendanceLine conversationId={id} />
