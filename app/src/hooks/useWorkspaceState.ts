@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWorkspaceSession } from '../auth/contexts';
 
 /** State that starts again from `initial` in the very render that brings another workspace. */
@@ -6,5 +6,6 @@ export function useWorkspaceState<Value>(initial: Value): [value: Value, setValu
   const { key } = useWorkspaceSession();
   const [held, setHeld] = useState({ key, value: initial });
   if (held.key !== key) setHeld({ key, value: initial });
-  return [held.key === key ? held.value : initial, (value) => setHeld({ key, value })];
+  const setValue = useCallback((value: Value) => setHeld((now) => ({ key: now.key, value })), []);
+  return [held.key === key ? held.value : initial, setValue];
 }

@@ -19,6 +19,9 @@ export function Navigation(): ReactElement {
   return <Screens key={shown.mountedFor} />;
 }
 
+/** One element, so that a switch of workspace does not render every navigator again. */
+const rootNavigator = <RootNavigator />;
+
 function Screens(): ReactElement {
   const { t } = useTranslation();
   const place = useKeptPlace();
@@ -46,7 +49,7 @@ function Screens(): ReactElement {
       documentTitle={{ formatter: () => t('common.appName') }}
       {...place}
     >
-      <RootNavigator />
+      {rootNavigator}
     </NavigationContainer>
   );
 }

@@ -31,7 +31,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         }
         return (
           <Tap
-            key={key}
+            // By name, since a switch of workspace gives the routes new keys.
+            key={name}
             role="tab"
             selected={focused}
             aria-label={count > 0 ? `${title}, ${t('common.unread', { count })}` : title}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { numberText } from '../i18n/format';
 import { radius, themedStyles, usePalette, type Tone } from '../theme';
@@ -14,7 +14,7 @@ function countText(count: number): string {
   return count > 99 ? `${numberText(99)}+` : numberText(count);
 }
 
-export function CountBadge({ count }: { count: number }): ReactElement | null {
+export const CountBadge = memo(function CountBadge({ count }: { count: number }): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   return (
@@ -24,7 +24,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
       </Txt>
     </View>
   );
-}
+});
 
 interface PillProps {
   label: string;

@@ -1,12 +1,12 @@
 import { inboxTab, type InboxFilter } from '@staff-messaging/contract/conversations';
 import Funnel from 'lucide-react-native/icons/funnel';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
 import { useWorkspaceState } from '../../hooks/useWorkspaceState';
 import { space } from '../../theme';
-import { Header, IconButton, SearchField, Segments } from '../../ui';
+import { Header, IconButton, OnceOpened, SearchField, Segments } from '../../ui';
 import { WorkspaceButton } from '../workspaces/WorkspaceButton';
 import { AvailabilityChip } from './AvailabilityChip';
 import { ActiveFilters, FilterSheet, type Narrowing } from './InboxFilters';
@@ -16,21 +16,24 @@ interface InboxHeaderProps {
   onChange: (filter: InboxFilter) => void;
 }
 
-export function InboxHeader({ filter, onChange }: InboxHeaderProps): ReactElement {
+interface ControlsProps extends InboxHeaderProps {
+  filtering: boolean;
+  onFiltering: (open: boolean) => void;
+}
+
+/** Memoised: neither a new message nor a switch of workspace need change them. */
+const Controls = memo(function Controls({
+  filter,
+  onChange,
+  filtering,
+  onFiltering,
+}: ControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { workspace } = useMembership();
-  const [filtering, setFiltering] = useWorkspaceState(false);
   const { tab, q, ...narrowing } = filter;
   const narrowed = Object.values(narrowing).some(Boolean);
   const filters = { value: narrowing, onChange: (next: Narrowing) => onChange({ tab, q, ...next }) };
   return (
-    <Header
-      large
-      title={t('common.tabs.inbox')}
-      subtitle={workspace.name}
-      leading={<WorkspaceButton />}
-      actions={<AvailabilityChip />}
-    >
+    <>
       <View style={styles.controls}>
         <View style={styles.searchRow}>
           <View style={styles.search}>
@@ -45,7 +48,7 @@ export function InboxHeader({ filter, onChange }: InboxHeaderProps): ReactElemen
             label={t('inbox.filters')}
             variant="outline"
             selected={narrowed}
-            onPress={() => setFiltering(true)}
+            onPress={() => onFiltering(true)}
           />
         </View>
         <Segments
@@ -55,7 +58,29 @@ export function InboxHeader({ filter, onChange }: InboxHeaderProps): ReactElemen
         />
         {narrowed && <ActiveFilters {...filters} />}
       </View>
-      <FilterSheet {...filters} open={filtering} onClose={() => setFiltering(false)} />
+      <OnceOpened open={filtering}>
+        <FilterSheet {...filters} open={filtering} onClose={() => onFiltering(false)} />
+      </OnceOpened>
+    </>
+  );
+});
+
+const leading = <WorkspaceButton />;
+const actions = <AvailabilityChip />;
+
+export function InboxHeader(props: InboxHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { workspace } = useMembership();
+  const [filtering, setFiltering] = useWorkspaceState(false);
+  return (
+    <Header
+      large
+      title={t('common.tabs.inbox')}
+      subtitle={workspace.name}
+      leading={leading}
+      actions={actions}
+    >
+      <Controls {...props} filtering={filtering} onFiltering={setFiltering} />
     </Header>
   );
 }

@@ -2,7 +2,7 @@ import type { InboxItem } from '@staff-messaging/contract/conversations';
 import type { Label } from '@staff-messaging/contract/labels';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTranslate } from '../../i18n/useTranslate';
+import { i18n } from '../../i18n';
 import { space, themedStyles } from '../../theme';
 import { Avatar, CountBadge, Tap, Txt } from '../../ui';
 import { ChannelAvatar } from '../ChannelAvatar';
@@ -29,22 +29,21 @@ export const InboxRow = memo(function InboxRow({
   owner,
   onOpen,
 }: InboxRowProps): ReactElement {
-  const t = useTranslate();
   const styles = useStyles();
   const preview = useRowPreview(item, query);
-  const name = item.contact?.name ?? t('common.unknownContact');
+  const name = item.contact?.name ?? i18n.t('common.unknownContact');
   const unread = item.unreadCount > 0;
   const own = labels.filter(({ id }) => item.labelIds.includes(id));
   const spoken = [
     name,
-    unread && t('common.unread', { count: item.unreadCount }),
+    unread && i18n.t('common.unread', { count: item.unreadCount }),
     preview.prefix,
     preview.text,
     age,
-    t(`common.channel.${item.channelType}`),
-    item.status !== 'open' && t(`common.status.${item.status}`),
+    i18n.t(`common.channel.${item.channelType}`),
+    item.status !== 'open' && i18n.t(`common.status.${item.status}`),
     ...own.map((label) => label.name),
-    owner && t('inbox.assignedTo', { name: owner }),
+    owner && i18n.t('inbox.assignedTo', { name: owner }),
   ];
   return (
     <Tap
@@ -60,7 +59,7 @@ export const InboxRow = memo(function InboxRow({
             {name}
           </Txt>
           <Txt variant="micro" weight={unread ? 700 : 400} tone={unread ? 'accent' : 'inkFaint'}>
-            {item.status === 'open' ? age : `${t(`common.status.${item.status}`)} · ${age}`}
+            {item.status === 'open' ? age : `${i18n.t(`common.status.${item.status}`)} · ${age}`}
           </Txt>
         </View>
         <View style={styles.line}>

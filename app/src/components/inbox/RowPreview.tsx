@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
 import { useUnsentMessage } from '../../hooks/useUnsentMessage';
+import { i18n } from '../../i18n';
 import { previewText } from '../../i18n/preview';
-import { useTranslate } from '../../i18n/useTranslate';
 import { excerpt } from '../../lib/excerpt';
 import type { Tone } from '../../theme';
 import { Icon, Txt, type Glyph } from '../../ui';
@@ -20,7 +20,6 @@ interface Preview {
 
 /** What a row says: the message found, a failed send or a draft, or else the latest message. */
 export function useRowPreview({ id, match, lastMessage, unreadCount }: InboxItem, query: string): Preview {
-  const t = useTranslate();
   const written = useDraft(id, 'text')?.body?.trim().slice(0, PREVIEW_CHARS);
   const recorded = useDraft(id, 'voice');
   const unsent = useUnsentMessage(id);
@@ -30,14 +29,14 @@ export function useRowPreview({ id, match, lastMessage, unreadCount }: InboxItem
   if ((written || recorded) && unreadCount === 0 && unsent?.status !== 'failed') {
     const durationMs = recorded?.durationMs ?? null;
     const text = previewText({ type: 'voice', body: written ?? null, durationMs, fileName: null });
-    return { prefix: t('inbox.draft'), text };
+    return { prefix: i18n.t('inbox.draft'), text };
   }
   const message = unsent ?? lastMessage;
-  if (!message) return { text: t('thread.empty') };
+  if (!message) return { text: i18n.t('thread.empty') };
   const { direction, status, type } = message;
   const preview = { text: previewText(message), media: mediaGlyphs[type] };
   if (direction === 'in') return preview;
-  if (status === 'failed') return { ...preview, prefix: t('thread.tick.failed') };
+  if (status === 'failed') return { ...preview, prefix: i18n.t('thread.tick.failed') };
   return { ...preview, tick: { glyph: tickGlyphs[status], tone: status === 'read' ? 'accent' : 'inkFaint' } };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../i18n';
 import { timeText } from '../../i18n/format';
-import { useTranslate } from '../../i18n/useTranslate';
 import type { ThreadRow } from '../../state/thread-rows';
 import { space } from '../../theme';
 import { Icon, Txt } from '../../ui';
@@ -10,7 +10,6 @@ import { bubbleLook } from './bubble-look';
 
 /** The time in a bubble's corner and, on one of ours, how far it has got. */
 export function MessageStamp({ row }: { row: ThreadRow }): ReactElement {
-  const t = useTranslate();
   const { faint } = bubbleLook(row);
   if (row.direction === 'in' || row.status === 'failed') {
     return (
@@ -19,7 +18,7 @@ export function MessageStamp({ row }: { row: ThreadRow }): ReactElement {
       </Txt>
     );
   }
-  const status = t(`thread.tick.${row.status}`);
+  const status = i18n.t(`thread.tick.${row.status}`);
   return (
     <View style={styles.stamp}>
       <Txt variant="micro" tone={faint}>

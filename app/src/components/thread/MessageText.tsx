@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
+import { i18n } from '../../i18n';
 import { textDirection } from '../../i18n/direction';
-import { useTranslate } from '../../i18n/useTranslate';
 import { splitLinks } from '../../lib/links';
 import { toast, Txt } from '../../ui';
 import type { BubbleLook } from './bubble-look';
@@ -9,15 +9,14 @@ import { copyMessage } from './copy-message';
 
 /** A message's words or caption, in their own direction, with web addresses that can be tapped. */
 export function MessageText({ body, look }: { body: string; look: BubbleLook }): ReactElement {
-  const t = useTranslate();
   function open(url: string): void {
-    Linking.openURL(url).catch(() => toast({ kind: 'error', title: t('thread.linkFailed') }));
+    Linking.openURL(url).catch(() => toast({ kind: 'error', title: i18n.t('thread.linkFailed') }));
   }
   return (
     <Txt
       tone={look.text}
       direction={textDirection(body)}
-      accessibilityActions={[{ name: 'copy', label: t('common.copy') }]}
+      accessibilityActions={[{ name: 'copy', label: i18n.t('common.copy') }]}
       onAccessibilityAction={() => copyMessage(body)}
     >
       {splitLinks(body).map(({ text, url }, place) =>
