@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
-import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Device, FileStore, KeyValueStore } from '../src/lib/device';
 import { singleTab } from '../src/lib/single-tab';
@@ -78,7 +77,7 @@ export class Hardware {
       serverUrl,
       storage,
       files,
-      label: { name: 'Simulated phone', platform: Platform.OS === 'ios' ? 'ios' : 'android' },
+      label: { name: 'Simulated phone', platform: process.env.EXPO_OS === 'ios' ? 'ios' : 'android' },
       secrets: {
         get: (key) => read(() => unlocked().get(key) ?? null),
         set: (key, value) => write(() => unlocked().set(key, value)),

@@ -5,11 +5,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { limits } from '@staff-messaging/contract/limits';
-import { startTestbed } from '@staff-messaging/testbed';
+import { startTestbed, wavTone } from '@staff-messaging/testbed';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { createConverter } from '../src/attachments/ffmpeg/converter';
-import { wavTone } from './support/wav';
 
 let bed, workspace, maya, omar, pat;
 const patiently = { timeout: 30_000, interval: 100 };

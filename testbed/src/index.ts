@@ -16,3 +16,4 @@ export {
   type Member,
   type TestWorkspace,
 } from './testbed';
+export { wavTone } from './wav';

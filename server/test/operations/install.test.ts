@@ -3,10 +3,9 @@ import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { repoRoot } from '@staff-messaging/testbed';
+import { repoRoot, wavTone } from '@staff-messaging/testbed';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { wavTone } from '../support/wav';
 import { download, patiently, scratchFolder, startCompany } from './company';
 
 const SLOW = { timeout: 20 * 60_000 };

@@ -1,5 +1,5 @@
 /** Mono 8-bit WAV at 8 kHz. */
-export function wavTone(seconds) {
+export function wavTone(seconds: number): Buffer {
   const samples = Uint8Array.from({ length: seconds * 8000 }, (_, at) => 128 + 90 * Math.sin(at / 3));
   const header = Buffer.from('RIFF....WAVEfmt ....................data....');
   header.writeUInt32LE(36 + samples.length, 4);
