@@ -99,7 +99,7 @@ test('labels, assignment and status set in a conversation drive the tabs and fil
     await expect(inboxRows(page)).toContainText(names.map(({ name }) => name));
     await expect(inboxRows(page)).toHaveCount(1);
   }
-  await page.getByRole('tab', { name: 'All' }).click();
+  await page.getByRole('tab', { name: 'All', exact: true }).click();
   for (const [filter, { name }] of [
     ['Pending', dana],
     ['Shop texts', mei],

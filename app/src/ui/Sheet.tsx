@@ -1,4 +1,8 @@
-import Drawer, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import Drawer, {
+  BottomSheetScrollView,
+  useBottomSheetInternal,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
   createContext,
@@ -11,7 +15,10 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { radius, space, themedStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Layer, LAYER_MS } from './Layer';
@@ -104,10 +111,23 @@ function SheetDrawer({
         backgroundComponent={Panel}
         onClose={dragged}
       >
+        <DragOut onDone={dragged} />
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
       </Drawer>
     </Heading>
   );
+}
+
+/** The library reports a close only after animating it, so not when a finger has dragged the sheet all the way. */
+function DragOut({ onDone }: { onDone: () => void }): null {
+  const { animatedIndex, animatedHandleGestureState, animatedContentGestureState } = useBottomSheetInternal();
+  useAnimatedReaction(
+    () => [animatedHandleGestureState.value, animatedContentGestureState.value].includes(State.ACTIVE),
+    (dragging, before) => {
+      if (before && !dragging && animatedIndex.value === -1) scheduleOnRN(onDone);
+    },
+  );
+  return null;
 }
 
 function Panel({ style }: BottomSheetBackgroundProps): ReactElement {
