@@ -42,6 +42,8 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     buildNumber: String(buildNumber),
     googleServicesFile: firebaseFiles.ios,
+    // The share sheet's "Save Image" asks with it. No library's plugin adds it.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: permissions.savePhotos },
   },
   android: {
     package: appId,
@@ -56,9 +58,13 @@ const config: ExpoConfig = {
     },
     permissions: ['POST_NOTIFICATIONS'],
     // Libraries ask for these, and the app uses none of them.
-    blockedPermissions: ['WRITE_CONTACTS', 'SYSTEM_ALERT_WINDOW', 'SCHEDULE_EXACT_ALARM'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'ACCESS_WIFI_STATE',
+      'READ_EXTERNAL_STORAGE',
+      'SCHEDULE_EXACT_ALARM',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_CONTACTS',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BLUE },
   plugins: [
@@ -97,9 +103,14 @@ const config: ExpoConfig = {
       {
         // Notifee ships its Android core inside its package. The path is read from android/app.
         android: { extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'] },
-        ios: firebaseFiles.ios
-          ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
-          : {},
+        ios: {
+          // The iOS 27 SDK (Xcode 27) requires UIKit's scene lifecycle, which Expo 57's template lacks.
+          enableSceneSupport: true,
+          ...(firebaseFiles.ios && {
+            useFrameworks: 'static',
+            forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+          }),
+        },
       },
     ],
     ['./plugins/storage-size', { megabytes: 512 }],

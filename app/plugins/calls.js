@@ -74,7 +74,7 @@ const androidMicrophoneService = (config) =>
 const androidPermissions = (config) =>
   AndroidConfig.Permissions.withPermissions(
     config,
-    ['VIBRATE', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MICROPHONE'].map(
+    ['BLUETOOTH_CONNECT', 'VIBRATE', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MICROPHONE'].map(
       (name) => `android.permission.${name}`,
     ),
   );

@@ -40,6 +40,7 @@ const PROMPTS = {
   NSCameraUsageDescription: 'camera',
   NSContactsUsageDescription: 'contacts',
   NSMicrophoneUsageDescription: 'microphone',
+  NSPhotoLibraryAddUsageDescription: 'savePhotos',
   NSPhotoLibraryUsageDescription: 'photos',
 };
 

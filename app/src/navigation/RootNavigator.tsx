@@ -19,7 +19,12 @@ export function RootNavigator(): ReactElement {
     <Screens.Navigator screenOptions={{ headerShown: false }}>
       <Screens.Screen name="Tabs" component={TabNavigator} />
       <Screens.Group screenLayout={workspaceLayout}>
-        <Screens.Screen name="Conversation" component={ThreadScreen} />
+        {/* From iOS 26 a swipe anywhere goes back, and would take over a drag along a voice note. */}
+        <Screens.Screen
+          name="Conversation"
+          component={ThreadScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Screens.Screen name="Contact" component={ContactScreen} />
         <Screens.Screen name="ContactEdit" component={ContactEditScreen} />
         <Screens.Screen name="ContactMerge" component={ContactMergeScreen} />
