@@ -10,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-/** For code outside components. A component takes `t` from `useTranslation`, to follow a change of language. */
+/** For code outside components, and for a long list's rows, where `useTranslation` costs too much to mount. */
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react
 import { View } from 'react-native';
 import { sectionsOf, type BookEntry, type BookSection } from '../../lib/contacts/book-entry';
 import { space, themedStyles } from '../../theme';
-import { scrollPace, Txt } from '../../ui';
+import { longList, Txt } from '../../ui';
 import { ContactRow, type RowActions } from './ContactRow';
 import { IndexRail, RAIL_WIDTH } from './IndexRail';
 
@@ -95,7 +95,7 @@ export function LetteredList({
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        {...scrollPace}
+        {...longList}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={UNANCHORED}
         onScroll={onScroll}

@@ -9,7 +9,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { ageText } from '../../i18n/format';
 import { usePalette } from '../../theme';
-import { RowsSkeleton } from '../../ui';
+import { longList, RowsSkeleton } from '../../ui';
 import { InboxRow } from './InboxRow';
 
 interface InboxRowsProps {
@@ -53,6 +53,7 @@ export function InboxRows({ inbox, query, empty }: InboxRowsProps): ReactElement
   return (
     <FlashList
       ref={list}
+      CellRendererComponent={longList.CellRendererComponent}
       data={inbox.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -11,7 +11,7 @@ import { dayText } from '../../i18n/format';
 import { placedRows, type PlacedRow } from '../../state/placed-rows';
 import type { ThreadRow } from '../../state/thread-rows';
 import { shadow, space, usePalette } from '../../theme';
-import { IconButton, scrollPace } from '../../ui';
+import { IconButton, longList } from '../../ui';
 import { MessageRow } from './MessageRow';
 
 interface MessageListProps {
@@ -60,7 +60,7 @@ export function MessageList({ thread, foundSeq, onChooseTemplate }: MessageListP
     <View style={styles.fill}>
       <FlashList
         {...listProps}
-        {...scrollPace}
+        {...longList}
         testID="thread"
         data={items}
         keyExtractor={keyOf}
