@@ -29,7 +29,7 @@ function Cell({ ref, style: { top, width }, onLayout, children }: CellProps): Re
 
 const CELL = {
   position: 'absolute',
-  left: 0,
+  insetInlineStart: 0,
   display: 'flex',
   flexDirection: 'column',
   contain: 'content',
