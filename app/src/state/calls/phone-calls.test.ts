@@ -63,7 +63,10 @@ async function desk() {
 }
 
 test('a phone rings, stops before it takes the audio for talking, and frees the microphone', async () => {
-  jest.spyOn(require('react-native').PermissionsAndroid, 'request').mockResolvedValue('granted');
+  const request = jest
+    .spyOn(require('react-native').PermissionsAndroid, 'request')
+    .mockImplementation(async (name) => (/BLUETOOTH/.test(name) ? 'denied' : 'granted'));
+  if (android) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
   jest.spyOn(require('react-native-webrtc/lib/commonjs/Logger').default, 'enable').mockReturnValue(undefined);
   const { carrier, calls } = await desk();
   const { asked } = NativeModules.InCallManager;
@@ -71,6 +74,7 @@ test('a phone rings, stops before it takes the audio for talking, and frees the 
   await eventually(() => expect(asked).toEqual([`startRingtone${android ? 'WithVibration' : ''}(_BUNDLE_)`]));
   await calls.accept(calls.store.getState().ringing[0]!.id);
   expect(await carrier.heard('answer', id)).toMatchObject({ sdp: 'every route' });
+  expect(request.mock.calls.flat().includes('android.permission.BLUETOOTH_CONNECT')).toBe(android);
 
   calls.setMuted(true);
   expect(webrtc.mediaStreamTrackSetEnabled).toHaveBeenLastCalledWith(-1, 'microphone', false);

@@ -1,0 +1,2 @@
+/** A browser plays through whatever the system has chosen. */
+export async function askForHeadsets(): Promise<void> {}
