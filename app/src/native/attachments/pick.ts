@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  UIImagePickerControllerQualityType,
   VideoExportPreset,
   type ImagePickerOptions,
   type ImagePickerResult,
@@ -51,5 +52,7 @@ export async function pickAttachment(source: PickSource): Promise<PickedFile | '
   if (!(await requestCameraPermissionsAsync()).granted) return 'camera_refused';
   // Android's camera opens for photos or for videos, never both.
   const mediaTypes = source === 'photo' ? 'images' : 'videos';
-  return mediaOf(await launchCameraAsync({ ...widelyReadable, mediaTypes }));
+  // At its default, the highest, an iPhone fills the limit for videos within seconds. Android has no such option.
+  const videoQuality = UIImagePickerControllerQualityType.VGA640x480;
+  return mediaOf(await launchCameraAsync({ ...widelyReadable, mediaTypes, videoQuality }));
 }

@@ -19,7 +19,8 @@ export function releasePicked(uri: string): void {
 export async function shareAttachment(uri: string, fileName: string, mimeType: string): Promise<void> {
   forgetShared();
   sharedFolder().create();
-  const copy = new File(sharedFolder(), fileName.replace(/[/\\%#?]/g, '_'));
+  // The library leaves the last four unescaped, and Android's URI parser then throws.
+  const copy = new File(sharedFolder(), fileName.replace(/[/\\%#?[\]^|]/g, '_'));
   await new File(uri).copy(copy);
   await shareAsync(copy.uri, { mimeType });
 }
