@@ -1,9 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useShareAttachment } from '../../hooks/attachments/useShareAttachment';
+import { useViewer } from '../../hooks/attachments/useViewer';
 import { useSend } from '../../hooks/useSend';
 import { useUploadProgress } from '../../hooks/useUploadProgress';
 import { percentText, sizeText } from '../../i18n/format';
@@ -20,15 +21,14 @@ import { toastLoadFailure } from './toast-load-failure';
 
 /** The photo, video or file in a message. */
 export function AttachmentBubble({ row }: { row: ThreadRow }): ReactElement {
-  const [viewing, setViewing] = useState(false);
-  const view = (): void => setViewing(true);
+  const { viewing, open, close } = useViewer(row.type === 'video');
   // The server measures a video when it makes its preview.
   const pictured = row.type === 'image' || (row.type === 'video' && !!row.attachment?.width);
   return (
     <>
-      {pictured ? <Thumbnail row={row} onPress={view} /> : <FileLine row={row} onPlay={view} />}
+      {pictured ? <Thumbnail row={row} onPress={open} /> : <FileLine row={row} onPlay={open} />}
       {row.pending && !row.pending.errorCode && <UploadLine row={row} />}
-      {viewing && <FullScreenAttachment row={row} onClose={() => setViewing(false)} />}
+      {viewing && <FullScreenAttachment row={row} onClose={close} />}
     </>
   );
 }

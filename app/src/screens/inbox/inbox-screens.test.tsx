@@ -13,9 +13,11 @@ import {
 import { dataUri, Hardware } from '../../../test/memory-device';
 import { EnginesContext, UserSessionContext, WorkspaceSessionContext } from '../../auth/contexts';
 import * as links from '../../lib/links';
+import { callsOf } from '../../state/calls/calls';
 import { createConnection } from '../../state/connection';
 import { inboxKey, threadKey } from '../../state/queries';
 import { openUserSession } from '../../state/user-session';
+import { voiceOf } from '../../state/voice/voice';
 import { openWorkspace } from '../../state/workspace-session';
 import { toast } from '../../ui/Toast';
 import { ConversationsScreen } from './ConversationsScreen';
@@ -82,6 +84,7 @@ function chat(name: string | null, wroteAt: string, messages: object[]) {
 }
 
 let lifetime: AbortController;
+let session: Awaited<ReturnType<typeof openUserSession>>;
 afterEach(() => lifetime.abort());
 
 /** The app's real screens and engines, on a phone in airplane mode that has these conversations cached. */
@@ -92,7 +95,7 @@ async function openOffline(...chats: ReturnType<typeof chat>[]) {
   hardware.network.setState(false);
   const device = hardware.device('http://127.0.0.1');
   const connection = createConnection(device, signal);
-  const session = await openUserSession({
+  session = await openUserSession({
     device,
     connection,
     user,
@@ -218,4 +221,26 @@ test('the camera asks first, iOS is asked for JPEG and H.264, and a HEIC that co
   expect([...hardware.files.values()].map(String)).toEqual(['pixels']);
   expect(screen.getByText('The shelf')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('a video opens only once the microphone is free, and gives way to a call', async () => {
+  const attachment = { id: randomUUID(), mime: 'video/mp4', fileName: 'a.mp4', sizeBytes: 6 };
+  await openOffline(chat('Dana Fox', ago(HOUR), [{ type: 'video', body: null, attachment }]));
+  await press(/^Dana Fox/);
+  const calls = callsOf(session).store;
+  const viewer = () => screen.queryByRole('heading', { name: 'Video' });
+  let freeMicrophone = () => {};
+  jest.spyOn(voiceOf(session), 'silence').mockReturnValueOnce(new Promise((free) => (freeMicrophone = free)));
+
+  await press('Play video');
+  expect(viewer()).toBeNull();
+  await act(async () => freeMicrophone());
+  expect(viewer()).toBeOnTheScreen();
+
+  await act(async () => calls.setState({ ringing: [{ id: 'ringing' }] }));
+  expect(viewer()).toBeNull();
+  await press('Play video');
+  await waitFor(() => expect(calls.getState().notice).toEqual({ kind: 'inCall' }), patiently);
+  expect(viewer()).toBeNull();
+  await act(async () => calls.setState({ ringing: [] }));
 });

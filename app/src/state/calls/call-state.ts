@@ -31,6 +31,11 @@ export interface CallsState {
   notice: CallNotice | null;
 }
 
+/** A call has the phone's audio from its first ring. */
+export function isEngaged({ held, ringing }: CallsState): boolean {
+  return held !== null || ringing.length > 0;
+}
+
 export const callLogKey: QueryKey = ['kept', 'calls'];
 
 /** Why a held call is over, when this phone did not end it. */

@@ -5,7 +5,7 @@ import { takingTurns } from '../../lib/in-turn';
 import { bestEffort } from '../../lib/lifetime';
 import type { UserSession } from '../sessions';
 import { voiceOf } from '../voice/voice';
-import type { CallsState } from './call-state';
+import { isEngaged, type CallsState } from './call-state';
 
 /**
  * Keeps the ringtone and the phone's audio in step with the calls, and voice notes out of their way.
@@ -20,7 +20,7 @@ export function followWithSound(
   const inTurn = takingTurns();
   let bell: { style: 'aloud' | 'gently'; id: string; stop(): void } | null = null;
   let audio: { route: CallAudio; ringback: boolean; speaker: boolean } | null = null;
-  const engaged = ({ held, ringing } = store.getState()): boolean => held !== null || ringing.length > 0;
+  const engaged = (): boolean => isEngaged(store.getState());
 
   async function catchUp(): Promise<void> {
     // A recording hands the audio session back as it stops, which would undo all that follows.
