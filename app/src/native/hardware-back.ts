@@ -1,6 +1,6 @@
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's Back button, for a screen that is outside the navigator. */
+/** Takes over Android's Back button, until the function returned is called. */
 export function onHardwareBack(goBack: () => void): (() => void) | undefined {
   if (Platform.OS !== 'android') return undefined;
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import type { BookEntry } from '../../lib/contacts/book-entry';
+import { useHardwareBack } from '../useHardwareBack';
 import { useTabBarHidden } from '../useTabBarHidden';
 import { useBookState } from './useBook';
 
@@ -21,16 +20,7 @@ export function useSelection(): Selection {
   const selecting = ids !== null;
   const end = useCallback(() => setIds(null), []);
   useTabBarHidden(selecting);
-  useFocusEffect(
-    useCallback(() => {
-      if (!selecting || Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        end();
-        return true;
-      });
-      return () => back.remove();
-    }, [selecting, end]),
-  );
+  useHardwareBack(selecting ? end : undefined);
   return {
     ids,
     end,

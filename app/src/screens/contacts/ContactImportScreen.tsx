@@ -8,6 +8,7 @@ import { SourceChoice } from '../../components/contact-import/SourceChoice';
 import { WorkProgress } from '../../components/contact-import/WorkProgress';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useContactImport } from '../../hooks/useContactImport';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useImportSources } from '../../hooks/useImportSources';
 import { errorText } from '../../i18n/errors';
 import { Header, Screen } from '../../ui';
@@ -20,22 +21,25 @@ export function ContactImportScreen(): ReactElement {
   const [adjusting, setAdjusting] = useState(false);
   const { file, report, work, saved, choices } = state;
   const leave = (): void => navigation.goBack();
+  const previewing = report !== null && !saved && !work;
+
+  function stepBack(): void {
+    if (sources.people) sources.closeAddressBook();
+    else if (adjusting) setAdjusting(false);
+    else if (previewing) importer.reset();
+    else leave();
+  }
+  useHardwareBack(stepBack);
 
   if (sources.people) {
-    return (
-      <PeopleChoice
-        people={sources.people}
-        onChoose={sources.choosePeople}
-        onBack={sources.closeAddressBook}
-      />
-    );
+    return <PeopleChoice people={sources.people} onChoose={sources.choosePeople} onBack={stepBack} />;
   }
   if (report && adjusting) {
     return (
       <ReadingChoice
         columns={report.columns}
         initial={choices}
-        onBack={() => setAdjusting(false)}
+        onBack={stepBack}
         onApply={(chosen) => {
           setAdjusting(false);
           void importer.readAgain(chosen);
@@ -44,12 +48,11 @@ export function ContactImportScreen(): ReactElement {
     );
   }
 
-  const previewing = report !== null && !saved && !work;
   const header = (
     <Header
       title={previewing ? t('contactImport.report.preview') : t('contactImport.title')}
       subtitle={report || work ? file?.name : undefined}
-      onBack={previewing ? importer.reset : leave}
+      onBack={stepBack}
     />
   );
   return (
