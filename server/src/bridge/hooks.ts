@@ -11,6 +11,9 @@ export function withRawBodies(api: Api, addRoutes: (hooks: Api) => void): void {
   void api.register(async (hooks: Api) => {
     hooks.removeAllContentTypeParsers();
     hooks.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+    // A route names its body's schema for the OpenAPI document; `readHook` is what applies it.
+    const usual = api.validatorCompiler!;
+    hooks.setValidatorCompiler((part) => (part.httpPart === 'body' ? (): boolean => true : usual(part)));
     addRoutes(hooks);
   });
 }

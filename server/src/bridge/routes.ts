@@ -18,6 +18,7 @@ export function channelHookRoutes(api: Api, ctx: Context): void {
         schema: {
           summary: 'Take a message or a status from a channel’s bridge, signed by Standard Webhooks',
           params: idParams,
+          body: channelHook,
           response: { 200: z.object({}) },
         },
       },

@@ -17,6 +17,7 @@ export function numberHookRoutes(api: Api, ctx: Context): void {
         schema: {
           summary: 'Take a ring, an answer or a hang-up from a number’s bridge, signed by Standard Webhooks',
           params: idParams,
+          body: numberHook,
           response: { 200: z.object({}) },
         },
       },

@@ -33,7 +33,7 @@ export interface Content {
 /** A mail that is a single part has no number for it. */
 const numberOf = (part: Part): string => part.part ?? '1';
 
-async function plainText(html: string): Promise<string> {
+export async function plainText(html: string): Promise<string> {
   const { convert } = await import('html-to-text');
   const asWritten = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({
     selector,
