@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailAddress, id, instant, pageQuery, rev, workspaceQuery } from './common';
+import { normalized } from './fold';
 import { limits } from './limits';
 import { phoneMatchKey, readPhone } from './phones';
 
@@ -29,8 +30,7 @@ export function manyLines(text: string): string {
 
 /** Equal for one tag in any letter case. Going through capitals joins ß with ss, ς with σ and ı with i. */
 export function tagKey(tag: string): string {
-  return tag
-    .normalize('NFKC')
+  return normalized(tag, 'NFKC')
     .toLowerCase()
     .toUpperCase()
     .toLowerCase()

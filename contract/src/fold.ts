@@ -30,6 +30,14 @@ const HAS_PLAIN_FORM = new RegExp(Object.keys(PLAIN_FORMS).join('|'), 'g');
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
 
+/** Unicode's own bound for safe text. The half-width sound marks of kana decompose into marks too. */
+const PILED_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
+
+/** Normalising sorts each run of marks, in a time that grows with its square, so a run is cut first. */
+export function normalized(text: string, form: 'NFC' | 'NFKC' | 'NFKD'): string {
+  return text.replace(PILED_MARKS, '$1').normalize(form);
+}
+
 const DIGIT = /\p{Nd}/u;
 const OTHER_DIGITS = /(?![0-9])\p{Nd}/gu;
 
@@ -48,14 +56,13 @@ function asciiDigit(digit: string): string {
 export function foldText(text: string): string {
   const even = text.replace(APOSTROPHES, "'");
   if (!BEYOND_ASCII.test(even)) return even.toLowerCase();
-  return even
-    .normalize('NFKD')
+  const plain = normalized(even, 'NFKD')
     .toLowerCase()
     .replace(APOSTROPHES, "'")
     .replace(INVISIBLES, '')
     .replace(OPTIONAL_MARKS, '$1')
     .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter)
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
-    .replace(OTHER_DIGITS, asciiDigit)
-    .normalize('NFC');
+    .replace(OTHER_DIGITS, asciiDigit);
+  return normalized(plain, 'NFC');
 }

@@ -13,8 +13,13 @@ export const limits = {
   queryChars: 200,
   pageItems: 100,
   labelsPerConversation: 50,
+  labelsPerWorkspace: 200,
+  /** A person's own in one workspace, or that workspace's shared ones. */
+  quickReplies: 500,
   templateValues: 20,
   jsonBodyBytes: MB,
+  jsonValues: 5000,
+  jsonDepth: 16,
   attachmentBytes: { image: 5 * MB, video: 16 * MB, file: 100 * MB, voice: 32 * MB },
   voiceMinMs: 1000,
   voiceMaxMs: 15 * 60_000,

@@ -7,6 +7,7 @@ import { databaseFolder, filesFolder, openDataFolder, storedSecret } from './dat
 import { migrateAlone } from './db/migrations';
 import { openDatabase } from './db/open';
 import { connectionName, demandSameKey } from './db/same-key';
+import { isSilent } from './db/silence';
 import { keepUp } from './db/upkeep';
 import { writeThenAnnounce } from './db/write';
 import { buildApp } from './http/app';
@@ -17,6 +18,13 @@ import { acceptSockets } from './live/sockets';
 import { createLog } from './log';
 import type { Settings } from './settings';
 import { signerWith } from './signer';
+
+/** Without its database nothing under way can finish, and each part would wait for it in turn. */
+async function leaveIfDatabaseIsSilent({ settings, log }: Context): Promise<void> {
+  if (!settings.DATABASE_URL || !(await isSilent(settings.DATABASE_URL))) return;
+  log.warn('stopped without waiting: the database does not answer');
+  process.exit(0);
+}
 
 /** Each part hands `onClose` its way of stopping as soon as it has started, so a failed start cleans up too. */
 export async function runServer(settings: Settings, onClose: Context['onClose']): Promise<void> {
@@ -68,6 +76,7 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
   await jobs.start();
   onClose(() => jobs.stop());
   serving = true;
+  onClose(() => void leaveIfDatabaseIsSilent(ctx));
   onClose(() => log.info('stopping'));
   log.info({ url: ownUrl }, 'ready');
 }

@@ -25,3 +25,10 @@ test('no character of a message is lost or moved', () => {
     { seed: 1 },
   );
 });
+
+test.each([')', '.', '(', 'www.', 'www.a '])(
+  'a run of "%s" too long for anything but linear time',
+  (unit) => {
+    expect(splitLinks(`http://a${unit.repeat(200_000)}`)[0]?.url).toMatch(/^http:\/\/a/);
+  },
+);

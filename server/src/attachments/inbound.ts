@@ -19,7 +19,7 @@ const GIVE_UP_MS = 60 * 60_000;
 const CONVERSION_ATTEMPTS = 3;
 /** Anything larger is kept as a file, which bounds the converter's memory. */
 const CONVERTIBLE_BYTES = limits.attachmentBytes.voice;
-const GONE_STATUSES = [400, 403, 404, 410, 422];
+const GONE_STATUSES = [400, 403, 404, 410, 414, 422];
 const PART = 'part';
 
 interface Copy {

@@ -5,6 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Scope } from '../access/scope';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
+import { badForm, STRAY_FIELDS, takeForm } from '../http/form';
 import { withinAllowance } from './allowance';
 import { keepAttachment } from './keep';
 import { MediaFault } from './media-fault';
@@ -15,7 +16,6 @@ import { converterOf, inScratch } from './workshop';
 const MAX_VOICE_PARTS = 100;
 /** Room for the form's boundaries and headers. */
 const FORM_BYTES = 64 * 1024;
-const SILENCE_MS = 60_000;
 
 function tooLarge(kind: AttachmentKind): ApiError {
   const limitBytes = limits.attachmentBytes[kind];
@@ -24,15 +24,12 @@ function tooLarge(kind: AttachmentKind): ApiError {
   });
 }
 
-const badForm = (message: string, code: string): ApiError =>
-  new ApiError('invalid_request', message, { fields: { file: code } });
-
 async function readForm(request: FastifyRequest, kind: AttachmentKind, folder: string): Promise<Received> {
   const maxParts = kind === 'voice' ? MAX_VOICE_PARTS : 1;
   let room: number = limits.attachmentBytes[kind];
   if (Number(request.headers['content-length']) > room + FORM_BYTES) throw tooLarge(kind);
   // The parser's limits lie just past ours, so that the refusals are ours.
-  const parserLimits = { fileSize: room + 1, files: maxParts + 1, parts: maxParts + 10, fieldSize: 1024 };
+  const parserLimits = { fileSize: room + 1, files: maxParts + 1, ...STRAY_FIELDS };
   let received: Received | undefined;
   for await (const { file, fieldname, filename, mimetype } of request.files({ limits: parserLimits })) {
     const count = received?.parts.length ?? 0;
@@ -50,25 +47,6 @@ async function readForm(request: FastifyRequest, kind: AttachmentKind, folder: s
   return received;
 }
 
-async function receive(request: FastifyRequest, kind: AttachmentKind, folder: string): Promise<Received> {
-  const { socket } = request.raw;
-  const usualTimeout = socket.timeout ?? 0;
-  socket.setTimeout(SILENCE_MS);
-  try {
-    return await readForm(request, kind, folder);
-  } catch (error) {
-    // A client that is still sending reads the refusal only if the rest of its body is taken.
-    request.raw.unpipe().resume();
-    if (error instanceof ApiError || isDiskFault(error)) throw error;
-    throw badForm('The upload must be a whole multipart form.', 'invalid');
-  } finally {
-    socket.setTimeout(usualTimeout);
-  }
-}
-
-const isDiskFault = (error: unknown): boolean =>
-  ['open', 'write'].includes((error as NodeJS.ErrnoException).syscall ?? '');
-
 export function acceptUpload(
   ctx: Context,
   { workspaceId, userId }: Scope,
@@ -80,7 +58,7 @@ export function acceptUpload(
   const declaredBytes = Math.min(Number(request.headers['content-length'] ?? mostBytes), mostBytes);
   return withinAllowance(ctx, userId, declaredBytes, () =>
     inScratch(ctx, async (folder) => {
-      const received = await receive(request, kind, folder);
+      const received = await takeForm(request, () => readForm(request, kind, folder));
       const prepared = await prepare(ctx, kind, received, 'staff').catch((error: unknown) => {
         throw error instanceof MediaFault ? new ApiError(error.code, error.message) : error;
       });

@@ -14,8 +14,10 @@ import { measureRequests } from '../metrics/routes';
 import { webChatPages } from '../web-chat/pages';
 import type { Routes } from './api';
 import { replyWithError } from './error-reply';
+import { demandModestShape } from './json-shape';
 import { pages } from './pages';
 import { adminRoutes, publicRoutes, staffRoutes } from './routes';
+import { dropIfSlow } from './slow-bodies';
 
 const SLOW_MS = 1000;
 
@@ -41,10 +43,12 @@ function createFastify({ settings, log }: Context): FastifyInstance {
   }) as unknown as FastifyInstance;
 
   app.setValidatorCompiler<ZodType>(({ schema }) => (data) => {
+    demandModestShape(data);
     const result = schema.safeParse(data, { reportInput: true });
     return result.success ? { value: result.data } : { error: result.error };
   });
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  app.server.on('request', (request, response) => dropIfSlow(request, () => response.headersSent));
   measureRequests(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(notFound('route'), request, reply));

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Label, LabelFields } from '@staff-messaging/contract/labels';
+import { limits } from '@staff-messaging/contract/limits';
 import { eq, sql } from 'drizzle-orm';
 import { demand, type Caller, type Scope } from '../access/scope';
 import type { Tx } from '../context';
+import { demandListRoom } from '../db/list-room';
 import { rows } from '../db/query';
 import { refuseTaken } from '../db/refuse-taken';
 import { notFound } from '../errors';
@@ -21,6 +23,13 @@ async function lockLabel(tx: Tx, caller: Caller, id: string): Promise<Label> {
 
 export async function addLabel(tx: Tx, scope: Scope, { name, color }: LabelFields): Promise<Label> {
   demand(scope, 'manageLabels');
+  await demandListRoom(tx, scope.workspaceId, {
+    table: labels,
+    where: eq(labels.workspaceId, scope.workspaceId),
+    most: limits.labelsPerWorkspace,
+    called: 'labels',
+    field: 'name',
+  });
   const added = { id: randomUUID(), workspaceId: scope.workspaceId, name, color };
   await tx.insert(labels).values(added).catch(refuseTakenName);
   announceList(tx, scope.workspaceId, 'labels');

@@ -2,22 +2,38 @@ import type { Socket } from 'socket.io';
 import { z } from 'zod';
 import { attendanceReport } from '@staff-messaging/contract/attendance';
 import { workspaceQuery } from '@staff-messaging/contract/common';
+import type { ErrorCode } from '@staff-messaging/contract/errors';
 import type { Acknowledgement, ClientEvents, ServerEvents } from '@staff-messaging/contract/events';
 import { availability } from '@staff-messaging/contract/users';
 import { authenticate, loadCaller, type Caller } from '../access/scope';
 import type { Context } from '../context';
+import { ApiError } from '../errors';
 import { asApiError } from '../http/error-reply';
 import { changeProfile } from '../users/profile';
 import { relayAttendance } from './attendance';
 import { memberRoom, signInRoom, userRoom } from './rooms';
 
 const MAX_WAITING_REQUESTS = 50;
+const MOST_REQUESTS = { count: 300, inMs: 60_000 };
+const SOCKETS_PER_PERSON = 50;
 const presence = z.object({ availability });
+
+/** Gives a function that counts one socket's request, and refuses it if the minute's share is spent. */
+function requestCounter(): () => void {
+  let spell = { count: 0, endsAt: 0 };
+  return () => {
+    const now = performance.now();
+    if (now >= spell.endsAt) spell = { count: 0, endsAt: now + MOST_REQUESTS.inMs };
+    if (++spell.count > MOST_REQUESTS.count)
+      throw new ApiError('rate_limited', `A socket can send ${MOST_REQUESTS.count} events a minute.`);
+  };
+}
 
 function serve(ctx: Context, socket: Socket<ClientEvents, ServerEvents>, signedIn: Caller): void {
   const { userId, signInId } = signedIn;
   let joined = '';
   let waiting = 0;
+  const countRequest = requestCounter();
   void socket.join([userRoom(userId), signInRoom(signInId)]);
   // A revocation between the handshake and joining those rooms would otherwise miss this socket.
   let turn: Promise<unknown> = loadCaller(ctx, signedIn).catch(() => socket.conn.close());
@@ -27,6 +43,7 @@ function serve(ctx: Context, socket: Socket<ClientEvents, ServerEvents>, signedI
     if (++waiting > MAX_WAITING_REQUESTS) return void socket.conn.close();
     turn = turn
       .then(async (): Promise<Acknowledgement> => {
+        countRequest();
         await work(await loadCaller(ctx, signedIn));
         return { ok: true, serverTime: new Date().toISOString() };
       })
@@ -63,6 +80,8 @@ export function acceptSockets(ctx: Context): void {
     const { token } = socket.handshake.auth;
     authenticate(ctx, typeof token === 'string' ? token : '').then(
       (caller) => {
+        const open = socket.nsp.adapter.rooms.get(userRoom(caller.userId))?.size ?? 0;
+        if (open >= SOCKETS_PER_PERSON) return next(new Error('rate_limited' satisfies ErrorCode));
         socket.data = caller;
         next();
       },

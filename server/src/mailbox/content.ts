@@ -8,6 +8,7 @@ import { saveStream } from '../attachments/save-stream';
 import { inScratch } from '../attachments/workshop';
 import { storable } from '../bridge/json';
 import type { Context } from '../context';
+import { htmlAsText } from './html-text';
 import { fileNameOf, fileParts, kindOf, textParts } from './parts';
 
 const TEXT_BYTES = 512 * 1024;
@@ -32,24 +33,6 @@ export interface Content {
 
 /** A mail that is a single part has no number for it. */
 const numberOf = (part: Part): string => part.part ?? '1';
-
-export async function plainText(html: string): Promise<string> {
-  const { convert } = await import('html-to-text');
-  const asWritten = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({
-    selector,
-    options: { uppercase: false },
-  }));
-  return convert(html, {
-    wordwrap: false,
-    selectors: [
-      ...asWritten,
-      { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
-      { selector: 'img', format: 'skip' },
-      { selector: 'title', format: 'skip' },
-      ...['tr', 'td', 'th'].map((selector) => ({ selector, format: 'block' })),
-    ],
-  });
-}
 
 async function keepPart(
   ctx: Context,
@@ -81,7 +64,7 @@ async function readText({ client, uid }: StoredMail, parts: Part[]): Promise<Omi
     const { content } = await client.download(uid, numberOf(part), { uid: true, maxBytes: room });
     if (!content) throw new Error('A part of the mail is missing');
     const bytes = await buffer(content);
-    texts.push(part.type === 'text/html' ? await plainText(bytes.toString()) : bytes.toString());
+    texts.push(part.type === 'text/html' ? await htmlAsText(bytes.toString()) : bytes.toString());
     if ((room -= bytes.length) <= 0) break;
   }
   return { text: storable(texts.join('\n\n')).replaceAll('\r\n', '\n').trim(), whole: room > 0 };

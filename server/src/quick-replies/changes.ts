@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { limits } from '@staff-messaging/contract/limits';
 import type { QuickReply, QuickReplyFields } from '@staff-messaging/contract/quick-replies';
-import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { demand, type Caller, type Scope } from '../access/scope';
 import type { Tx } from '../context';
+import { demandListRoom } from '../db/list-room';
 import { refuseTaken } from '../db/refuse-taken';
 import { notFound } from '../errors';
 import { announceList } from '../live/announce';
@@ -35,6 +37,13 @@ export async function addQuickReply(
   if (shared) demand(scope, 'manageSharedQuickReplies');
   const { workspaceId, userId } = scope;
   const added = { id: randomUUID(), workspaceId, ownerUserId: shared ? null : userId, shortcut, text };
+  await demandListRoom(tx, workspaceId, {
+    table: quickReplies,
+    where: sql`workspace_id = ${workspaceId} and owner_user_id is not distinct from ${added.ownerUserId}`,
+    most: limits.quickReplies,
+    called: 'quick replies',
+    field: 'shortcut',
+  });
   await tx.insert(quickReplies).values(added).catch(refuseTakenShortcut);
   announceList(tx, workspaceId, 'quickReplies');
   return added;

@@ -1,5 +1,5 @@
+import { wavTone } from '@staff-messaging/testbed';
 import fc from 'fast-check';
-import { wavTone } from '../support/wav';
 import { fitting, spoilt, type Known, type Schema } from './schemas';
 import { oddText } from './values';
 
@@ -57,7 +57,9 @@ function damaged(whole: Payload): Payload {
   const other = fc.constantFrom('', 'null', '[]', '1e999', '{"__proto__":{"a":1}}', '\ufeff{}', ...DEEP);
   return fc.oneof(
     { weight: 9, arbitrary: whole },
-    fc.tuple(whole, fc.nat()).map(([{ type, bytes }, at]) => ({ type, bytes: bytes?.subarray(0, at % bytes.length) })),
+    fc
+      .tuple(whole, fc.nat())
+      .map(([{ type, bytes }, at]) => ({ type, bytes: bytes?.subarray(0, at % bytes.length) })),
     fc.tuple(whole, fc.constantFrom(...TYPES)).map(([{ bytes }, type]) => ({ type, bytes })),
     other.map((text) => ({ type: JSON_TYPE, bytes: Buffer.from(text) })),
   );
@@ -86,7 +88,9 @@ export function requestsFor(route: Route, known: Known, pin: Pin): fc.Arbitrary<
   return spoilt(values).chain(({ given, body }) => {
     const json = Buffer.from(JSON.stringify(body, pinned) ?? '');
     const nothing = fc.constant({ type: '' });
-    const whole: Payload = schema ? fc.constant({ type: JSON_TYPE, bytes: json }) : fc.oneof(nothing, form, form);
+    const whole: Payload = schema
+      ? fc.constant({ type: JSON_TYPE, bytes: json })
+      : fc.oneof(nothing, form, form);
     const valuesIn = (place: string) =>
       parameters.flatMap(({ in: where, name }) => {
         const value = pinned(name, (given as Record<string, unknown> | undefined)?.[name]);

@@ -35,7 +35,8 @@ const loggedErrors = () => bed.server.log.splice(0).filter((line) => /"level":(5
 
 function pinFor({ bridgeUrl }: Stage) {
   const host = `127.0.0.1:${(hangsUp.address() as AddressInfo).port}`;
-  return (name: string) => (name === 'bridgeUrl' ? bridgeUrl : `${/^(imap|smtp)/.exec(name)?.[0] ?? 'http'}://${host}`);
+  return (name: string) =>
+    name === 'bridgeUrl' ? bridgeUrl : `${/^(imap|smtp)/.exec(name)?.[0] ?? 'http'}://${host}`;
 }
 
 function send({ method, tags }: Route, { address, headers, body }: FuzzRequest, stage: Stage) {
@@ -56,33 +57,64 @@ function send({ method, tags }: Route, { address, headers, body }: FuzzRequest, 
   );
 }
 
-test('no route of the OpenAPI document fails or hangs, whatever it is sent', { timeout: 3_600_000 }, async () => {
-  const { paths } = await bed.admin.get<{ paths: Record<string, Record<string, Operation>> }>('/docs/json');
-  const routes = Object.entries(paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([verb, operation]) => ({ ...operation, path, method: verb.toUpperCase() })),
-  );
-  const neverAccepted: string[] = [];
-  let stage = await setStage(bed);
-  for (const [index, route] of routes.entries()) {
-    const name = `${route.method} ${route.path}`;
-    const { numRuns, seed } = runs(20);
-    const requests = requestsFor(route, stage.known, pinFor(stage));
-    const failures: string[] = [];
-    let accepted = false;
-    for (const request of fc.sample(requests, { numRuns, seed: seed * 1000 + index, unbiased: true })) {
-      const { status, text } = await send(route, request, stage).catch((error) => ({ status: 599, text: `${error} ${error.cause}` }));
-      accepted ||= status < 300;
-      if (status >= 500)
-        failures.push(`${text} to ${request.address.slice(0, 300)} ${JSON.stringify(request.body?.toString().slice(0, 400))}`);
+test(
+  'no route of the OpenAPI document fails or hangs, whatever it is sent',
+  { timeout: 3_600_000 },
+  async () => {
+    const { paths } = await bed.admin.get<{ paths: Record<string, Record<string, Operation>> }>('/docs/json');
+    const routes = Object.entries(paths).flatMap(([path, operations]) =>
+      Object.entries(operations).map(([verb, operation]) => ({
+        ...operation,
+        path,
+        method: verb.toUpperCase(),
+      })),
+    );
+    const neverAccepted: string[] = [];
+    let stage = await setStage(bed);
+    for (const [index, route] of routes.entries()) {
+      const name = `${route.method} ${route.path}`;
+      const { numRuns, seed } = runs(20);
+      const requests = requestsFor(route, stage.known, pinFor(stage));
+      const failures: string[] = [];
+      let accepted = false;
+      for (const request of fc.sample(requests, { numRuns, seed: seed * 1000 + index, unbiased: true })) {
+        const { status, text } = await send(route, request, stage).catch((error) => ({
+          status: 599,
+          text: `${error} ${error.cause}`,
+        }));
+        accepted ||= status < 300;
+        if (status >= 500)
+          failures.push(
+            `${text} to ${request.address.slice(0, 300)} ${JSON.stringify(request.body?.toString().slice(0, 400))}`,
+          );
+      }
+      expect.soft([...failures.slice(0, 2), ...loggedErrors().slice(0, 2)], name).toEqual([]);
+      if (!accepted) neverAccepted.push(name);
+      // These can take away what the next route needs.
+      else if (
+        /^DELETE|^(PUT|PATCH) \/api\/admin|^POST .*(\/admin\/.*\{id\}|logout|refresh|bulk|merge|end$)/.test(
+          name,
+        )
+      )
+        stage = await setStage(bed);
     }
-    expect.soft([...failures.slice(0, 2), ...loggedErrors().slice(0, 2)], name).toEqual([]);
-    if (!accepted) neverAccepted.push(name);
-    // These can take away what the next route needs.
-    else if (/^DELETE|^(PUT|PATCH) \/api\/admin|^POST .*(\/admin\/.*\{id\}|logout|refresh|bulk|merge|end$)/.test(name))
-      stage = await setStage(bed);
-  }
-  if (process.env.FUZZ_RUNS) console.info(`${sent} requests to ${routes.length} routes. Never accepted:`, neverAccepted);
-  expect(neverAccepted.length, neverAccepted.join('\n')).toBeLessThan(routes.length / 3);
+    if (process.env.FUZZ_RUNS)
+      console.info(`${sent} requests to ${routes.length} routes. Never accepted:`, neverAccepted);
+    expect(neverAccepted.length, neverAccepted.join('\n')).toBeLessThan(routes.length / 3);
+  },
+);
+
+test('a form that is cut short at any byte is refused', async () => {
+  const stage = await setStage(bed);
+  const headers = { 'content-type': 'multipart/form-data; boundary=x' };
+  const form = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nName\nDana\r\n--x';
+  for (const path of ['/api/attachments', '/api/contacts/import'])
+    for (let length = 0; length < form.length; length++) {
+      const address = `${path}?workspaceId=${stage.workspaceId}&kind=file`;
+      const body = Buffer.from(form.slice(0, length));
+      const { status } = await send({ method: 'POST', path }, { address, headers, body }, stage);
+      expect.soft(status, `${path} cut at ${length}`).toBe(400);
+    }
 });
 
 const events: Record<keyof ClientEvents, z.ZodType> = {
@@ -99,7 +131,20 @@ test('every socket event is answered, and no packet upsets the server', { timeou
   const fitsAMessage = (value: unknown) => Buffer.byteLength(JSON.stringify(value)) < 9000;
   const names = [...Object.keys(events), 'error', 'disconnect', 'newListener', '__proto__'];
   const packet = fc.tuple(
-    fc.constantFrom('', '0', '0/other,', '1', '2', '21', '2999999999999999999999', '3', '4', '51-', '599999-', '9'),
+    fc.constantFrom(
+      '',
+      '0',
+      '0/other,',
+      '1',
+      '2',
+      '21',
+      '2999999999999999999999',
+      '3',
+      '4',
+      '51-',
+      '599999-',
+      '9',
+    ),
     fc.oneof(
       oddText,
       fc.tuple(fc.oneof(fc.constantFrom(...names), oddValue), oddValue).map((each) => JSON.stringify(each)),

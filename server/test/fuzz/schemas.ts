@@ -40,7 +40,10 @@ export function fitting(schema: Schema, known: Known, name = ''): fc.Arbitrary<u
   const [type] = [schema.type].flat();
   if (type === 'object') {
     const fields = Object.entries(schema.properties ?? {}).map(([key, of]) => [key, fitting(of, known, key)]);
-    return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [], noNullPrototype: true });
+    return fc.record(Object.fromEntries(fields), {
+      requiredKeys: schema.required ?? [],
+      noNullPrototype: true,
+    });
   }
   if (type === 'array')
     return fc.array(fitting(schema.items ?? {}, known, name), { minLength: schema.minItems, maxLength: 3 });

@@ -7,7 +7,12 @@ let stages = 0;
 
 /** A workspace with one of everything, and the real values that requests are mixed from. */
 export async function setStage(bed: Testbed) {
-  const { id: workspaceId, channel, bridge, members } = await bed.createWorkspace({ members: { omar: 'support' } });
+  const {
+    id: workspaceId,
+    channel,
+    bridge,
+    members,
+  } = await bed.createWorkspace({ members: { omar: 'support' } });
   const { api, id: userId, email, password } = members.omar;
   const address = '+447700900123';
   const idOf = async (made: Promise<unknown>) => ((await made) as { id: string }).id;
@@ -19,7 +24,10 @@ export async function setStage(bed: Testbed) {
   const template = { channelId: channel.id, name: 'Hello', language: 'en', body: 'Hello {{1}}' };
   const phone = await signInAt(bed.server.url, members.omar);
   const { items: devices } = await phone.api.get<{ items: { id: string; current: boolean }[] }>('/devices');
-  const contacts = [conversation.contactId, await idOf(api.post('/contacts', { workspaceId, name: 'Ben', tags: ['VIP'] }))];
+  const contacts = [
+    conversation.contactId,
+    await idOf(api.post('/contacts', { workspaceId, name: 'Ben', tags: ['VIP'] })),
+  ];
 
   const ids = Object.entries({
     workspace: [workspaceId],

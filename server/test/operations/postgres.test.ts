@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { createDatabase, startPostgres, Testbed } from '@staff-messaging/testbed';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -104,4 +106,27 @@ test('while the database is lost the server says so, and afterwards it carries o
     .poll(() => bridge.arrivals.all.map(({ text }) => text), patiently)
     .toEqual(expect.arrayContaining(load.acknowledged));
   await expect.poll(() => [...phone.texts], patiently).toEqual(expect.arrayContaining(load.acknowledged));
+});
+
+test('told to stop, the server does not wait for a database that has fallen silent', async () => {
+  const settings = await sharedSettings();
+  const [direct, relayed] = [new URL(settings.DATABASE_URL), new URL(settings.DATABASE_URL)];
+  const ends = [];
+  let silent = false;
+  const relay = createServer({ allowHalfOpen: true }, (caller) => {
+    ends.push(caller.on('error', () => undefined));
+    if (silent) return;
+    const database = connect(Number(direct.port), direct.hostname).on('error', () => undefined);
+    ends.push(database);
+    caller.pipe(database).pipe(caller);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void (relay.close(), ends.forEach((end) => end.destroy())));
+  relayed.port = relay.address().port;
+  const { server } = await startCompany({ ...settings, DATABASE_URL: relayed.href });
+
+  silent = true;
+  for (const end of ends) end.unpipe();
+  await server.stop();
+  await expect.poll(() => server.log.join(), patiently).toContain('stopped without waiting');
 });

@@ -13,9 +13,23 @@ export function hasSystemFfmpeg(): boolean {
   );
 }
 
+/**
+ * ffmpeg caps only single allocations, so the shell caps the whole: 1.5 GB of data. Threads' stacks count
+ * towards it and each part of a voice note has two, so they get 2 MB each. Windows has no such means.
+ */
+const CAPPED = 'ulimit -s 2048; ulimit -d 1572864; exec ffmpeg "$@"';
+const [PROGRAM, ...LEADING_ARGS] =
+  process.platform === 'win32' ? (['ffmpeg'] as const) : (['/bin/sh', '-c', CAPPED, 'sh'] as const);
+
 export const systemEngine: FfmpegEngine = {
   async run({ folder, args }: FfmpegTask, signal: AbortSignal): Promise<boolean> {
-    const child = spawn('ffmpeg', args, { cwd: folder, stdio: 'ignore', signal, killSignal: 'SIGKILL' });
+    const child = spawn(PROGRAM, [...LEADING_ARGS, ...args], {
+      cwd: folder,
+      env: { PATH: process.env.PATH },
+      stdio: 'ignore',
+      signal,
+      killSignal: 'SIGKILL',
+    });
     const [status] = (await once(child, 'exit')) as [number | null];
     return status === 0;
   },

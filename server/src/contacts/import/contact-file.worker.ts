@@ -9,6 +9,9 @@ import type { Candidate, ReadingMessage, ReadingTask } from './read-apart';
 /** One transaction's worth: short enough that other writers to the book hardly wait. */
 const BATCH_ROWS = 500;
 
+// The CSV parser makes an error for each uneven row, and nobody reads this process's traces.
+Error.stackTraceLimit = 0;
+
 const line = (message: ReadingMessage): string => `${JSON.stringify(message)}\n`;
 
 async function* read({ country, choices }: ReadingTask): AsyncGenerator<string> {
@@ -23,8 +26,10 @@ async function* read({ country, choices }: ReadingTask): AsyncGenerator<string> 
       yield line(batch);
     }
   } catch (error) {
-    if (!(error instanceof RefusedFile)) throw error;
-    yield line({ fault: error.fault });
+    if (error instanceof RefusedFile) yield line({ fault: error.fault });
+    // A pattern runs out of stack on a line of many megabytes.
+    else if (error instanceof RangeError) yield line({ fault: 'too_much_data' });
+    else throw error;
   }
 }
 
