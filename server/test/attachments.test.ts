@@ -231,6 +231,14 @@ describe('attachments', { timeout: 90_000 }, () => {
     });
   });
 
+  test('a name that a phone percent-encodes is read back, and is made safe like any other', async () => {
+    const named = async (name: string) => (await upload('file', part('text', name, 'text/plain'))).fileName;
+    expect(await named(encodeURIComponent('Счёт 50% (май).txt'))).toBe('Счёт 50% (май).txt');
+    expect(await named(encodeURIComponent('../a\u202E\n.txt'))).toBe('a.txt');
+    expect(await named('Größe 50%25.txt')).toBe('Größe 50%25.txt');
+    expect(await named('%FF.txt')).toBe('\uFFFD.txt');
+  });
+
   test('bad uploads get a clear refusal and leave nothing', async () => {
     const { image } = limits.attachmentBytes;
     const cases = [

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { ApiError } from '../errors';
 import { badForm, STRAY_FIELDS, takeForm } from '../http/form';
 import { withinAllowance } from './allowance';
+import { formFileName } from './file-name';
 import { keepAttachment } from './keep';
 import { MediaFault } from './media-fault';
 import { prepare, type Received } from './prepare';
@@ -41,7 +42,7 @@ async function readForm(request: FastifyRequest, kind: AttachmentKind, folder: s
     if (bytes === 0) throw new ApiError('unreadable_media', 'The file is empty.');
     room -= bytes;
     if (received) received.parts.push(part);
-    else received = { folder, parts: [part], fileName: filename, mime: mimetype };
+    else received = { folder, parts: [part], fileName: filename && formFileName(filename), mime: mimetype };
   }
   if (!received) throw badForm('The form holds no file.', 'required');
   return received;
