@@ -9,15 +9,18 @@ import { messageJoins, messageJson } from './view';
 
 const PAST_THE_END = 2 ** 31 - 1;
 
-export async function messageWhere(db: Db, caller: Caller, where: SQL): Promise<Message | undefined> {
+/** Checks no access: for a caller who has been judged already. */
+export async function anyMessageWhere(db: Db, where: SQL): Promise<Message | undefined> {
   const [found] = await rows<{ row: Message }>(
     db,
-    sql`
-      select ${messageJson} as row from messages m ${messageJoins}
-      where ${where}
-        and exists (select from conversations c where c.id = m.conversation_id and ${reachesConversation(caller)})`,
+    sql`select ${messageJson} as row from messages m ${messageJoins} where ${where}`,
   );
   return found?.row;
+}
+
+export function messageWhere(db: Db, caller: Caller, where: SQL): Promise<Message | undefined> {
+  const seen = sql`exists (select from conversations c where c.id = m.conversation_id and ${reachesConversation(caller)})`;
+  return anyMessageWhere(db, sql`${where} and ${seen}`);
 }
 
 export async function findMessage(db: Db, caller: Caller, where: SQL): Promise<Message> {

@@ -11,7 +11,7 @@ import { queueDelivery } from '../delivery/deliver';
 import { ApiError } from '../errors';
 import { announceMessage } from '../live/announce';
 import { contentOf } from './content';
-import { findMessage, messageWhere } from './find';
+import { anyMessageWhere, findMessage, messageWhere } from './find';
 import { searchVector } from './search-words';
 import { messages } from './tables';
 
@@ -67,21 +67,22 @@ export async function storeReply(
     .onConflictDoNothing()
     .returning({ id: messages.id });
 
-  if (stored) {
-    await tx
-      .update(conversations)
-      .set({
-        lastSeq: seq,
-        lastMessageId: stored.id,
-        lastMessageAt: sql`greatest(${conversations.lastMessageAt}, now())`,
-        assigneeId: assigneeId ?? caller.userId,
-        rev: NEXT_REV,
-      })
-      .where(eq(conversations.id, conversationId));
-    await queueDelivery(tx, { id: stored.id, conversationId, channelId });
-    announceMessage(tx, stored.id, 'message:new', assigneeId ? {} : { before: { assigneeId, teamId } });
-  }
-  return { message: await findMessage(tx, caller, sameSend).catch(hidden), created: stored !== undefined };
+  if (!stored) return { message: await findMessage(tx, caller, sameSend).catch(hidden), created: false };
+
+  await tx
+    .update(conversations)
+    .set({
+      lastSeq: seq,
+      lastMessageId: stored.id,
+      lastMessageAt: sql`greatest(${conversations.lastMessageAt}, now())`,
+      assigneeId: assigneeId ?? caller.userId,
+      rev: NEXT_REV,
+    })
+    .where(eq(conversations.id, conversationId));
+  await queueDelivery(tx, { id: stored.id, conversationId, channelId });
+  announceMessage(tx, stored.id, 'message:new', assigneeId ? {} : { before: { assigneeId, teamId } });
+  // Access was judged at the lock. A refusal now would undo the message while saying that it was taken.
+  return { message: (await anyMessageWhere(tx, sql`m.id = ${stored.id}`))!, created: true };
 }
 
 /**
