@@ -85,6 +85,23 @@ describe('sending', () => {
     await phone.workspace.restored;
     expect(bodies(phone.watchThread(conversation.id)())).toEqual(all);
   });
+
+  test('a catch-up whose requests fail while the socket stays up is made again', async () => {
+    const { members, conversation, bridge } = await lab.office();
+    const phone = await lab.phoneOf(members.maya);
+    const [thread, inbox] = [phone.watchThread(conversation.id), phone.watchInbox()];
+    const unread = () => phone.session.workspaces.store.getState().memberships[0].unreadCount;
+    await phone.joined();
+    await eventually(() => expect([thread()?.length, inbox()?.length, unread()]).toEqual([1, 1, 1]));
+    phone.setNetwork(false);
+    await members.omar.api.markRead(conversation.id);
+    await members.omar.api.reply(conversation.id, 'On its way');
+    await bridge.arrivals.waitFor();
+    for (const path of ['memberships', 'conversations', `conversations/${conversation.id}/messages`])
+      phone.link.failNext(`GET /api/${path}`, 'lose_reply', 503);
+    phone.setNetwork(true);
+    await eventually(() => expect([thread().length, inbox()[0].unreadCount, unread()]).toEqual([2, 0, 0]));
+  });
 });
 
 describe('tokens', () => {

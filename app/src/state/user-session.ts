@@ -5,7 +5,6 @@ import { authorisedHttp } from '../api/http';
 import { getMe, patchMe } from '../api/me';
 import type { Device } from '../lib/device';
 import { takingTurns } from '../lib/in-turn';
-import { bestEffort } from '../lib/lifetime';
 import type { Connection } from './connection';
 import { loadDrafts } from './drafts';
 import { createLive } from './live';
@@ -13,6 +12,7 @@ import { loadOutbox } from './outbox';
 import type { OutboxItem } from './outbox-item';
 import { openPartition, ownFolder } from './partitions';
 import { createLocalPushGateway } from './push-gateway';
+import { untilAnswered } from './read-again';
 import { loadServerClock } from './server-clock';
 import type { UserSession } from './sessions';
 import { createTokens, type Rejection } from './tokens';
@@ -98,7 +98,7 @@ export async function openUserSession(parts: SessionParts): Promise<UserSession>
   ]);
   const session: UserSession = { ...base, workspaces, outbox };
 
-  live.onSync(() => bestEffort(takeUser(() => getMe(http))));
+  live.onSync(untilAnswered(base, () => takeUser(() => getMe(http))));
   workspaces.start(parts.resume);
   outbox.start();
   live.start();

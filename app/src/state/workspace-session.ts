@@ -10,6 +10,7 @@ import type { Subscribe } from './live';
 import { createMediaCache } from './media-cache';
 import { openPartition, workspaceCacheFolder } from './partitions';
 import { isPlainTab, refetchNow, threadKey, workspaceListKey } from './queries';
+import { refetchFailed, untilAnswered } from './read-again';
 import type { UserSession, WorkspaceSession } from './sessions';
 import { mirrorQueries } from './stored-queries';
 import { createThreads } from './threads';
@@ -42,7 +43,7 @@ function teachQueries({ queryClient, inbox, threads, http, workspaceId, restored
   queryClient.setQueryDefaults(['kept'], { gcTime: Infinity });
 }
 
-async function catchUp({ queryClient, inbox, membership }: WorkspaceSession): Promise<void> {
+async function catchUp({ queryClient }: WorkspaceSession): Promise<void> {
   queryClient.removeQueries({
     queryKey: ['inbox'],
     predicate: (query) => !isPlainTab(query.queryKey) && query.getObserversCount() === 0,
@@ -51,8 +52,11 @@ async function catchUp({ queryClient, inbox, membership }: WorkspaceSession): Pr
   // The tabs are refetched even when out of sight: they are what is read offline.
   await queryClient.invalidateQueries({ refetchType: 'none' });
   await queryClient.refetchQueries({ predicate: (query) => query.isActive() || isPlainTab(query.queryKey) });
+}
+
+/** A conversation may have been taken from a partner while they were away. */
+async function dropTakenAway({ queryClient, inbox, membership }: WorkspaceSession): Promise<void> {
   if (may(membership().role, 'seeAllConversations')) return;
-  // A conversation may have been taken from a partner while they were away.
   const opened = ['thread', 'conversation'].flatMap((kind) =>
     queryClient.getQueriesData({ queryKey: [kind] }),
   );
@@ -61,7 +65,9 @@ async function catchUp({ queryClient, inbox, membership }: WorkspaceSession): Pr
 }
 
 function followEvents(workspace: WorkspaceSession): void {
-  const { queryClient, inbox, threads, media, on } = workspace;
+  const { queryClient, inbox, threads, media, on, session, signal } = workspace;
+  const reader = { connection: session.connection, signal };
+  const checkAccess = untilAnswered(reader, () => dropTakenAway(workspace));
   on('conversation:update', inbox.accept);
   on('conversation:removed', ({ id, rev }) => inbox.remove(id, rev));
   on('message:new', threads.accept);
@@ -69,7 +75,8 @@ function followEvents(workspace: WorkspaceSession): void {
   on('workspace:changed', ({ list }) =>
     bestEffort(refetchNow(queryClient, { queryKey: workspaceListKey(list), type: 'all' })),
   );
-  workspace.onSync(() => bestEffort(catchUp(workspace)));
+  workspace.onSync(() => bestEffort(catchUp(workspace).then(checkAccess)));
+  refetchFailed(reader, queryClient);
   queryClient.getQueryCache().subscribe(({ type, query }) => {
     const [kind, conversationId] = query.queryKey as QueryKey;
     if (type === 'removed' && kind === 'thread') bestEffort(media.drop(String(conversationId)));

@@ -5,6 +5,7 @@ import { takingTurns } from '../lib/in-turn';
 import { atEnd, bestEffort } from '../lib/lifetime';
 import { readStored } from '../lib/stored-json';
 import { openPartition, userCacheFolder, wipeFolder, workspaceCacheFolder } from './partitions';
+import { untilAnswered } from './read-again';
 import type { UserSession, Workspaces, WorkspaceSession, WorkspacesState } from './sessions';
 import { openWorkspace } from './workspace-session';
 
@@ -104,7 +105,7 @@ export async function loadWorkspaces(
     }
   }
 
-  async function refresh(): Promise<void> {
+  async function fetchMemberships(): Promise<void> {
     try {
       const before = new Map(newest);
       const fetched = await listMemberships(http);
@@ -119,8 +120,10 @@ export async function loadWorkspaces(
       await apply();
     } catch (loadFailure) {
       store.setState({ loadFailure });
+      throw loadFailure;
     }
   }
+  const refresh = untilAnswered(base, fetchMemberships);
 
   return {
     store,

@@ -42,7 +42,11 @@ function* wrongsInThread(ledger: Ledger, customer: Customer, thread: Message[]):
 }
 
 /** The customer got the thread's replies: each once, whole and in its order. */
-function* wrongsAtCustomer(ledger: Ledger, { address, office }: Customer, thread: Message[]): Generator<string> {
+function* wrongsAtCustomer(
+  ledger: Ledger,
+  { address, office }: Customer,
+  thread: Message[],
+): Generator<string> {
   const arrivals = office.bridge.arrivals.all.filter(({ to }) => to === address);
   const replies = thread.filter(({ direction }) => direction === 'out');
   if (arrivals.length !== replies.length)

@@ -19,7 +19,9 @@ function differences(what: string, held: object[] | null | undefined, fresh: obj
   const index = fresh.findIndex((row, at) => !isDeepStrictEqual(row, held[at]));
   if (index < 0) return [];
   const apart = (one: object, other: object): string =>
-    JSON.stringify(Object.entries(one).filter(([key, value]) => !isDeepStrictEqual(value, other[key as never])));
+    JSON.stringify(
+      Object.entries(one).filter(([key, value]) => !isDeepStrictEqual(value, other[key as never])),
+    );
   const [ours, theirs] = [held[index]!, fresh[index]!];
   return [`stale: ${what}, row ${index + 1}, has ${apart(ours, theirs)}, not ${apart(theirs, ours)}`];
 }
@@ -87,7 +89,9 @@ export async function checkPhone(staff: StaffPhone, { ledger, options }: Stage):
   async function look(check: (screens: Screens) => Promise<string[]>): Promise<void> {
     if (wrongs.length > 0) return;
     const { patience } = options;
-    wrongs.push(...(await untilRight(patience, async () => (staff.screens ? check(staff.screens) : ['blank']))));
+    wrongs.push(
+      ...(await untilRight(patience, async () => (staff.screens ? check(staff.screens) : ['blank']))),
+    );
   }
   const first = staff.screens?.workspace.workspaceId;
   const others = [...staff.person.roles.keys()].filter((id) => id !== first);

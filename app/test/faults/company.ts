@@ -71,7 +71,10 @@ export async function foundCompany(bed: Testbed, customersEach: number): Promise
     people.push({ ...account, roles, api: await signedInClient(bed.server.url, account) });
   }
   const customers = offices.flatMap((office, index) =>
-    Array.from({ length: customersEach }, (_, n) => ({ address: `+447700900${100 * (index + 1) + n}`, office })),
+    Array.from({ length: customersEach }, (_, n) => ({
+      address: `+447700900${100 * (index + 1) + n}`,
+      office,
+    })),
   );
   return { offices, people, support: people[0]!, customers };
 }

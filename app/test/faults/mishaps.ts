@@ -14,7 +14,11 @@ const LINK_ODDS = 30;
 const HANGS_FROM_MESSAGES = 1000;
 
 export const mishaps: Move[] = [
-  { name: 'connections dropped', perHundred: 3, play: ({ phones }, dice) => dice.pick(phones).phone.link.cut() },
+  {
+    name: 'connections dropped',
+    perHundred: 3,
+    play: ({ phones }, dice) => dice.pick(phones).phone.link.cut(),
+  },
   {
     name: 'spells with no network',
     perHundred: 2,

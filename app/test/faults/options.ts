@@ -14,5 +14,7 @@ export function readOptions(args: string[]): Options {
   const flags = Object.keys(schema.shape).map((name) => [name, { type: 'string' }] as const);
   const read = schema.safeParse(parseArgs({ args, options: Object.fromEntries(flags) }).values);
   if (read.success) return read.data;
-  throw new Error(read.error.issues.map(({ path, message }) => `--${String(path[0])}: ${message}`).join('\n'));
+  throw new Error(
+    read.error.issues.map(({ path, message }) => `--${String(path[0])}: ${message}`).join('\n'),
+  );
 }

@@ -34,7 +34,8 @@ export class Customers {
 
   async write(customer: Customer, voiceSeconds: number | null, late: boolean): Promise<void> {
     const entry = this.ledger.write(customer, null, voiceSeconds);
-    const media = voiceSeconds && ({ kind: 'voice', mime: 'audio/wav', bytes: wavTone(voiceSeconds) } as const);
+    const media =
+      voiceSeconds && ({ kind: 'voice', mime: 'audio/wav', bytes: wavTone(voiceSeconds) } as const);
     const content = { id: entry.mark, sentAt: new Date(), ...(media ? { media } : { text: entry.mark }) };
     this.ledger.byId.set(entry.mark, entry);
     if (late) await pause(LATE_WEBHOOK_MS);

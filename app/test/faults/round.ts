@@ -9,7 +9,7 @@ import { work, writeOne, type Move } from './work';
 
 const STEP_MS = 10;
 /** Slows the run for each phone that is offline, or most of it would go by while a server starts. */
-const OFFLINE_STEP_MS = 25;
+const OFFLINE_STEP_MS = 15;
 /** The run goes no faster than the server answers. */
 const MOST_ERRANDS = 24;
 

@@ -1,5 +1,5 @@
 import type { Conversation, InboxFilter } from '@staff-messaging/contract/conversations';
-import { QueryObserver, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryObserver } from '@tanstack/react-query';
 import { contactBookOf, type ContactBook } from '../../src/state/contacts/contact-book';
 import type { InboxList } from '../../src/state/inbox-list';
 import { conversationKey, inboxKey, threadKey } from '../../src/state/queries';
@@ -15,7 +15,8 @@ export class Screens {
 
   constructor(readonly workspace: WorkspaceSession) {
     this.book = contactBookOf(workspace);
-    for (const filter of TABS) this.watch(inboxKey(filter));
+    for (const filter of TABS)
+      new QueryObserver(workspace.queryClient, { queryKey: inboxKey(filter) }).subscribe(() => undefined);
   }
 
   list(filter: InboxFilter = { tab: 'all' }): InboxList | undefined {
@@ -29,10 +30,18 @@ export class Screens {
   open(id: string): void {
     this.leave.forEach((stop) => stop());
     this.openId = id;
-    this.leave = [this.watch(conversationKey(id)), this.watch(threadKey(id))];
-  }
-
-  private watch(queryKey: QueryKey): () => void {
-    return new QueryObserver(this.workspace.queryClient, { queryKey }).subscribe(() => undefined);
+    const { queryClient, inbox, signal } = this.workspace;
+    const header = new QueryObserver<Conversation | null>(queryClient, {
+      queryKey: conversationKey(id),
+      initialData: () => inbox.find(id),
+      initialDataUpdatedAt: 0,
+    });
+    const thread = new QueryObserver(queryClient, { queryKey: threadKey(id) });
+    // As `useThread` does at each render: a conversation that was taken away may be given back.
+    const render = notifyManager.batchCalls(() => {
+      if (!signal.aborted && thread.hasListeners())
+        thread.setOptions({ queryKey: threadKey(id), enabled: header.getCurrentResult().data !== null });
+    });
+    this.leave = [header.subscribe(render), thread.subscribe(() => undefined)];
   }
 }
