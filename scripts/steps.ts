@@ -58,9 +58,13 @@ const unless = (found: unknown, name: string): string | undefined =>
   found ? undefined : `${name} is not installed`;
 
 const { workspaces } = JSON.parse(readFileSync('package.json', 'utf8')) as { workspaces: string[] };
-const typedFolders = [...workspaces, 'standin/src/page', 'server/src/web-chat/page', 'scripts'].filter(
-  (folder) => existsSync(`${folder}/tsconfig.json`),
-);
+const typedFolders = [
+  ...workspaces,
+  'standin/src/page',
+  'server/src/web-chat/page',
+  'app/test/faults',
+  'scripts',
+].filter((folder) => existsSync(`${folder}/tsconfig.json`));
 
 /** In the order in which they start: the longest chains first. */
 export const steps: Step[] = [
@@ -89,6 +93,7 @@ export const steps: Step[] = [
     run: serverTestsOnPostgres,
   },
   { name: 'app', needs: ['build:server'], run: command('npm test -w app') },
+  { name: 'faults', needs: ['build:server'], run: command('npx tsx app/test/faults/main.ts --messages 200') },
   { name: 'operations:embedded', needs: ['build:server'], run: operations('embedded') },
   {
     name: 'operations:s3',

@@ -81,6 +81,7 @@ export class FaultyLink {
     const outgoing = request({ hostname, port, path: url, method, headers, agent: false }, (answer) => {
       if (fault === 'lose_reply') return void reply.destroy(void answer.resume());
       const passOn = (): void => {
+        if (reply.destroyed) return void answer.destroy();
         pipeline(answer, reply.writeHead(answer.statusCode ?? 502, answer.headers), () => undefined);
         answer.on('data', (bytes) => this.overhear(String(bytes)));
       };
