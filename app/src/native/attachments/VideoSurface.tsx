@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 export function VideoSurface({ uri }: { uri: string }): ReactElement {
   const player = useVideoPlayer(uri);
   // In a browser the player has nothing to play in until the view has mounted.
-  useEffect(() => player.play(), [player]);
+  useEffect(() => void player.play(), [player]);
   return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;
 }
 
