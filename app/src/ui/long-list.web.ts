@@ -33,6 +33,8 @@ const CELL = {
   display: 'flex',
   flexDirection: 'column',
   contain: 'content',
+  // Room for a row's focus ring.
+  overflowClipMargin: '4px',
 } as const;
 
 /** A browser renders on the thread that draws its frames, so the list catches up only on every third. */
