@@ -53,8 +53,12 @@ export function takeAudio(notice: OngoingNotice): CallAudio {
   if (Platform.OS === 'android') bestEffort(inTurn(() => startService(notice)));
   return {
     setRingback: (on) => (on ? InCallManager.startRingback(OUR_TONE) : InCallManager.stopRingback()),
-    // `false` would force the earpiece even with a headset in; anything else leaves the choice to the phone.
-    setSpeaker: (on) => InCallManager.setForceSpeakerphoneOn((on || undefined) as boolean),
+    setSpeaker(on): void {
+      // Only on Android does the library stop blanking the screen under a hand while on Speaker.
+      if (Platform.OS === 'ios') InCallManager[on ? 'stopProximitySensor' : 'startProximitySensor']();
+      // `false` would force the earpiece even with a headset in; anything else leaves the choice to the phone.
+      InCallManager.setForceSpeakerphoneOn((on || undefined) as boolean);
+    },
     release(): void {
       InCallManager.stop();
       if (Platform.OS === 'android') bestEffort(inTurn(() => notifee.stopForegroundService()));

@@ -81,6 +81,7 @@ test('a phone rings, stops before it takes the audio for talking, and frees the 
   for (const on of [true, false]) {
     calls.setSpeaker(on);
     await eventually(() => expect(asked.at(-1)).toBe(`setForceSpeakerphoneOn(${Number(on)})`));
+    if (!android) expect(asked.at(-2)).toBe(`${on ? 'stop' : 'start'}ProximitySensor()`);
   }
 
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
@@ -92,7 +93,7 @@ test('a phone rings, stops before it takes the audio for talking, and frees the 
   await carrier.hangUp(id);
   await eventually(() => expect(asked.at(-1)).toBe('stop()'));
   expect(asked.slice(1, 3)).toEqual(['stopRingtone()', 'start(audio)']);
-  expect(asked).toHaveLength(6);
+  expect(asked).toHaveLength(android ? 6 : 8);
   expect(webrtc.peerConnectionClose).toHaveBeenCalledTimes(1);
   expect(webrtc.mediaStreamTrackRelease).toHaveBeenCalledWith('microphone');
   await eventually(() => expect(notifee.stopForegroundService).toHaveBeenCalledTimes(android ? 1 : 0));
