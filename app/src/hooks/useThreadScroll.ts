@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type Ref } from 'react';
-import type { PlacedRow } from '../state/placed-rows';
+import type { PlacedRow } from '../lib/placed-rows';
 import type { ThreadRow } from '../state/thread-rows';
 
 /** Within this many points of the end, the thread follows new messages. */

@@ -8,7 +8,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import type { ThreadView } from '../../hooks/useThread';
 import { useThreadScroll } from '../../hooks/useThreadScroll';
 import { dayText } from '../../i18n/format';
-import { placedRows, type PlacedRow } from '../../state/placed-rows';
+import { placedRows, type PlacedRow } from '../../lib/placed-rows';
 import type { ThreadRow } from '../../state/thread-rows';
 import { shadow, space, usePalette } from '../../theme';
 import { IconButton, longList } from '../../ui';

@@ -1,4 +1,4 @@
-import type { ThreadRow } from './thread-rows';
+import type { ThreadRow } from '../state/thread-rows';
 
 /** A row with the one above it, which decides whether it shows the day and its sender. */
 export interface PlacedRow {
