@@ -30,7 +30,7 @@ export function Root(): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar style={palette.dark ? 'light' : 'dark'} />
-            <Column style={{ backgroundColor: palette.canvas }}>
+            <Column role="main" style={{ backgroundColor: palette.canvas }}>
               {appearanceKnown && languageKnown && (
                 <CrashBoundary>
                   <SignInGate>

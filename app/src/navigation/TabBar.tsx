@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTabBar } from '../hooks/useTabBarHidden';
-import { radius, themedStyles } from '../theme';
+import { BAR_GROWTH, radius, themedStyles } from '../theme';
 import { CountBadge, Icon, Tap, Txt, type Glyph } from '../ui';
 
 export function tabOptions(title: string, glyph: Glyph, unread = 0): BottomTabNavigationOptions {
@@ -45,7 +45,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               weight={focused ? 700 : 600}
               tone={focused ? 'accent' : 'inkFaint'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={BAR_GROWTH}
             >
               {title}
             </Txt>

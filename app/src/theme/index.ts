@@ -1,4 +1,6 @@
 export * from './appearance';
+export * from './large-text';
 export * from './metrics';
 export * from './palette';
+export * from './text-scale';
 export * from './tints';

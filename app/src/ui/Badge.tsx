@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { numberText } from '../i18n/format';
-import { radius, themedStyles, usePalette, type Tone } from '../theme';
+import { BAR_GROWTH, radius, themedStyles, usePalette, type Tone } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Txt } from './Txt';
 
@@ -19,7 +19,7 @@ export const CountBadge = memo(function CountBadge({ count }: { count: number })
   if (count === 0) return null;
   return (
     <View style={styles.count}>
-      <Txt variant="micro" weight={700} tone="onFill" center>
+      <Txt variant="micro" weight={700} tone="onFill" center maxFontSizeMultiplier={BAR_GROWTH}>
         {countText(count)}
       </Txt>
     </View>
@@ -73,6 +73,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 5,
     paddingHorizontal: 10,
     paddingVertical: 4,
+    borderRadius: radius.toast,
   },
   pillText: { flexShrink: 1 },
   mark: { ...centred, width: 24, height: 24, borderWidth: 1.5, borderColor: palette.fieldEdge },

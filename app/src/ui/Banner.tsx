@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { blend, radius, space, usePalette } from '../theme';
+import { BAR_GROWTH, blend, hasLargeText, radius, space, usePalette } from '../theme';
 import { Icon, type Glyph } from './Icon';
+import { useAnnouncement } from './screen-reader';
 import { Txt } from './Txt';
 
 const kinds = {
@@ -24,15 +25,16 @@ export function Banner({ icon, title, body, kind = 'caution', inset, trailing }:
   const palette = usePalette();
   const { tone, wash } = kinds[kind];
   const colors = { backgroundColor: palette[wash], borderColor: blend(palette[tone], palette[wash], 0.2) };
+  useAnnouncement([title, body].join('\n'));
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, inset && styles.inset, colors]}>
-      <Icon glyph={icon} tone={tone} />
-      <View style={styles.words}>
+    <View role="status" style={[styles.banner, inset && styles.inset, colors]}>
+      {!hasLargeText() && <Icon glyph={icon} tone={tone} />}
+      <View accessible style={styles.words}>
         <Txt variant="preview" weight={700} tone={tone}>
           {title}
         </Txt>
         {body ? (
-          <Txt variant="preview" tone={tone}>
+          <Txt variant="preview" tone={tone} maxFontSizeMultiplier={inset ? undefined : BAR_GROWTH}>
             {body}
           </Txt>
         ) : null}

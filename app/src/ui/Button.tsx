@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, space, TOUCH, usePalette, type Tone } from '../theme';
+import { BAR_GROWTH, hasLargeText, radius, space, TOUCH, usePalette, type Tone } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
@@ -30,10 +30,24 @@ interface ButtonProps extends Omit<TapProps, 'children'> {
   pill?: boolean;
   small?: boolean;
   busy?: boolean;
+  /** Beside a title, where large text must leave that some room. */
+  inBar?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, variant = 'primary', tone, icon, pill, small, busy, disabled, style, ...rest } = props;
+  const {
+    label,
+    variant = 'primary',
+    tone,
+    icon,
+    pill,
+    small,
+    busy,
+    inBar,
+    disabled,
+    style,
+    ...rest
+  } = props;
   const palette = usePalette();
   const usual: Colors = variants[variant];
   const { text, fill, edge }: Colors = disabled
@@ -58,14 +72,26 @@ export function Button(props: ButtonProps): ReactElement {
       {busy ? (
         <ActivityIndicator color={palette[text]} />
       ) : (
-        icon && <Icon glyph={icon} size={18} tone={text} />
+        icon && !hasLargeText() && <Icon glyph={icon} size={18} tone={text} />
       )}
-      <Txt variant={compact ? 'control' : 'name'} tone={text} center style={styles.label}>
+      <Txt
+        variant={compact ? 'control' : 'name'}
+        tone={text}
+        center
+        maxFontSizeMultiplier={inBar ? BAR_GROWTH : undefined}
+        style={styles.label}
+      >
         {label}
       </Txt>
     </Tap>
   );
 }
+
+/** For two buttons side by side, which go one under the other where their labels don't fit. */
+export const buttonPair = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingHorizontal: space.md },
+});
 
 const styles = StyleSheet.create({
   button: {
@@ -80,7 +106,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   compact: { minHeight: TOUCH },
-  pill: { borderRadius: radius.round },
+  // Round on one line. Fully round corners would cut into a label of several.
+  pill: { borderRadius: 25 },
   bare: { paddingHorizontal: space.xs, gap: 6 },
   label: { flexShrink: 1 },
 });

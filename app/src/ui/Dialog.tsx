@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { radius, shadow, space, themedStyles } from '../theme';
-import { Button } from './Button';
+import { hasLargeText, radius, shadow, space, themedStyles } from '../theme';
+import { Button, buttonPair } from './Button';
 import { IconDisc, type Glyph } from './Icon';
 import { Layer } from './Layer';
 import { Txt } from './Txt';
@@ -30,7 +30,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
   if (!open) return null;
   return (
     <Layer label={title} open onClose={onClose}>
-      <View style={styles.centre}>
+      <View style={[styles.centre, hasLargeText() && styles.wide]}>
         <ScrollView
           style={styles.dialog}
           contentContainerStyle={styles.content}
@@ -48,13 +48,13 @@ export function Dialog(props: DialogProps): ReactElement | null {
             </Txt>
           ) : null}
           {children}
-          <View style={styles.buttons}>
+          <View style={[buttonPair.row, styles.buttons]}>
             <Button
               label={cancelLabel ?? t(confirmLabel ? 'common.cancel' : 'common.close')}
               variant="secondary"
               pill
               onPress={onClose}
-              style={styles.button}
+              style={buttonPair.half}
             />
             {confirmLabel ? (
               <Button
@@ -64,7 +64,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
                 busy={props.busy}
                 disabled={props.confirmDisabled}
                 onPress={() => props.onConfirm?.()}
-                style={styles.button}
+                style={buttonPair.half}
               />
             ) : null}
           </View>
@@ -82,6 +82,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 56,
     pointerEvents: 'box-none',
   },
+  wide: { paddingHorizontal: space.sm },
   dialog: {
     flexGrow: 0,
     borderRadius: radius.dialog,
@@ -91,6 +92,5 @@ const useStyles = themedStyles((palette) => ({
   content: { padding: space.xxl, gap: space.md },
   icon: { alignItems: 'center' },
   title: { fontSize: 22, lineHeight: 28 },
-  buttons: { flexDirection: 'row', gap: 10, marginTop: space.sm },
-  button: { flex: 1, paddingHorizontal: space.sm },
+  buttons: { marginTop: space.sm },
 }));

@@ -6,6 +6,7 @@ import { space } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, IconDisc, type Glyph } from './Icon';
+import { useAnnouncement } from './screen-reader';
 import { Txt } from './Txt';
 
 interface EmptyProps {
@@ -27,6 +28,7 @@ export function Empty({ icon, title, hint, action }: EmptyProps): ReactElement {
 
 export function LoadError({ reason, onRetry }: { reason: string; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(`${t('common.loadFailed')}\n${reason}`);
   return (
     <Card style={styles.error}>
       <IconDisc glyph={CircleAlert} size={48} tone="danger" wash="dangerWash" />
@@ -39,7 +41,7 @@ export function LoadError({ reason, onRetry }: { reason: string; onRetry: () => 
 function Words({ title, hint }: Pick<EmptyProps, 'title' | 'hint'>): ReactElement {
   return (
     <View style={styles.words}>
-      <Txt variant="subheading" center>
+      <Txt variant="subheading" role="heading" center>
         {title}
       </Txt>
       {hint ? (

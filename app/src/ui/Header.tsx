@@ -4,7 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, themedStyles } from '../theme';
+import { BAR_GROWTH, space, themedStyles } from '../theme';
+import { FittedTitle } from './FittedTitle';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
@@ -54,14 +55,12 @@ export function Header({
         {leading}
         <View style={styles.words}>
           {typeof title === 'string' ? (
-            <Txt variant={large ? 'title' : 'heading'} role="heading" numberOfLines={1}>
-              {title}
-            </Txt>
+            <FittedTitle variant={large ? 'title' : 'heading'}>{title}</FittedTitle>
           ) : (
             title
           )}
           {subtitle ? (
-            <Txt variant="preview" tone="inkSoft" numberOfLines={1}>
+            <Txt variant="preview" tone="inkSoft" numberOfLines={1} maxFontSizeMultiplier={BAR_GROWTH}>
               {subtitle}
             </Txt>
           ) : null}

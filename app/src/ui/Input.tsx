@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { fontFamily, typeScale, usePalette } from '../theme';
+import { fontFamily, mostGrowthOf, scaledText, typeScale, usePalette } from '../theme';
 import { startAlignment } from './Txt';
 
 export interface InputProps extends TextInputProps {
@@ -14,17 +14,17 @@ export function Input({ renderInput, style, ...rest }: InputProps): ReactElement
   const palette = usePalette();
   // A browser aligns an input by its text, so an empty one would always start at the left.
   const placeholderInBrowser = Platform.OS === 'web' && !rest.value;
+  const most = rest.maxFontSizeMultiplier ?? mostGrowthOf('input');
   const props: TextInputProps = {
     placeholderTextColor: palette.inkFaint,
     cursorColor: palette.accent,
     keyboardAppearance: palette.dark ? 'dark' : 'light',
+    maxFontSizeMultiplier: most,
     ...rest,
-    style: [
-      styles.input,
-      { color: palette.ink },
-      placeholderInBrowser && { textAlign: startAlignment() },
-      style,
-    ],
+    style: scaledText(
+      [styles.input, { color: palette.ink }, placeholderInBrowser && { textAlign: startAlignment() }, style],
+      most,
+    ),
   };
   return renderInput ? renderInput(props) : <TextInput {...props} />;
 }
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     padding: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
+    ...(Platform.OS === 'web' && { textOverflow: 'ellipsis' }),
   },
 });

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { FullWindowOverlay } from 'react-native-screens';
 import { usePalette } from '../theme';
 import { Column } from './Column';
+import { useReturnToOpener } from './screen-reader';
 import { ToastHost } from './Toast';
 
 export const LAYER_MS = 200;
@@ -21,6 +22,7 @@ interface LayerProps {
 /** What sheets and dialogs stand on: a scrim over the whole app, with room kept for the keyboard. */
 export function Layer({ label, open, onClose, children }: LayerProps): ReactElement {
   const { scrim } = usePalette();
+  useReturnToOpener();
   const shade = useSharedValue(0);
   useEffect(() => shade.set(withTiming(open ? 1 : 0, { duration: LAYER_MS })), [open, shade]);
   const fading = useAnimatedStyle(() => ({ opacity: shade.get() }));

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Switch, View } from 'react-native';
-import { radius, space, themedStyles, usePalette } from '../theme';
+import { hasLargeText, radius, space, textScale, themedStyles, usePalette } from '../theme';
 import { CheckMark } from './Badge';
 import { Icon, IconDisc, type Glyph } from './Icon';
 import { Tap } from './Tap';
@@ -16,23 +16,40 @@ interface RowContent {
   danger?: boolean;
 }
 
+/** With less room than this left for the words, what trails them goes below. */
+const LEAST_WORDS_WIDTH = 90;
+
 function RowBody({ title, subtitle, icon, leading, trailing, danger }: RowContent): ReactElement {
   const styles = useStyles();
+  const words = (
+    <View
+      style={trailing ? [styles.wrappingWords, { flexBasis: LEAST_WORDS_WIDTH * textScale() }] : styles.words}
+    >
+      <Txt variant="name" tone={danger ? 'danger' : 'ink'}>
+        {title}
+      </Txt>
+      {subtitle ? (
+        <Txt variant="preview" tone="inkSoft">
+          {subtitle}
+        </Txt>
+      ) : null}
+    </View>
+  );
   return (
     <>
-      {icon && <IconDisc glyph={icon} {...(danger && { tone: 'danger', wash: 'dangerWash' })} />}
+      {' '}
+      {icon && !hasLargeText() && (
+        <IconDisc glyph={icon} {...(danger && { tone: 'danger', wash: 'dangerWash' })} />
+      )}
       {leading}
-      <View style={styles.words}>
-        <Txt variant="name" tone={danger ? 'danger' : 'ink'}>
-          {title}
-        </Txt>
-        {subtitle ? (
-          <Txt variant="preview" tone="inkSoft">
-            {subtitle}
-          </Txt>
-        ) : null}
-      </View>
-      {trailing}
+      {trailing ? (
+        <View style={styles.wrapping}>
+          {words}
+          {trailing}
+        </View>
+      ) : (
+        words
+      )}
     </>
   );
 }
@@ -126,6 +143,15 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 10,
   },
   words: { flex: 1, gap: 1 },
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  wrappingWords: { flexGrow: 1, flexShrink: 1, gap: 1 },
   picture: { pointerEvents: 'none' },
   option: {
     minHeight: 52,

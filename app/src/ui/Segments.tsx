@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { radius, shadow, space, themedStyles, TOUCH } from '../theme';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -12,7 +12,7 @@ interface SegmentsProps<Value> {
   label?: string;
 }
 
-/** One choice among a few. It scrolls when a language's words or large text don't fit. */
+/** One choice among a few. It wraps when a language's words or large text don't fit. */
 export function Segments<Value extends string>({
   options,
   value,
@@ -22,44 +22,36 @@ export function Segments<Value extends string>({
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.row}
-      >
-        {options.map((option) => {
-          const selected = option.value === value;
-          return (
-            <Tap
-              key={option.value}
-              role="tab"
-              selected={selected}
-              onPress={() => onChange(option.value)}
-              style={styles.target}
-            >
-              <View style={[styles.segment, selected && styles.selected]}>
-                <Txt variant="preview" weight={selected ? 700 : 600} tone={selected ? 'ink' : 'inkSoft'}>
-                  {option.label}
-                </Txt>
-              </View>
-            </Tap>
-          );
-        })}
-      </ScrollView>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            role="tab"
+            selected={selected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, selected && styles.selected]}>
+              <Txt variant="preview" weight={selected ? 700 : 600} tone={selected ? 'ink' : 'inkSoft'}>
+                {option.label}
+              </Txt>
+            </View>
+          </Tap>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  track: { borderRadius: radius.round, backgroundColor: palette.well, overflow: 'hidden' },
-  row: { flexGrow: 1 },
-  target: { flexGrow: 1, minHeight: TOUCH, padding: 3 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: TOUCH / 2, backgroundColor: palette.well },
+  target: { flexGrow: 1, minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', padding: 3 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xs,
     borderRadius: radius.round,
   },
   selected: { backgroundColor: palette.panel, boxShadow: shadow.soft },

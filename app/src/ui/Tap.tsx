@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { notePressed } from './screen-reader';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -23,9 +24,11 @@ export function Tap({ role = 'button', checked, selected, style, ...rest }: TapP
   const selection = Platform.OS === 'web' && role === 'button' ? 'aria-pressed' : 'aria-selected';
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, and would read one as plain text.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       aria-checked={checked}
       {...{ [selection]: selected }}
+      onPressIn={notePressed}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { radius, space, themedStyles } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Input, type InputProps } from './Input';
+import { LiveTxt } from './LiveTxt';
 import { Txt } from './Txt';
 
 export interface TextFieldProps extends InputProps {
@@ -97,9 +98,9 @@ function FieldFrame({ focused, invalid, reversed, children }: FieldFrameProps): 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
   if (!error) return null;
   return (
-    <Txt variant="preview" tone="danger" role="alert" aria-live="polite">
+    <LiveTxt variant="preview" tone="danger" role="alert">
       {error}
-    </Txt>
+    </LiveTxt>
   );
 }
 

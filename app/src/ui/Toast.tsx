@@ -2,12 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toaster, { type ToastConfig } from 'react-native-toast-message';
 import { radius, shadow, space, themedStyles } from '../theme';
 import { Button } from './Button';
 import { IconDisc } from './Icon';
+import { announce } from './screen-reader';
 import { Txt } from './Txt';
 
 const kinds = {
@@ -25,15 +27,25 @@ interface ToastContent {
 
 export function toast(content: ToastContent): void {
   const visibilityTime = content.action ? 8000 : content.kind === 'error' ? 5000 : 2600;
-  AccessibilityInfo.announceForAccessibility([content.title, content.body].join(' '));
+  announce([content.title, content.body].join('\n'));
   // A sheet has its own host. Waiting lets one that is closing hand over to the screen's.
   setTimeout(() => Toaster.show({ type: 'card', props: content, visibilityTime }), 50);
 }
 
 const config: ToastConfig = { card: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost(): ReactElement {
-  return <Toaster config={config} type="card" topOffset={useSafeAreaInsets().top + space.sm} />;
+  const animationConfig = useReducedMotion() ? AT_ONCE : undefined;
+  return (
+    <Toaster
+      config={config}
+      animationConfig={animationConfig}
+      type="card"
+      topOffset={useSafeAreaInsets().top + space.sm}
+    />
+  );
 }
 
 function ToastCard({ title, body, kind = 'success', action }: ToastContent): ReactElement {

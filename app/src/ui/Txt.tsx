@@ -2,7 +2,15 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { i18n } from '../i18n';
 import { keepLeftToRight, layoutDirection, type Direction } from '../i18n/direction';
-import { fontFamily, usePalette, type Palette, type Tone, type typeScale } from '../theme';
+import {
+  fontFamily,
+  mostGrowthOf,
+  scaledText,
+  usePalette,
+  type Palette,
+  type Tone,
+  type typeScale,
+} from '../theme';
 import { typeScaleFor } from '../theme/scripts';
 
 export interface TxtProps extends TextProps {
@@ -41,7 +49,8 @@ function styleOf(look: Look, palette: Palette, nested: boolean): TextStyle {
   const textAlign = center ? 'center' : startAlignment(direction);
   const { style } = StyleSheet.create<{ style: TextStyle }>({
     style: {
-      ...(!nested && { fontFamily, ...scale.body, color: palette.ink, textAlign }),
+      // Without a least width, a browser lets a long word push out of its row, where a phone breaks it.
+      ...(!nested && { minWidth: 0, fontFamily, ...scale.body, color: palette.ink, textAlign }),
       ...(variant && scale[variant]),
       ...(tone && { color: palette[tone] }),
       ...(weight && { fontWeight: weight }),
@@ -59,8 +68,14 @@ export function Txt(props: TxtProps): ReactElement {
   const nested = useContext(InsideText);
   const look = styleOf({ variant, tone, weight, center, tabular, direction }, usePalette(), nested);
   const plain = typeof children === 'string';
+  const most =
+    rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? mostGrowthOf(variant ?? 'body'));
   const text = (
-    <Text {...rest} style={style ? [look, style] : look}>
+    <Text
+      {...rest}
+      maxFontSizeMultiplier={nested ? undefined : most}
+      style={scaledText(style ? [look, style] : look, most)}
+    >
       {plain && PHONE_NUMBER.test(children) ? keepLeftToRight(children) : children}
     </Text>
   );

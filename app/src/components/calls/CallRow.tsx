@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import type { LoggedCall } from '../../hooks/calls/useCallLog';
 import { durationText } from '../../i18n/format';
 import type { Outcome } from '../../lib/calls/outcome';
-import { space, themedStyles, type Tone } from '../../theme';
+import { hasLargeText, space, themedStyles, type Tone } from '../../theme';
 import { Avatar, IconButton, Pill, Tap, Txt } from '../../ui';
 import { partyWords } from './wording';
 
@@ -33,11 +33,17 @@ export function CallRow({ item: { call, party, outcome }, when, onCall }: CallRo
   const { title, detail, avatarName } = partyWords(party);
   const incoming = call.direction === 'in';
 
+  const large = hasLargeText();
   const summary = (
     <>
-      <Avatar name={avatarName} />
+      {!large && <Avatar name={avatarName} />}
       <View style={styles.words}>
-        <Txt variant="name" weight={700} tone={outcome === 'missed' ? 'danger' : 'ink'} numberOfLines={1}>
+        <Txt
+          variant="name"
+          weight={700}
+          tone={outcome === 'missed' ? 'danger' : 'ink'}
+          numberOfLines={large ? 2 : 1}
+        >
           {title}
         </Txt>
         <Txt variant="caption" tone="inkFaint">

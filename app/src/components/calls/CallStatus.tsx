@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../hooks/useServerNow';
 import { timerText } from '../../i18n/format';
 import type { HeldCall } from '../../state/calls/call-state';
-import { Txt } from '../../ui';
+import { LiveTxt, Txt } from '../../ui';
 import type { TxtProps } from '../../ui/Txt';
 
 interface CallStatusProps extends TxtProps {
@@ -22,9 +22,5 @@ export function CallStatus({ call, timerStyle, ...text }: CallStatusProps): Reac
       </Txt>
     );
   }
-  return (
-    <Txt aria-live="polite" {...text}>
-      {call.phase === 'ringing' ? t('calls.ringing') : t('calls.connecting')}
-    </Txt>
-  );
+  return <LiveTxt {...text}>{call.phase === 'ringing' ? t('calls.ringing') : t('calls.connecting')}</LiveTxt>;
 }

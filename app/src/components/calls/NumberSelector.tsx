@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOwnNumbers } from '../../hooks/calls/useOwnNumbers';
-import { radius, space, themedStyles } from '../../theme';
+import { hasLargeText, radius, space, themedStyles } from '../../theme';
 import { Banner, Tap, Txt } from '../../ui';
 import { phoneText } from './wording';
 
@@ -23,7 +23,7 @@ export function NumberSelector(): ReactElement {
             role="radio"
             checked={checked}
             onPress={() => choose(id)}
-            style={[styles.option, checked && styles.checked]}
+            style={[styles.option, hasLargeText() && styles.wide, checked && styles.checked]}
           >
             <Txt variant="preview" weight={700} tone={checked ? 'accent' : 'ink'} center>
               {kind === 'virtual' ? t('calls.companyNumber') : t('calls.personalPhone')}
@@ -50,5 +50,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.option,
     borderColor: palette.edge,
   },
+  wide: { flexBasis: '100%' },
   checked: { borderColor: palette.accent, backgroundColor: palette.accentWash },
 }));

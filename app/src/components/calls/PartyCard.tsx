@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useParty, type PartyFacts } from '../../hooks/calls/useParty';
 import { useMemberships } from '../../hooks/useMemberships';
-import { radius, space, themedStyles } from '../../theme';
+import { hasLargeText, radius, space, themedStyles } from '../../theme';
 import { Avatar, Pill, Txt } from '../../ui';
 import { partyWords } from './wording';
 
@@ -19,7 +19,7 @@ export function PartyCard({ call, compact, children }: PartyCardProps): ReactEle
   const workspace = useMemberships().find(({ workspaceId }) => workspaceId === call.workspaceId)?.workspace;
   return (
     <View style={styles.card}>
-      {!compact && (
+      {!compact && !hasLargeText() && (
         <View style={styles.ring}>
           <Avatar name={avatarName} size={120} />
         </View>

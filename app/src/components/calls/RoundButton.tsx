@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '../../theme';
+import { BAR_GROWTH, space, type Tone } from '../../theme';
 import { IconDisc, Tap, Txt, type Glyph } from '../../ui';
 
 interface RoundButtonProps {
@@ -22,7 +22,7 @@ export function RoundButton({ icon, label, fill, ...tap }: RoundButtonProps): Re
         tone={tap.selected ? 'canvas' : 'onFill'}
         wash={fill ?? (tap.selected ? 'ink' : 'well')}
       />
-      <Txt variant="control" center>
+      <Txt variant="control" center maxFontSizeMultiplier={BAR_GROWTH}>
         {label}
       </Txt>
     </Tap>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCalls } from '../../hooks/calls/useCalls';
 import { useParty } from '../../hooks/calls/useParty';
 import { space } from '../../theme';
-import { Avatar, Button, Card, Txt } from '../../ui';
+import { Avatar, Button, buttonPair, Card, Txt, useAnnouncement } from '../../ui';
 import { partyWords } from './wording';
 
 /** A call that rings while another is held. Left alone, it is missed and the first goes on. */
@@ -13,6 +13,7 @@ export function SecondCall({ call }: { call: LiveCall }): ReactElement {
   const { t } = useTranslation();
   const { accept, decline } = useCalls();
   const { title, avatarName } = partyWords(useParty({ ...call, farE164: call.fromE164 }));
+  useAnnouncement(`${t('notifications.incoming')}\n${title}`);
   return (
     <Card style={styles.card}>
       <View role="alert" style={styles.line}>
@@ -26,14 +27,22 @@ export function SecondCall({ call }: { call: LiveCall }): ReactElement {
           </Txt>
         </View>
       </View>
-      <View style={styles.line}>
-        <Button pill small variant="secondary" label={t('calls.decline')} onPress={() => decline(call.id)} />
+      <View style={buttonPair.row}>
+        {' '}
+        <Button
+          pill
+          small
+          variant="secondary"
+          label={t('calls.decline')}
+          onPress={() => decline(call.id)}
+          style={buttonPair.half}
+        />
         <Button
           pill
           small
           label={t('calls.endAndAccept')}
           onPress={() => void accept(call.id)}
-          style={styles.words}
+          style={buttonPair.half}
         />
       </View>
     </Card>

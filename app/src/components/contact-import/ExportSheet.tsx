@@ -7,7 +7,7 @@ import { ActivityIndicator } from 'react-native';
 import type { ApiFailure } from '../../api/failure';
 import { useContactExport } from '../../hooks/useContactExport';
 import { errorText } from '../../i18n/errors';
-import { Card, Divider, ListRow, Sheet, Txt, type Glyph } from '../../ui';
+import { Card, Divider, FieldError, ListRow, Sheet, type Glyph } from '../../ui';
 
 interface ExportSheetProps {
   open: boolean;
@@ -37,11 +37,7 @@ export function ExportSheet({ open, onClose }: ExportSheetProps): ReactElement {
         <Divider />
         {formatRow('vcf', ContactRound)}
       </Card>
-      {exporting.error && (
-        <Txt variant="preview" tone="danger" role="alert">
-          {errorText((exporting.error as ApiFailure).code)}
-        </Txt>
-      )}
+      {exporting.error && <FieldError error={errorText((exporting.error as ApiFailure).code)} />}
     </Sheet>
   );
 }

@@ -57,6 +57,7 @@ export function PeopleChoice({ people, onChoose, onBack }: PeopleChoiceProps): R
 
   const selectAll = (
     <Button
+      inBar
       variant="link"
       label={allChosen ? t('contacts.select.none') : t('contacts.select.all')}
       onPress={() => mark(shown, !allChosen)}

@@ -7,7 +7,7 @@ import {
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { hasLargeText, space } from '../../theme';
 import { Button, Card, Divider, Header, ListRow, OptionRow, Pill, Screen, Sheet } from '../../ui';
 import { BottomBar } from './BottomBar';
 import { encodingSamples } from './encoding-samples';
@@ -47,7 +47,7 @@ export function ReadingChoice({ columns, initial, onApply, onBack }: ReadingChoi
           title={nameOf(each)}
           subtitle={each.example}
           trailing={
-            <View style={styles.use}>
+            <View style={!hasLargeText() && styles.use}>
               <Pill label={t(`contactImport.use.${chosen ?? each.use}`)} {...colours} />
             </View>
           }

@@ -11,7 +11,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { groupRows, type RowGroup } from '../../lib/contacts/import-rows';
 import type { ImportState } from '../../state/contact-import';
 import { space } from '../../theme';
-import { Banner, Button, Card, Empty, IconDisc, ListRow, Txt } from '../../ui';
+import { Banner, Button, Card, Empty, IconDisc, ListRow, LiveTxt } from '../../ui';
 import { BottomBar } from './BottomBar';
 import { GroupTiles } from './GroupTiles';
 import { ReportRow } from './ReportRow';
@@ -52,9 +52,9 @@ export function ReportList({
       {saved && (
         <View style={styles.result}>
           <IconDisc glyph={CircleCheck} size={56} tone="good" wash="goodWash" />
-          <Txt variant="heading" role="alert" center>
+          <LiveTxt variant="heading" role="alert" center>
             {t('contactImport.report.result', { count })}
-          </Txt>
+          </LiveTxt>
         </View>
       )}
       {!saved && (

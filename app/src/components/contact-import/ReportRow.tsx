@@ -32,7 +32,7 @@ export const ReportRow = memo(function ReportRow({ item }: { item: ImportRow }):
         <Avatar name={name} size={40} />
         <View style={styles.fill}>
           <View style={styles.top}>
-            <Txt variant="name" numberOfLines={1} style={styles.fill}>
+            <Txt variant="name" numberOfLines={2} style={styles.fill}>
               {name}
             </Txt>
             <Txt variant="caption" tone="inkFaint" tabular>

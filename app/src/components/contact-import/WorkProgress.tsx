@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { percentText } from '../../i18n/format';
 import type { ImportState } from '../../state/contact-import';
 import { radius, space, themedStyles, usePalette } from '../../theme';
-import { Button, Txt } from '../../ui';
+import { Button, LiveTxt, Txt } from '../../ui';
 
 interface WorkProgressProps {
   work: NonNullable<ImportState['work']>;
@@ -23,9 +23,9 @@ export function WorkProgress({
   return (
     <View style={styles.page}>
       <ActivityIndicator aria-hidden size="large" color={accent} />
-      <Txt variant="subheading" center aria-live="polite">
+      <LiveTxt variant="subheading" center>
         {label}
-      </Txt>
+      </LiveTxt>
       <View
         accessible
         role="progressbar"

@@ -83,6 +83,7 @@ export function ContactEditor({ contact, seed }: ContactEditorProps): ReactEleme
 
   const saveButton = (
     <Button
+      inBar
       pill
       small
       label={t('common.save')}

@@ -8,13 +8,14 @@ import type { ContactSummary } from '../../hooks/contacts/useContact';
 import { copyText } from '../../hooks/copy-text';
 import { i18n } from '../../i18n';
 import { keepLeftToRight, textDirection } from '../../i18n/direction';
-import { space } from '../../theme';
-import { Avatar, Card, Tap, toast, Txt, type TapProps } from '../../ui';
+import { Avatar, buttonPair, Card, Tap, toast, Txt, type TxtProps } from '../../ui';
 import { DetailRow } from './DetailRow';
 import { TagChips } from './TagChips';
 
 /** Copies on a long press, and as a named action for a screen reader. */
-function copying(text: string): TapProps {
+function copying(
+  text: string,
+): Pick<TxtProps, 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'> {
   const copy = (): void =>
     void copyText(text).then(
       () => toast({ kind: 'success', title: i18n.t('common.copied') }),
@@ -40,23 +41,18 @@ export function ProfileCard({
       <View style={styles.line}>
         <Avatar name={name} size={72} />
         <View style={styles.words}>
-          <Txt
-            variant="heading"
-            role="heading"
-            style={styles.name}
-            onLongPress={copying(name).onLongPress ?? undefined}
-          >
+          <Txt variant="heading" role="heading" style={styles.name} {...copying(name)}>
             {name}
           </Txt>
           {company ? (
-            <Txt variant="preview" tone="inkSoft" onLongPress={copying(company).onLongPress ?? undefined}>
+            <Txt variant="preview" tone="inkSoft" {...copying(company)}>
               {company}
             </Txt>
           ) : null}
           <TagChips tags={tags} />
         </View>
       </View>
-      <View style={styles.actions}>{children}</View>
+      <View style={buttonPair.row}>{children}</View>
     </Card>
   );
 }
@@ -109,5 +105,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   words: { flex: 1, gap: 2 },
   name: { fontSize: 20, lineHeight: 26 },
-  actions: { flexDirection: 'row', gap: space.sm },
 });

@@ -5,7 +5,7 @@ import { keepLeftToRight } from '../../i18n/direction';
 import { numberText } from '../../i18n/format';
 import type { BookEntry } from '../../lib/contacts/book-entry';
 import { detailLine, matchRuns, type TextRun } from '../../lib/contacts/match-runs';
-import { radius, space, themedStyles } from '../../theme';
+import { hasLargeText, radius, space, themedStyles } from '../../theme';
 import { Avatar, CheckMark, Chip, Tap, Txt } from '../../ui';
 
 export interface RowActions {
@@ -42,6 +42,8 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps): Reac
   const styles = useStyles();
   const detail = detailLine(entry, query);
   const [before = '', after = ''] = detail?.leftToRight ? keepLeftToRight('|').split('|') : [];
+  // In large text the name takes the room of the picture and the tags.
+  const large = hasLargeText();
   return (
     <Tap
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -51,9 +53,9 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps): Reac
       style={[styles.row, first && styles.first, last && styles.last, checked && styles.checked, style]}
     >
       {checked !== undefined && <CheckMark checked={checked} />}
-      <Avatar name={name} />
+      {!large && <Avatar name={name} />}
       <View style={styles.words}>
-        <Txt variant="name" weight={query ? 500 : 600} numberOfLines={1}>
+        <Txt variant="name" weight={query ? 500 : 600} numberOfLines={large ? 2 : 1}>
           {query ? bolded(matchRuns(name, query)) : name}
         </Txt>
         {detail && (
@@ -70,7 +72,7 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps): Reac
           </Txt>
         )}
       </View>
-      {tags[0] !== undefined && (
+      {tags[0] !== undefined && !large && (
         <View style={styles.tags}>
           <Chip label={tags[0]} />
           {tags.length > 1 && (

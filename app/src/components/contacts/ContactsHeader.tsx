@@ -42,7 +42,12 @@ export function ContactsHeader({ selection, found }: ContactsHeaderProps): React
         title={t('contacts.select.count', { count: chosen.length })}
         onClose={end}
         actions={
-          <Button variant="link" label={label} onPress={() => choose(all ? [] : [...chosen, ...found])} />
+          <Button
+            inBar
+            variant="link"
+            label={label}
+            onPress={() => choose(all ? [] : [...chosen, ...found])}
+          />
         }
       />
     );

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCountries } from '../../hooks/contacts/useCountries';
 import { keepLeftToRight } from '../../i18n/direction';
+import { space } from '../../theme';
 import { ListRow, SearchField, Sheet, Txt } from '../../ui';
 
 interface CountrySheetProps {
@@ -17,7 +18,8 @@ function Countries({ onChoose }: Pick<CountrySheetProps, 'onChoose'>): ReactElem
   return (
     <>
       <SearchField value={typed} onChangeText={setTyped} placeholder={t('contacts.edit.searchCountry')} />
-      <View>
+      <View style={styles.list}>
+        {' '}
         {useCountries(typed).map(({ code, name, flag, callingCode }) => (
           <ListRow
             key={code}
@@ -44,3 +46,5 @@ export function CountrySheet({ open, onChoose, onClose }: CountrySheetProps): Re
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ list: { marginHorizontal: -space.lg } });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '../../theme';
+import { hasLargeText, space, type Tone } from '../../theme';
 import { IconDisc, Tap, Txt, type Glyph, type TapProps } from '../../ui';
 
 interface DetailRowProps extends Omit<TapProps, 'children' | 'style'> {
@@ -23,7 +23,7 @@ export function DetailRow({
 }: DetailRowProps): ReactElement {
   const body = (
     <>
-      <IconDisc square glyph={icon} size={36} tone={tone} wash={wash} />
+      {!hasLargeText() && <IconDisc square glyph={icon} size={36} tone={tone} wash={wash} />}
       <View style={styles.words}>
         <Txt variant="control" tone={tone === 'danger' ? 'danger' : 'ink'}>
           {title}

@@ -17,7 +17,7 @@ import { errorText, fieldErrorText } from '../../i18n/errors';
 import type { ContactForm } from '../../lib/contacts/contact-form';
 import { phoneMask, phoneParts, withCallingCode, withTyped } from '../../lib/contacts/phone-entry';
 import type { ContactValues } from '@staff-messaging/contract/contacts';
-import { radius, space, themedStyles, TOUCH } from '../../theme';
+import { BAR_GROWTH, radius, space, themedStyles, TOUCH } from '../../theme';
 import { Avatar, Icon, IconButton, Tap, TextField, Txt } from '../../ui';
 import { CountrySheet } from './CountrySheet';
 
@@ -44,18 +44,20 @@ function OwnerLink({ ownerId, phone }: { ownerId: string; phone: string }): Reac
       style={styles.owner}
       onPress={() => navigation.dispatch(StackActions.push('Contact', { contactId: ownerId }))}
     >
-      <Avatar name={name} size={36} />
-      <View style={styles.grow}>
-        <Txt variant="control" numberOfLines={1}>
-          {name}
-        </Txt>
-        <Txt variant="caption" tone="inkSoft">
-          {keepLeftToRight(displayPhone(phone))}
+      <Avatar name={name} size={36} />{' '}
+      <View style={styles.ownerLines}>
+        <View style={styles.ownerName}>
+          <Txt variant="control" numberOfLines={1}>
+            {name}
+          </Txt>
+          <Txt variant="caption" tone="inkSoft">
+            {keepLeftToRight(displayPhone(phone))}
+          </Txt>
+        </View>
+        <Txt variant="preview" weight={700} tone="accent">
+          {t('contacts.edit.openOwner')}{' '}
         </Txt>
       </View>
-      <Txt variant="preview" weight={700} tone="accent">
-        {t('contacts.edit.openOwner')}
-      </Txt>
       <Icon glyph={ChevronRight} size={16} tone="accent" mirror />
     </Tap>
   );
@@ -85,6 +87,7 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
             label={t('contacts.edit.phone', { position })}
             value={parts.number}
             inputMode="tel"
+            maxFontSizeMultiplier={BAR_GROWTH}
             autoComplete="off"
             error={clash ? errorText('duplicate_phone') : faultText}
             hint={
@@ -108,7 +111,7 @@ export function PhoneField({ control, row, clash, onRemove }: PhoneFieldProps): 
                 style={[styles.code, isRightToLeft() && styles.reversed]}
                 onPress={() => setChoosing(true)}
               >
-                <Txt variant="input" weight={600}>
+                <Txt variant="input" weight={600} maxFontSizeMultiplier={BAR_GROWTH}>
                   {code}
                 </Txt>
                 <Icon glyph={ChevronDown} size={14} />
@@ -146,6 +149,8 @@ const useStyles = themedStyles((palette) => ({
   reversed: { flexDirection: 'row-reverse' },
   rule: { width: 1, height: 22, marginHorizontal: 3, backgroundColor: palette.edge },
   remove: { marginTop: 3, marginEnd: -space.sm },
+  ownerLines: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  ownerName: { flexGrow: 1, maxWidth: '100%' },
   owner: {
     flexDirection: 'row',
     alignItems: 'center',

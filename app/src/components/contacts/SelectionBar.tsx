@@ -10,7 +10,7 @@ import { useKnownTags } from '../../hooks/contacts/useKnownTags';
 import type { Selection } from '../../hooks/contacts/useSelection';
 import { useOffline } from '../../hooks/useOffline';
 import { countTags, shownTags, withAllTags } from '../../lib/contacts/tags';
-import { radius, space, themedStyles } from '../../theme';
+import { BAR_GROWTH, radius, space, themedStyles } from '../../theme';
 import { Button, IconButton, Txt } from '../../ui';
 import { DeleteDialog } from './DeleteDialog';
 import { useSelectionChange } from './selection-change';
@@ -48,8 +48,9 @@ export function SelectionBar({ selection: { chosen, end } }: { selection: Select
 
   return (
     <View style={[styles.bar, { paddingBottom: bottom + space.md }]}>
-      <View style={styles.line}>
-        <Txt variant="name" weight={700} style={styles.grow}>
+      <View style={[styles.line, styles.heading]}>
+        {' '}
+        <Txt variant="name" weight={700} maxFontSizeMultiplier={BAR_GROWTH}>
           {t('contacts.select.tag', { count: total })}
         </Txt>
         <Button variant="link" icon={Plus} label={t('contacts.tags.new')} onPress={() => setAsking('tag')} />
@@ -101,6 +102,7 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: `0 -1px 0 ${palette.edge}, 0 -6px 20px ${palette.edge}80`,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: space.lg },
+  heading: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0, paddingTop: space.xs },
   actions: { alignItems: 'flex-end', marginTop: space.sm },
   grow: { flex: 1, gap: space.sm },
   delete: { width: 50, height: 50, borderRadius: radius.field },

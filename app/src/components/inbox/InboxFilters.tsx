@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { channelColors, space, statusColors } from '../../theme';
-import { Button, Chip, FilterChip, Sheet, Txt, type Glyph } from '../../ui';
+import { Button, buttonPair, Chip, FilterChip, Sheet, Txt, type Glyph } from '../../ui';
 import { channelGlyphs } from '../ChannelAvatar';
 
 export type Narrowing = Pick<InboxFilter, 'channelId' | 'labelId' | 'status'>;
@@ -51,14 +51,14 @@ export function FilterSheet({
   const { t } = useTranslation();
   const groups = useFilterGroups();
   const footer = (
-    <View style={styles.buttons}>
+    <View style={buttonPair.row}>
       <Button
         variant="secondary"
         label={t('inbox.clearFilters')}
         onPress={() => onChange({})}
-        style={styles.button}
+        style={buttonPair.half}
       />
-      <Button label={t('common.done')} onPress={onClose} style={styles.button} />
+      <Button label={t('common.done')} onPress={onClose} style={buttonPair.half} />
     </View>
   );
   return (
@@ -108,6 +108,4 @@ export function ActiveFilters({ value, onChange }: FilterProps): ReactElement {
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   active: { marginVertical: -6 },
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
 });

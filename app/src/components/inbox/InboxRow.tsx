@@ -3,7 +3,7 @@ import type { Label } from '@staff-messaging/contract/labels';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { i18n } from '../../i18n';
-import { space, themedStyles } from '../../theme';
+import { hasLargeText, space, themedStyles } from '../../theme';
 import { Avatar, CountBadge, Tap, Txt } from '../../ui';
 import { ChannelAvatar } from '../ChannelAvatar';
 import { LabelChips } from '../LabelChips';
@@ -55,7 +55,12 @@ export const InboxRow = memo(function InboxRow({
       <ChannelAvatar name={item.contact?.name ?? ''} channel={item.channelType} size={48} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Txt variant="name" weight={unread ? 800 : 600} numberOfLines={1} style={styles.grow}>
+          <Txt
+            variant="name"
+            weight={unread ? 800 : 600}
+            numberOfLines={hasLargeText() ? 2 : 1}
+            style={styles.grow}
+          >
             {name}
           </Txt>
           <Txt variant="micro" weight={unread ? 700 : 400} tone={unread ? 'accent' : 'inkFaint'}>

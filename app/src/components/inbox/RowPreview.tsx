@@ -7,6 +7,7 @@ import { i18n } from '../../i18n';
 import { previewText } from '../../i18n/preview';
 import { excerpt } from '../../lib/excerpt';
 import type { Tone } from '../../theme';
+import { hasLargeText } from '../../theme';
 import { Icon, Txt, type Glyph } from '../../ui';
 import { mediaGlyphs, tickGlyphs } from '../message-marks';
 
@@ -60,7 +61,7 @@ export function RowPreview({
         variant="preview"
         weight={unread ? 500 : 400}
         tone={unread ? 'ink' : 'inkSoft'}
-        numberOfLines={1}
+        numberOfLines={hasLargeText() ? 2 : 1}
         style={styles.text}
       >
         {text}

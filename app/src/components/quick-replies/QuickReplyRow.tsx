@@ -24,10 +24,12 @@ export function QuickReplyRow({ reply, typed = '', onPress }: QuickReplyRowProps
           <Txt variant="name" weight={700} tone="accent">{`/${typed}`}</Txt>
           {reply.shortcut.slice(typed.length)}
         </Txt>
-        <Icon glyph={reply.ownerUserId ? User : Users} size={13} tone="inkSoft" />
-        <Txt variant="caption" tone="inkSoft">
-          {reply.ownerUserId ? t('quickReplies.own') : t('quickReplies.shared')}
-        </Txt>
+        <View style={styles.owner}>
+          <Icon glyph={reply.ownerUserId ? User : Users} size={13} tone="inkSoft" />
+          <Txt variant="caption" tone="inkSoft">
+            {reply.ownerUserId ? t('quickReplies.own') : t('quickReplies.shared')}{' '}
+          </Txt>
+        </View>
       </View>
       <Txt variant="preview" tone="inkSoft" numberOfLines={2}>
         {reply.text}
@@ -38,6 +40,7 @@ export function QuickReplyRow({ reply, typed = '', onPress }: QuickReplyRowProps
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  shortcut: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  owner: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shortcut: { flexGrow: 1, maxWidth: '100%' },
 });

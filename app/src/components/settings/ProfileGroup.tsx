@@ -21,6 +21,6 @@ export function ProfileGroup(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.xs },
+  place: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, marginTop: space.xs },
   name: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { space } from '../../theme';
+import { hasLargeText, space } from '../../theme';
 import { Avatar, Card, Txt } from '../../ui';
 
 interface AccountCardProps {
@@ -14,21 +14,23 @@ interface AccountCardProps {
 /** Who is signed in. */
 export function AccountCard({ large, trailing, children }: AccountCardProps): ReactElement {
   const { displayName, email } = useCurrentUser();
+  const stacked = hasLargeText();
   return (
     <Card>
       <View style={styles.row}>
-        <Avatar name={displayName} size={large ? 56 : 40} />
+        {!stacked && <Avatar name={displayName} size={large ? 56 : 40} />}
         <View style={styles.words}>
           <Txt variant={large ? 'heading' : 'name'} numberOfLines={2}>
             {displayName}
           </Txt>
-          <Txt variant="preview" tone="inkSoft" numberOfLines={1}>
+          <Txt variant="preview" tone="inkSoft" numberOfLines={stacked ? 2 : 1}>
             {email}
           </Txt>
           {children}
         </View>
-        {trailing}
+        {!stacked && trailing}{' '}
       </View>
+      {stacked && trailing}
     </Card>
   );
 }

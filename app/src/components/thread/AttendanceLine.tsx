@@ -2,10 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAttendance } from '../../hooks/useAttendance';
 import { space } from '../../theme';
-import { Icon, Txt } from '../../ui';
+import { Icon, Txt, useAnnouncement } from '../../ui';
 
 interface AttendanceLineProps {
   conversationId: string;
@@ -29,8 +29,10 @@ export function AttendanceLine({ conversationId }: AttendanceLineProps): ReactEl
       : t('attendance.viewingWithOthers', { name, count });
   }
 
+  useAnnouncement(name && sentence());
+
   return (
-    <View aria-live="polite">
+    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
       {name !== undefined && (
         <View style={styles.line} testID="attendance">
           <Icon glyph={replying ? PenLine : Eye} size={16} tone={tone} />

@@ -11,8 +11,8 @@ import { useShortcut } from '../../hooks/useShortcut';
 import { useTextDraft } from '../../hooks/useTextDraft';
 import { numberText } from '../../i18n/format';
 import { startShortcut } from '../../lib/quick-replies';
-import { radius, shadow, space, themedStyles } from '../../theme';
-import { IconButton, Input, Txt } from '../../ui';
+import { hasLargeText, radius, shadow, space, themedStyles } from '../../theme';
+import { IconButton, Input, LiveTxt } from '../../ui';
 import { AttachButton } from '../attachments/AttachButton';
 import { RecordButton } from '../voice/RecordButton';
 import { toastSendFailure } from './SendFailure';
@@ -49,7 +49,7 @@ export function Composer({ conversation, input, onChooseTemplate }: ComposerProp
           multiline
           {...growsInBrowser}
           aria-label={t('thread.message')}
-          placeholder={t('quickReplies.placeholder')}
+          placeholder={hasLargeText() ? t('thread.message') : t('quickReplies.placeholder')}
           value={text}
           onChangeText={setText}
           style={[styles.input, searching && styles.query, growsInBrowser?.style]}
@@ -68,9 +68,9 @@ export function Composer({ conversation, input, onChooseTemplate }: ComposerProp
           </View>
           <View style={!searching && styles.spacer}>
             {tooLong && !searching && (
-              <Txt variant="caption" tone="danger" role="alert">
+              <LiveTxt variant="caption" tone="danger" role="alert">
                 {`${t('common.field.too_long')} ${numberText(body.length)} / ${numberText(limits.textChars)}`}
-              </Txt>
+              </LiveTxt>
             )}
           </View>
           {body === '' ? (

@@ -11,7 +11,7 @@ import { i18n } from '../../i18n';
 import { errorText } from '../../i18n/errors';
 import type { ThreadRow } from '../../state/thread-rows';
 import { space } from '../../theme';
-import { Button, Dialog, Icon, IconButton, toast, Txt } from '../../ui';
+import { Button, Dialog, Icon, IconButton, toast, Txt, useAnnouncement } from '../../ui';
 
 export function toastSendFailure(error: unknown): void {
   toast({ kind: 'error', title: i18n.t('thread.tick.failed'), body: failureText(error) });
@@ -44,6 +44,7 @@ export function SendFailure({ row, onChooseTemplate }: SendFailureProps): ReactE
   const { t } = useTranslation();
   const { retry, discard } = useSend(row.conversationId);
   const [deleting, setDeleting] = useState(false);
+  useAnnouncement(t('thread.tick.failed'));
   return (
     <View style={styles.failure}>
       <View style={styles.line}>

@@ -23,14 +23,16 @@ export function TemplateOption({ template, values, onPress }: TemplateOptionProp
       <CheckMark checked={chosen} />
       <View style={styles.words}>
         <View style={styles.heading}>
-          <Txt variant="control" weight={700} style={styles.words}>
+          <Txt variant="control" weight={700} style={styles.name}>
             {template.name}
             <Txt variant="caption" tone="inkFaint">{`  ${template.language}`}</Txt>
           </Txt>
-          <Icon glyph={CircleCheck} size={13} tone="good" />
-          <Txt variant="micro" weight={600} tone="good">
-            {t('thread.template.approved')}
-          </Txt>
+          <View style={styles.approved}>
+            <Icon glyph={CircleCheck} size={13} tone="good" />
+            <Txt variant="micro" weight={600} tone="good">
+              {t('thread.template.approved')}{' '}
+            </Txt>
+          </View>
         </View>
         <Txt
           variant="preview"
@@ -64,5 +66,7 @@ const useStyles = themedStyles((palette) => ({
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.accentWash },
   words: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { flexGrow: 1, maxWidth: '100%' },
+  approved: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
-import { space } from '../../theme';
+import { hasLargeText, space } from '../../theme';
 import { Banner, Button, Txt } from '../../ui';
 
 export function WindowClosedNotice(): ReactElement {
@@ -37,7 +37,8 @@ export function WindowClosed({ conversationId, onChooseTemplate }: WindowClosedP
           {draft}
         </Txt>
       ) : null}
-      <WindowClosedNotice />
+      {/* In large text it would hide the messages. The header and the picker say it too. */}
+      {!hasLargeText() && <WindowClosedNotice />}{' '}
       <Button icon={LayoutTemplate} label={t('thread.template.choose')} onPress={onChooseTemplate} />
     </View>
   );

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
-import { radius, shadow, space, themedStyles, TOUCH } from '../../theme';
+import { BAR_GROWTH, radius, shadow, space, themedStyles, TOUCH } from '../../theme';
 import { Icon, Txt } from '../../ui';
 import { LiveLevel } from './LiveLevel';
 import { usePanelStyles } from './Panel';
@@ -37,7 +37,13 @@ export function HoldingPanel(): ReactElement {
           <Icon glyph={Trash} tone="danger" />
           <Animated.View style={[styles.hint, fading]}>
             <Icon glyph={ChevronsLeft} size={16} mirror />
-            <Txt variant="control" tone="inkSoft" numberOfLines={1}>
+            <Txt
+              variant="control"
+              tone="inkSoft"
+              numberOfLines={2}
+              maxFontSizeMultiplier={BAR_GROWTH}
+              style={styles.words}
+            >
               {t('voice.slideToCancel')}
             </Txt>
           </Animated.View>
@@ -45,7 +51,7 @@ export function HoldingPanel(): ReactElement {
       </View>
       <View style={styles.lock}>
         <Icon glyph={LockOpen} size={18} />
-        <Txt variant="micro" weight={600} tone="inkSoft" center>
+        <Txt variant="micro" weight={600} tone="inkSoft" center allowFontScaling={false}>
           {t('voice.slideToLock')}
         </Txt>
         <Icon glyph={ChevronsUp} size={18} tone="accent" />
@@ -61,7 +67,8 @@ const useStyles = themedStyles((palette) => ({
   cover: { position: 'absolute', inset: 0, pointerEvents: 'none', userSelect: 'none' },
   card: { flex: 1, gap: 0, justifyContent: 'flex-end', paddingEnd: MICROPHONE },
   level: { flex: 1, justifyContent: 'center' },
-  cancel: { height: TOUCH, flexDirection: 'row', alignItems: 'center', paddingStart: space.md },
+  words: { flexShrink: 1 },
+  cancel: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingStart: space.md },
   hint: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   lock: {
     position: 'absolute',

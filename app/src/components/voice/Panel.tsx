@@ -4,8 +4,8 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { useVoice } from '../../hooks/voice/useVoice';
-import { radius, shadow, space, themedStyles } from '../../theme';
-import { Icon, IconButton, Txt, type Glyph } from '../../ui';
+import { BAR_GROWTH, radius, shadow, space, themedStyles } from '../../theme';
+import { Icon, IconButton, moveReaderTo, Txt, type Glyph } from '../../ui';
 
 interface PanelProps {
   conversationId: string;
@@ -28,8 +28,13 @@ export function Panel(props: PanelProps): ReactElement {
   const tone = recording ? 'danger' : 'inkSoft';
   const card = useRef<View>(null);
 
-  // The control that had the keyboard's focus has just gone.
-  useEffect(() => (Platform.OS === 'web' ? card.current?.focus() : Keyboard.dismiss()), []);
+  const heading = useRef<View>(null);
+  // The control that had the keyboard's or the screen reader's focus has just gone.
+  useEffect(() => {
+    if (Platform.OS === 'web') return card.current?.focus();
+    Keyboard.dismiss();
+    moveReaderTo(heading.current);
+  }, []);
 
   return (
     <View
@@ -39,12 +44,18 @@ export function Panel(props: PanelProps): ReactElement {
       aria-label={title}
       style={[styles.card, recording && styles.recording]}
     >
-      <View style={styles.heading}>
+      <View ref={heading} accessible style={styles.heading}>
         <Icon glyph={icon} size={14} tone={tone} />
-        <Txt variant="caption" weight={600} tone={tone} style={styles.title}>
+        <Txt
+          variant="caption"
+          weight={600}
+          tone={tone}
+          maxFontSizeMultiplier={BAR_GROWTH}
+          style={styles.title}
+        >
           {title}
         </Txt>
-        <Txt variant="caption" weight={600} tone="inkSoft" tabular>
+        <Txt variant="caption" weight={600} tone="inkSoft" tabular maxFontSizeMultiplier={BAR_GROWTH}>
           {detail}
         </Txt>
       </View>

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWorkspaceSession } from '../../auth/contexts';
 import { useVoice } from '../../hooks/voice/useVoice';
 import { radius, space, themedStyles, TOUCH } from '../../theme';
-import { Button, Txt } from '../../ui';
+import { Button, Txt, useAnnouncement } from '../../ui';
 import { MicrophoneDialog } from './MicrophoneDialog';
 
 const NOTICE_MS = 5000;
@@ -45,7 +45,7 @@ interface NoteProps {
 
 function Note({ text, action }: NoteProps): ReactElement {
   const styles = useStyles();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     <View role="alert" style={styles.note}>
       <Txt variant="preview" weight={500} style={styles.text}>

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radius, space, themedStyles } from '../../theme';
+import { hasLargeText, radius, space, themedStyles } from '../../theme';
 import { CountBadge, Icon, Tap, Txt, WorkspaceTile } from '../../ui';
 import { RolePill } from './RolePill';
 
@@ -27,7 +27,7 @@ export function WorkspaceCard({ membership, mark, onPress }: WorkspaceCardProps)
       onPress={onPress}
       style={[styles.card, mark ? styles.marked : null]}
     >
-      <WorkspaceTile name={workspace.name} />
+      {!hasLargeText() && <WorkspaceTile name={workspace.name} />}
       <View style={styles.words}>
         <Txt variant="subheading" numberOfLines={2}>
           {workspace.name}

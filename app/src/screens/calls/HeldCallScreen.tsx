@@ -13,8 +13,10 @@ import { PartyCard } from '../../components/calls/PartyCard';
 import { RoundButton, RoundButtons } from '../../components/calls/RoundButton';
 import { SecondCall } from '../../components/calls/SecondCall';
 import { useCalls } from '../../hooks/calls/useCalls';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { keepLeftToRight } from '../../i18n/direction';
 import type { HeldCall } from '../../state/calls/call-state';
+import { BAR_GROWTH } from '../../theme';
 import { IconButton, Txt } from '../../ui';
 
 const SHOWN_DIGITS = 18;
@@ -30,6 +32,19 @@ export function HeldCallScreen({ call, second, onMinimise }: HeldCallScreenProps
   const { hangUp, setMuted, setSpeaker, sendDigit } = useCalls();
   const [keypad, setKeypad] = useState(false);
   const { muted, speaker, digits, phase } = call;
+  const short = useShortWindow();
+  const keypadButton = (
+    <RoundButton
+      icon={Grip}
+      label={t('calls.keypad')}
+      selected={keypad}
+      disabled={phase !== 'active'}
+      onPress={() => setKeypad(!keypad)}
+    />
+  );
+  const hangUpButton = (
+    <RoundButton icon={PhoneOff} fill="dangerFill" label={t('calls.hangUp')} onPress={hangUp} />
+  );
   return (
     <>
       {second ? (
@@ -37,8 +52,14 @@ export function HeldCallScreen({ call, second, onMinimise }: HeldCallScreenProps
       ) : (
         <IconButton icon={ChevronDown} tone="ink" label={t('calls.minimise')} onPress={onMinimise} />
       )}
-      <PartyCard call={call} compact={keypad}>
-        <CallStatus call={call} variant="subheading" center timerStyle={!keypad && styles.timer} />
+      <PartyCard call={call} compact={keypad || (short && second !== undefined)}>
+        <CallStatus
+          call={call}
+          variant="subheading"
+          center
+          maxFontSizeMultiplier={BAR_GROWTH}
+          timerStyle={!keypad && styles.timer}
+        />
         {keypad && (
           <Txt variant="title" weight={500} tabular center numberOfLines={1} style={styles.digits}>
             {keepLeftToRight(digits.slice(-SHOWN_DIGITS))}
@@ -46,30 +67,31 @@ export function HeldCallScreen({ call, second, onMinimise }: HeldCallScreenProps
         )}
       </PartyCard>
       {keypad && <Keypad onKey={sendDigit} />}
-      <RoundButtons>
-        <RoundButton
-          icon={MicOff}
-          label={t('calls.mute')}
-          selected={muted}
-          onPress={() => setMuted(!muted)}
-        />
-        <RoundButton
-          icon={Grip}
-          label={t('calls.keypad')}
-          selected={keypad}
-          disabled={phase !== 'active'}
-          onPress={() => setKeypad(!keypad)}
-        />
-        <RoundButton
-          icon={Loudspeaker}
-          label={t('calls.speaker')}
-          selected={speaker}
-          onPress={() => setSpeaker(!speaker)}
-        />
-      </RoundButtons>
-      <RoundButtons>
-        <RoundButton icon={PhoneOff} fill="dangerFill" label={t('calls.hangUp')} onPress={hangUp} />
-      </RoundButtons>
+      {keypad && short ? (
+        <RoundButtons>
+          {keypadButton}
+          {hangUpButton}
+        </RoundButtons>
+      ) : (
+        <>
+          <RoundButtons>
+            <RoundButton
+              icon={MicOff}
+              label={t('calls.mute')}
+              selected={muted}
+              onPress={() => setMuted(!muted)}
+            />
+            {keypadButton}
+            <RoundButton
+              icon={Loudspeaker}
+              label={t('calls.speaker')}
+              selected={speaker}
+              onPress={() => setSpeaker(!speaker)}
+            />
+          </RoundButtons>
+          <RoundButtons>{hangUpButton}</RoundButtons>
+        </>
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PartyCard } from '../../components/calls/PartyCard';
 import { RoundButton, RoundButtons } from '../../components/calls/RoundButton';
 import { useCalls } from '../../hooks/calls/useCalls';
-import { Txt } from '../../ui';
+import { LiveTxt } from '../../ui';
 
 export function RingingScreen({ call }: { call: LiveCall }): ReactElement {
   const { t } = useTranslation();
@@ -14,9 +14,9 @@ export function RingingScreen({ call }: { call: LiveCall }): ReactElement {
   return (
     <>
       <PartyCard call={{ ...call, farE164: call.fromE164 }}>
-        <Txt variant="subheading" tone="accent" center>
+        <LiveTxt variant="subheading" tone="accent" center>
           {t('notifications.incoming')}
-        </Txt>
+        </LiveTxt>
       </PartyCard>
       <RoundButtons>
         <RoundButton

@@ -21,7 +21,7 @@ import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { unusedRoutes } from '../../lib/contacts/message-routes';
 import type { RootScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
-import { Button, Header, Screen, Txt } from '../../ui';
+import { Button, buttonPair, Header, Screen, Txt } from '../../ui';
 
 export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>): ReactElement {
   const { contactId } = route.params;
@@ -39,6 +39,7 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
 
   const edit = contact && (
     <Button
+      inBar
       variant="link"
       icon={Pencil}
       label={t('common.edit')}
@@ -55,13 +56,13 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
       {contact ? (
         <ScrollView contentContainerStyle={styles.cards}>
           <ProfileCard contact={contact}>
-            <CallButton shape="pill" phones={contact.phones} style={styles.action} />
+            <CallButton shape="pill" phones={contact.phones} style={buttonPair.half} />
             <Button
               pill
               small
               icon={MessageSquareText}
               label={t('contacts.detail.message')}
-              style={styles.action}
+              style={buttonPair.half}
               onPress={() =>
                 latest
                   ? navigation.navigate('Conversation', { conversationId: latest.id })
@@ -121,5 +122,4 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
 
 const styles = StyleSheet.create({
   cards: { padding: space.lg, paddingTop: space.md, gap: 10 },
-  action: { flex: 1 },
 });

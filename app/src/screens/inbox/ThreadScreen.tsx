@@ -9,14 +9,18 @@ import { ThreadSkeleton } from '../../components/thread/ThreadMessages';
 import { failureText } from '../../hooks/failure-text';
 import { useConversation } from '../../hooks/useConversation';
 import { useMarkRead } from '../../hooks/useMarkRead';
+import { previewText } from '../../i18n/preview';
 import type { RootScreenProps } from '../../navigation/routes';
-import { Empty, Header, LoadError, Screen } from '../../ui';
+import { Empty, Header, LoadError, Screen, useAnnouncement } from '../../ui';
 
 export function ThreadScreen({ navigation, route }: RootScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
   const { conversationId, seq } = route.params;
   const { conversation, gone, error, reload } = useConversation(conversationId);
-  useMarkRead(conversation, useIsFocused());
+  const focused = useIsFocused();
+  useMarkRead(conversation, focused);
+  const arrived = focused && conversation?.unreadCount ? conversation.lastMessage : null;
+  useAnnouncement(arrived?.direction === 'in' ? previewText(arrived) : undefined);
   const back = (): void => navigation.goBack();
 
   if (!conversation) {

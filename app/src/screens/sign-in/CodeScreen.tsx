@@ -86,6 +86,6 @@ export function CodeScreen({ form, mailed }: CodeScreenProps): ReactElement {
 const styles = StyleSheet.create({
   back: { alignSelf: 'flex-start' },
   title: { marginBottom: space.sm },
-  address: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  address: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   email: { flexShrink: 1 },
 });
