@@ -1,9 +1,10 @@
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
 import { usePalette } from '../theme';
 import { Column } from './Column';
 import { useReturnToOpener } from './screen-reader';
@@ -19,9 +20,22 @@ interface LayerProps {
   children: ReactNode;
 }
 
+const useLayers = create<string[]>(() => []);
+
+/** Whether another layer has opened over this one. */
+function useCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useLayers.setState((ids) => [...ids, id], true);
+    return () => useLayers.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useLayers((ids) => ids.slice(0, -1).includes(id));
+}
+
 /** What sheets and dialogs stand on: a scrim over the whole app, with room kept for the keyboard. */
 export function Layer({ label, open, onClose, children }: LayerProps): ReactElement {
   const { scrim } = usePalette();
+  const covered = useCovered();
   useReturnToOpener();
   const shade = useSharedValue(0);
   useEffect(() => shade.set(withTiming(open ? 1 : 0, { duration: LAYER_MS })), [open, shade]);
@@ -61,6 +75,7 @@ export function Layer({ label, open, onClose, children }: LayerProps): ReactElem
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       {content}

@@ -7,7 +7,7 @@ import { VideoSurface } from '../../hooks/attachments/video-surface';
 import { failureText } from '../../hooks/failure-text';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import type { ThreadRow } from '../../state/thread-rows';
-import { Header, IconButton, LoadError, Screen, ToastHost } from '../../ui';
+import { Column, Header, IconButton, LoadError, Screen, ToastHost, useReturnToOpener } from '../../ui';
 import { toastLoadFailure } from './toast-load-failure';
 
 interface FullScreenAttachmentProps {
@@ -25,6 +25,8 @@ export function FullScreenAttachment({ row, onClose }: FullScreenAttachmentProps
     <IconButton icon={Share} label={t('files.share')} disabled={busy} onPress={share} />
   );
 
+  useReturnToOpener();
+
   function content(): ReactElement {
     if (!uri)
       return error ? <LoadError reason={failureText(error)} onRetry={reload} /> : <ActivityIndicator />;
@@ -38,10 +40,12 @@ export function FullScreenAttachment({ row, onClose }: FullScreenAttachmentProps
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <Screen insetBottom header={<Header title={title} onClose={onClose} actions={actions} />}>
-        <View style={styles.stage}>{content()}</View>
-      </Screen>
-      <ToastHost />
+      <Column onAccessibilityEscape={onClose}>
+        <Screen insetBottom header={<Header title={title} onClose={onClose} actions={actions} />}>
+          <View style={styles.stage}>{content()}</View>
+        </Screen>
+        <ToastHost />
+      </Column>
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { textDirection } from '../../i18n/direction';
 import { space } from '../../theme';
 import { Icon, Tap, Txt } from '../../ui';
 
@@ -31,7 +32,7 @@ export function QuickReplyRow({ reply, typed = '', onPress }: QuickReplyRowProps
           </Txt>
         </View>
       </View>
-      <Txt variant="preview" tone="inkSoft" numberOfLines={2}>
+      <Txt variant="preview" tone="inkSoft" direction={textDirection(reply.text)} numberOfLines={2}>
         {reply.text}
       </Txt>
     </Row>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useUnsentItem } from '../../hooks/useUnsentItem';
+import { textDirection } from '../../i18n/direction';
 import { errorText } from '../../i18n/errors';
 import { ageText, timerText } from '../../i18n/format';
 import type { UnsentItem } from '../../state/unsent';
@@ -43,7 +44,11 @@ export function UnsentCard({ item }: UnsentCardProps): ReactElement {
       </View>
       {attached ? <Txt weight={600}>{attached}</Txt> : null}
       {voiceMs !== null && <UnsentRecording item={item} durationMs={voiceMs} />}
-      {body ? <Txt numberOfLines={8}>{body}</Txt> : null}
+      {body ? (
+        <Txt direction={textDirection(body)} numberOfLines={8}>
+          {body}
+        </Txt>
+      ) : null}
       <FieldError error={problem} />
       <View style={styles.row}>
         <Pill
