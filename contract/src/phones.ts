@@ -50,19 +50,22 @@ function accepted(e164: string, parsed: PhoneNumber | undefined, extension: stri
   return { ok: false, reason: e164.length > MOST_DIGITS ? 'phone_too_long' : 'phone_too_short' };
 }
 
+/** It fits its country and reads back as itself, without which saving a contact again would change it. */
+function isSettled(parsed: PhoneNumber): boolean {
+  return parsed.isPossible() && parsedE164(parsed.number)?.number === parsed.number;
+}
+
 function readInternational(digits: string, extension: string | null): PhoneReading {
   const parsed = parsedE164(`+${digits}`);
   if (parsed === undefined || parsed.number === `+${digits}`)
     return accepted(`+${digits}`, parsed, extension);
-  // The library drops a trunk prefix typed after the country code. Trust that only where the rest fits and
-  // reads back as itself, or saving a contact again would change its number.
-  const trusted = parsed.isPossible() && parsedE164(parsed.number)?.number === parsed.number;
-  return accepted(trusted ? parsed.number : `+${digits}`, parsed, extension);
+  // The library drops a trunk prefix typed after the country code, which is not always right.
+  return accepted(isSettled(parsed) ? parsed.number : `+${digits}`, parsed, extension);
 }
 
 function readNational(digits: string, country: string, extension: string | null): PhoneReading {
   const parsed = isSupportedCountry(country) ? parsePhoneNumberFromString(digits, country) : undefined;
-  if (parsed?.isPossible()) return accepted(parsed.number, parsed, extension);
+  if (parsed && isSettled(parsed)) return accepted(parsed.number, parsed, extension);
   if (/^00[1-9]/.test(digits)) return readInternational(digits.slice(2), extension);
   if (digits.length > MOST_DIGITS) return { ok: false, reason: 'phone_too_long' };
   return { ok: false, reason: digits.length < FEWEST_DIGITS ? 'phone_too_short' : 'phone_needs_country' };

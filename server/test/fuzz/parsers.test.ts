@@ -81,6 +81,13 @@ describe('whatever the input', { timeout: 3_600_000 }, () => {
       );
     }));
 
+  test('a workbook with a cell far off any sheet is refused as damaged', async () => {
+    const parts = unzipSync(workbook);
+    const sheet = strToU8(strFromU8(parts['xl/s0.xml']!).replace('r="B2"', 'r="BBBBBBB2"'));
+    const file = Buffer.from(zipSync({ ...parts, 'xl/s0.xml': sheet }));
+    await expect(readContactFile(file, { columns: {} })).rejects.toThrow('damaged');
+  });
+
   test('a phone number is refused, or reads back as itself', () =>
     holds(
       fc.array(fc.constantFrom(...'+ 00 0 44 1 55 9 7700 900123 (0) - x # , ٧ tel:'.split(' ')), {

@@ -127,6 +127,10 @@ test('told to stop, the server does not wait for a database that has fallen sile
 
   silent = true;
   for (const end of ends) end.unpipe();
+  // With nothing under way it has no cause to wait. More requests than it has connections make it open one.
+  const waiting = once(relay, 'connection');
+  for (let count = 0; count < 10; count++) void fetch(`${server.url}/healthz`).catch(() => undefined);
+  await waiting;
   await server.stop();
   await expect.poll(() => server.log.join(), patiently).toContain('stopped without waiting');
 });

@@ -1,5 +1,5 @@
 import { importLimits, type ColumnChoices } from '@staff-messaging/contract/contact-import';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readSheets from 'read-excel-file/node';
 import { unguardCell } from './cells';
 import { RefusedFile, type FileContent } from './entry';
@@ -8,6 +8,8 @@ import { findHeadings, type TableRow } from './table-layout';
 
 /** Room for the most rows allowed at about thirty filled cells each. */
 const UNPACKED_BYTES = 128 * 1_048_576;
+/** The reader makes room for every row and column up to a cell's place, however far off any sheet that is. */
+const OFF_THE_GRID = /<(?:\w+:)?(?:c|row)\s(?:[^<>]*\s)?r=(?!["'][A-Z]{0,3}\d{1,7}["'])/;
 
 /**
  * The reader unpacks without a limit. So it is given a copy that needs no unpacking, made by a library that
@@ -24,6 +26,8 @@ function unpackedCopy(bytes: Buffer): Buffer {
     },
   });
   if (!('xl/workbook.xml' in parts)) throw new RefusedFile('unknown_format');
+  if (Object.values(parts).some((part) => OFF_THE_GRID.test(strFromU8(part))))
+    throw new RefusedFile('damaged');
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
