@@ -56,7 +56,6 @@ export type Account = z.infer<typeof account>;
 
 /** `q` matches any part of the name or e-mail address. */
 export const accountsQuery = pageQuery.extend({ q: z.string().trim().max(limits.queryChars).optional() });
-export type AccountsQuery = z.infer<typeof accountsQuery>;
 
 export const newTeam = z.object({ workspaceId: id, name: shortName });
 export const teamChange = z.object({ name: shortName });
@@ -135,7 +134,6 @@ export const auditEntry = z.object({
 export type AuditEntry = z.infer<typeof auditEntry>;
 
 export const auditQuery = membershipsQuery.extend({ action: auditAction.optional() });
-export type AuditQuery = z.infer<typeof auditQuery>;
 
 /** A reply that stands failed. It holds neither the message's text nor its customer. */
 export const failedDelivery = z.object({

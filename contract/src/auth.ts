@@ -7,7 +7,6 @@ export const CODE_DIGITS = 6;
 export const CODE_RESEND_SEC = 60;
 
 export const platform = z.enum(['ios', 'android', 'web']);
-export type DevicePlatform = z.infer<typeof platform>;
 
 /** What Settings shows for this sign-in. */
 export const deviceLabel = z.object({ name: z.string().trim().min(1).max(limits.nameChars), platform });
