@@ -47,7 +47,7 @@ function LabelForm({ label, onClose }: LabelFormProps): ReactElement {
         label && remove && { name: label.name, warning: t('preferences.label.deleteBody'), action: remove }
       }
     >
-      <FormField control={form.control} name="name" label={t('preferences.name')} />
+      <FormField control={form.control} name="name" label={t('preferences.labelName')} />
       <View role="group" aria-label={t('preferences.label.color')} style={styles.colors}>
         {colors.map(([name, color]) => (
           <FilterChip
