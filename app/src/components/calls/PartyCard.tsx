@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useParty, type PartyFacts } from '../../hooks/calls/useParty';
 import { useMemberships } from '../../hooks/useMemberships';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { hasLargeText, radius, space, themedStyles } from '../../theme';
 import { Avatar, Pill, Txt } from '../../ui';
 import { partyWords } from './wording';
@@ -15,13 +16,14 @@ interface PartyCardProps {
 
 export function PartyCard({ call, compact, children }: PartyCardProps): ReactElement {
   const styles = useStyles();
+  const short = useShortWindow();
   const { title, detail, avatarName } = partyWords(useParty(call));
   const workspace = useMemberships().find(({ workspaceId }) => workspaceId === call.workspaceId)?.workspace;
   return (
     <View style={styles.card}>
       {!compact && !hasLargeText() && (
         <View style={styles.ring}>
-          <Avatar name={avatarName} size={120} />
+          <Avatar name={avatarName} size={short ? 88 : 120} />
         </View>
       )}
       <Txt variant="display" weight={800} role="heading" center numberOfLines={compact ? 1 : 3}>

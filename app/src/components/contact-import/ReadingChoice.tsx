@@ -6,8 +6,8 @@ import {
 } from '@staff-messaging/contract/contact-import';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { hasLargeText, space } from '../../theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../theme';
 import { Button, Card, Divider, Header, ListRow, OptionRow, Pill, Screen, Sheet } from '../../ui';
 import { BottomBar } from './BottomBar';
 import { encodingSamples } from './encoding-samples';
@@ -46,11 +46,7 @@ export function ReadingChoice({ columns, initial, onApply, onBack }: ReadingChoi
         <ListRow
           title={nameOf(each)}
           subtitle={each.example}
-          trailing={
-            <View style={!hasLargeText() && styles.use}>
-              <Pill label={t(`contactImport.use.${chosen ?? each.use}`)} {...colours} />
-            </View>
-          }
+          trailing={<Pill label={t(`contactImport.use.${chosen ?? each.use}`)} {...colours} />}
           chevron
           onPress={() => {
             setColumn(each);
@@ -116,5 +112,4 @@ export function ReadingChoice({ columns, initial, onApply, onBack }: ReadingChoi
 
 const styles = StyleSheet.create({
   page: { padding: space.lg, gap: space.lg },
-  use: { maxWidth: '45%' },
 });
