@@ -1,5 +1,6 @@
 import { type ChildProcess, fork, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import type { FfmpegEngine, FfmpegTask } from './task';
 
 /** ffmpeg's `main` was not written to run twice, and leaks a little each time. */
@@ -21,17 +22,22 @@ const CAPPED = 'ulimit -s 2048; ulimit -d 1572864; exec ffmpeg "$@"';
 const [PROGRAM, ...LEADING_ARGS] =
   process.platform === 'win32' ? (['ffmpeg'] as const) : (['/bin/sh', '-c', CAPPED, 'sh'] as const);
 
+/** Short of memory, ffmpeg may skip frames or stop reading and still exit with 0. Only its log tells. */
+const STARVED = /Cannot allocate memory|Out of memory|Not enough space|get_buffer\(\) failed/;
+
 export const systemEngine: FfmpegEngine = {
   async run({ folder, args }: FfmpegTask, signal: AbortSignal): Promise<boolean> {
     const child = spawn(PROGRAM, [...LEADING_ARGS, ...args], {
       cwd: folder,
       env: { PATH: process.env.PATH },
-      stdio: 'ignore',
+      stdio: ['ignore', 'ignore', 'pipe'],
       signal,
       killSignal: 'SIGKILL',
     });
-    const [status] = (await once(child, 'exit')) as [number | null];
-    return status === 0;
+    let starved = false;
+    createInterface(child.stderr).on('line', (line) => (starved ||= STARVED.test(line)));
+    const [status] = (await once(child, 'close')) as [number | null];
+    return status === 0 && !starved;
   },
   warm: (): void => undefined,
   close: (): void => undefined,
