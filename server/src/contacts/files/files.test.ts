@@ -3,6 +3,7 @@ import type { ReadingChoices } from '@staff-messaging/contract/contact-import';
 import { contactFieldsIn } from '@staff-messaging/contract/contacts';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { readEntry } from './entry-values';
 import { readContactFile } from './read-file';
@@ -189,6 +190,17 @@ describe('refusals', () => {
     return file;
   }
 
+  function endingWith(cell: string) {
+    const parts = unzipSync(workbookOf({ People: [['Name'], ['Ann']] }));
+    const sheet = strFromU8(parts['xl/s0.xml']!).replace('</sheetData>', `<row r="1048576">${cell}</row>$&`);
+    return Buffer.from(zipSync({ ...parts, 'xl/s0.xml': strToU8(sheet) }));
+  }
+
+  it('does not count a far cell that is only formatted', async () => {
+    const file = endingWith('<c r="XFC1048576" s="0"></c><c r="XFD1048576" s="0"/>');
+    expect(await read(file)).toMatchObject([{ name: 'Ann' }]);
+  });
+
   it.each([
     ['no_entries', ''],
     ['no_entries', 'Name,Phone\n'],
@@ -197,6 +209,7 @@ describe('refusals', () => {
     ['old_or_locked_workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['damaged', workbookOf({ People: [['Ann']] }).subarray(0, 100)],
     ['too_much_data', declaringHugeParts()],
+    ['too_much_data', endingWith('<c r="XFD1048576"><v>1</v></c>')],
     ['too_many_rows', `Name\n${'A\n'.repeat(100_001)}`],
   ])('%s (case %#)', async (fault, file) => {
     await expect(read(file)).rejects.toMatchObject({ fault });

@@ -10,6 +10,17 @@ import { findHeadings, type TableRow } from './table-layout';
 const UNPACKED_BYTES = 128 * 1_048_576;
 /** The reader makes room for every row and column up to a cell's place, however far off any sheet that is. */
 const OFF_THE_GRID = /<(?:\w+:)?(?:c|row)\s(?:[^<>]*\s)?r=(?!["'][A-Z]{0,3}\d{1,7}["'])/;
+const FILLED_CELL = /<(?:\w+:)?c(?=\s)(?=[^<>]*\sr=["']([A-Z]*)(\d+))[^<>]*[^/<>]>(?!<\/)/g;
+
+/** The reader fills the whole rectangle from A1 to the last row and column that hold anything. */
+function cellsSpanned(xml: string): number {
+  let [rows, columns] = [0, 0];
+  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
+    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    [rows, columns] = [Math.max(rows, Number(row)), Math.max(columns, column)];
+  }
+  return rows * columns;
+}
 
 /**
  * The reader unpacks without a limit. So it is given a copy that needs no unpacking, made by a library that
@@ -26,8 +37,13 @@ function unpackedCopy(bytes: Buffer): Buffer {
     },
   });
   if (!('xl/workbook.xml' in parts)) throw new RefusedFile('unknown_format');
-  if (Object.values(parts).some((part) => OFF_THE_GRID.test(strFromU8(part))))
-    throw new RefusedFile('damaged');
+  let cells = 0;
+  for (const part of Object.values(parts)) {
+    const xml = strFromU8(part);
+    if (OFF_THE_GRID.test(xml)) throw new RefusedFile('damaged');
+    cells += cellsSpanned(xml);
+    if (cells > importLimits.rows * importLimits.columns) throw new RefusedFile('too_much_data');
+  }
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
