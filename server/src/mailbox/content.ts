@@ -44,6 +44,8 @@ async function keepPart(
     const path = join(folder, 'part');
     const options = { uid: true, chunkSize: CHUNK_BYTES, decodeText: false };
     const { content } = await client.download(uid, partNumber, options);
+    // A closed connection is answered just like a part that is gone.
+    if (!content && !client.usable) throw new Error('The connection ended');
     if (!content) return { kind: 'file', errorCode: 'media_unavailable' };
     const size = await saveStream(content, path, limits.attachmentBytes.file);
     if (size === null) return { kind: 'file', errorCode: 'too_large' };
