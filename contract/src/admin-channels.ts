@@ -47,7 +47,7 @@ export const newMailbox = mailboxFields.extend({ workspaceId: id });
 /** A new server or user needs the password typed again, so that the stored one is never sent elsewhere. */
 export const mailboxChange = mailboxFields.partial();
 
-export const mailFault = z.enum(['unreachable', 'tls_failed', 'login_refused']);
+export const mailFault = z.enum(['unreachable', 'tls_failed', 'login_refused', 'not_stored']);
 export type MailFault = z.infer<typeof mailFault>;
 
 const adminMailbox = mailLogin.omit({ password: true }).extend({

@@ -2,6 +2,7 @@ import { limits } from '@staff-messaging/contract/limits';
 import { sql } from 'drizzle-orm';
 import type { ImapFlow } from 'imapflow';
 import type { KeptFile } from '../attachments/inbound';
+import { isStoreFailure } from '../attachments/storage/store-failure';
 import { hasReceived, receiveMessage } from '../bridge/inbound';
 import { cutText } from '../contacts/cut-text';
 import type { Context, Tx } from '../context';
@@ -52,7 +53,7 @@ async function importLetter(
 ): Promise<MailWrite> {
   const takeApart = (): Promise<Content> =>
     readContent(ctx, mail).catch((err: unknown) => {
-      if (!mail.client.usable) throw err;
+      if (!mail.client.usable || isStoreFailure(err)) throw err;
       ctx.log.warn({ err, channelId: box.channelId }, 'a mail could not be taken apart, so it is kept whole');
       return UNREAD;
     });

@@ -3,6 +3,7 @@ import type { MailLogin } from '@staff-messaging/contract/admin-channels';
 import { and, eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { ImapFlow } from 'imapflow';
+import { isStoreFailure } from '../attachments/storage/store-failure';
 import type { Context, Tx } from '../context';
 import { defineJob } from '../jobs/job';
 import { faultOf, openInbox, type Inbox } from './connect';
@@ -19,6 +20,7 @@ const WAIT_MS = {
   reconnect: 1000,
   retired: LOOK_MS,
   unreachable: 10_000,
+  not_stored: 10_000,
   tls_failed: 60_000,
   login_refused: 120_000,
 };
@@ -115,12 +117,14 @@ export const readMailbox = defineJob<{ channelId: string }>({
       return { againInMs: WAIT_MS.reconnect };
     } catch (error) {
       signal.throwIfAborted();
-      const imapFault = faultOf(error);
+      // Our own failure is not held against the mail, which would then be kept only as a file.
+      const change = isStoreFailure(error)
+        ? ({ imapFault: 'not_stored', tries: 0 } as const)
+        : { imapFault: faultOf(error) };
+      const { imapFault } = change;
       const { code } = error as NodeJS.ErrnoException;
       ctx.log.warn({ channelId, fault: imapFault, code }, 'a mailbox could not be read');
-      await ctx.write((tx) =>
-        tx.update(mailboxes).set({ imapFault }).where(eq(mailboxes.channelId, channelId)),
-      );
+      await ctx.write((tx) => tx.update(mailboxes).set(change).where(eq(mailboxes.channelId, channelId)));
       return { againInMs: WAIT_MS[imapFault] };
     }
   },

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { AdminChannel } from '@staff-messaging/contract/admin-channels';
 import { openMailbox, type Mailbox } from '@staff-messaging/standin';
 import { Dovecot, repoRoot, startTestbed, type StaffClient, type Testbed } from '@staff-messaging/testbed';
@@ -191,6 +192,21 @@ test('long, broken and huge mail is kept, and holds up no other', async () => {
   expect((await threadOf('deep@example.com', 2))[1]!.attachment!.fileName).toBe('original.eml');
   expect((await threadOf('huge@example.com', 1))[0]!.attachment!.sizeBytes).toBe(8_000_000);
   expect((await threadOf('unknown@sender.invalid', 1))[0]!.body).toMatch(/^Nul.? inside$/);
+});
+
+test('while files can’t be stored the fault is named as ours, and the mail waits', async () => {
+  const from = 'patient@example.com';
+  const scratch = join(bed.server.dataDir!, 'files', 'scratch');
+  mkdirSync(scratch, { recursive: true });
+  rmSync(scratch, { recursive: true });
+  writeFileSync(scratch, 'A file where the folder belongs');
+  await arrive({ from, text: 'The plan', attachments: [{ filename: 'plan.txt', content: 'Oak' }] });
+  await until(async () => expect((await mailboxNow())?.imapFault).toBe('not_stored'));
+  rmSync(scratch);
+  expect(await threadOf(from, 2)).toMatchObject([
+    { body: 'The plan' },
+    { attachment: { fileName: 'plan.txt' } },
+  ]);
 });
 
 test('a crash, an outage and a renumbered inbox lose nothing and double nothing', async () => {
