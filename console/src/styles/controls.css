@@ -26,7 +26,7 @@ button:is(.main, .destructive) {
   --fill: var(--accent-fill);
   border-color: transparent;
   background: var(--fill);
-  color: var(--on-fill);
+  color: var(--on-accent);
 }
 button.destructive {
   --fill: var(--danger-fill);

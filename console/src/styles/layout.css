@@ -85,7 +85,7 @@ nav a[aria-current] {
 }
 .tabs a[aria-current] {
   background: var(--accent-fill);
-  color: var(--on-fill);
+  color: var(--on-accent);
 }
 .intro {
   display: flex;
