@@ -10,7 +10,6 @@ export function useConversationChange(
   return useMutation({
     // Changes to one conversation go in the order that they were made.
     scope: { id },
-    mutationFn: (change) => patchConversation(http, id, change),
-    onSuccess: inbox.accept,
+    mutationFn: (change) => inbox.acceptReply(patchConversation(http, id, change)),
   });
 }

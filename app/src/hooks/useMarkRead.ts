@@ -14,6 +14,6 @@ export function useMarkRead(conversation: Conversation | undefined, visible: boo
   const id = visible && inForeground && !offline && conversation?.unreadCount ? conversation.id : null;
   const rev = conversation?.rev;
   useEffect(() => {
-    if (id) bestEffort(postRead(http, id).then(inbox.accept));
+    if (id) bestEffort(inbox.acceptReply(postRead(http, id)));
   }, [http, inbox, id, rev]);
 }

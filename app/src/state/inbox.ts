@@ -4,6 +4,7 @@ import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { getConversation, listConversations } from '../api/conversations';
 import { failureCode } from '../api/failure';
 import type { Http } from '../api/http';
+import { bestEffort } from '../lib/lifetime';
 import { filterCached, withoutRow, withRow, type InboxList } from './inbox-list';
 import { createJournal } from './journal';
 import { conversationKey, inboxKey, patchQuery } from './queries';
@@ -11,8 +12,10 @@ import { conversationKey, inboxKey, patchQuery } from './queries';
 const PAGE_ROWS = 40;
 
 export interface Inbox {
-  /** Takes in a row from an event or a reply, unless a newer one is known. */
+  /** Takes in a row from an event, unless a newer one is known. */
   accept(row: Conversation): void;
+  /** Takes in the row that a change answers with. */
+  acceptReply(request: Promise<Conversation>): Promise<Conversation>;
   /** The person may no longer see it: as of this `rev`, or of the last one known. */
   remove(id: string, rev?: number): void;
   find(id: string): Conversation | undefined;
@@ -37,6 +40,7 @@ export function createInbox({ http, queryClient, workspaceId, userId, onRemoved 
   /** The newest state heard of each conversation, null if removed, against which late events are judged. */
   const newest = new Map<string, { rev: number; row: Conversation | null }>();
   const journal = createJournal<string>();
+  let listFetches = 0;
 
   const lists = (): [readonly unknown[], InboxList | undefined][] =>
     queryClient.getQueriesData<InboxList>({ queryKey: ['inbox'] });
@@ -123,14 +127,23 @@ export function createInbox({ http, queryClient, workspaceId, userId, onRemoved 
     return [...new Set(changed)].reduce((soFar, id) => upToDate(soFar, id, filter), list);
   }
 
-  return {
+  const inbox: Inbox = {
     find,
     remove,
     accept(row) {
       if (!isStale(row.id, row.rev)) publish(row.id, row.rev, row);
     },
+    async acceptReply(request) {
+      const before = listFetches;
+      const row = await request;
+      // A list fetched meanwhile may rightly lack the row, and the event that took it away may have been missed.
+      if (listFetches === before) inbox.accept(row);
+      else bestEffort(inbox.fetchOne(row.id));
+      return row;
+    },
     cached: (filter) => filterCached([...cachedRows().values()], filter, userId),
     fetchList(filter) {
+      listFetches += 1;
       const loaded = queryClient.getQueryData<InboxList>(inboxKey(filter))?.items.length ?? 0;
       return fetchPages(filter, null, loaded, () => []);
     },
@@ -154,4 +167,5 @@ export function createInbox({ http, queryClient, workspaceId, userId, onRemoved 
       if (current()?.more?.cursor === from.cursor) patchQuery(queryClient, inboxKey(filter), list);
     },
   };
+  return inbox;
 }

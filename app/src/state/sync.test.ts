@@ -53,6 +53,20 @@ describe('sending', () => {
     expect(await omar.api.thread(conversationId)).toHaveLength(2);
   });
 
+  test('a late answer does not bring back a conversation that was taken away unheard', async () => {
+    const { conversation, members } = await lab.office();
+    const { omar, priya } = members;
+    const theirs = await omar.api.changeConversation(conversation.id, { assigneeId: priya.id });
+    await omar.api.changeConversation(conversation.id, { assigneeId: omar.id });
+    const { inbox } = (await lab.phoneOf(priya)).workspace;
+    await inbox.acceptReply(
+      Promise.resolve()
+        .then(() => inbox.fetchList({ tab: 'all' }))
+        .then(() => theirs),
+    );
+    expect(inbox.find(conversation.id)).toBeUndefined();
+  });
+
   test('availability goes over the socket, and stays as it was when that fails', async () => {
     const { maya } = (await lab.office()).members;
     const phone = await lab.phoneOf(maya);

@@ -26,7 +26,7 @@ function openOne(screens: Screens, dice: Dice): void {
   const row = dice.pick(screens.list()?.items ?? []);
   if (!row) return;
   screens.open(row.id);
-  if (row.unreadCount > 0) bestEffort(postRead(http, row.id).then(inbox.accept));
+  if (row.unreadCount > 0) bestEffort(inbox.acceptReply(postRead(http, row.id)));
 }
 
 /** From a phone, or else from a customer: also when the phone has no conversation to write in. */
@@ -70,7 +70,7 @@ export const work: Move[] = [
     perHundred: 3,
     play: onAPhone(({ workspace: { http, inbox }, openId }, dice) => {
       const status = dice.pick(conversationStatus.options);
-      if (openId) bestEffort(patchConversation(http, openId, { status }).then(inbox.accept));
+      if (openId) bestEffort(inbox.acceptReply(patchConversation(http, openId, { status })));
     }),
   },
   {

@@ -10,7 +10,6 @@ export function useConversationStart(
   const { http, workspaceId, inbox } = useWorkspaceSession();
   return useMutation({
     mutationFn: ({ channel, address }) =>
-      startConversation(http, { workspaceId, contactId, channelId: channel.id, address }),
-    onSuccess: (conversation) => inbox.accept(conversation),
+      inbox.acceptReply(startConversation(http, { workspaceId, contactId, channelId: channel.id, address })),
   });
 }
