@@ -31,9 +31,10 @@ describe.skipIf(!findPostgres())('two servers on one PostgreSQL', () => {
 
   beforeAll(async () => {
     postgres = await startPostgres();
-    bed = await startTestbed({ DATABASE_URL: postgres.url });
+    const shared = { DATABASE_URL: postgres.url, SIGNING_KEY: 'a key that both servers are given' };
+    bed = await startTestbed(shared);
     second = await startServer({
-      DATABASE_URL: postgres.url,
+      ...shared,
       SMTP_URL: bed.standin.smtpUrl,
       MAIL_FROM: 'sign-in@example.com',
     });

@@ -40,7 +40,14 @@ async function saveSnapshot(client: pg.ClientBase, store: FileStore, folder: str
   await client.query('commit');
 
   const fileListSha256 = await checksumOf(join(folder, FILE_LIST));
-  const manifest: Manifest = { format: 1, takenAt, schemaVersion: version, tables, sequences, fileListSha256 };
+  const manifest: Manifest = {
+    format: 1,
+    takenAt,
+    schemaVersion: version,
+    tables,
+    sequences,
+    fileListSha256,
+  };
   await writeFile(join(folder, MANIFEST), JSON.stringify(manifest, null, 2), { flush: true });
   return { ...saved, rows: tables.reduce((sum, { rows }) => sum + rows, 0) };
 }

@@ -120,7 +120,10 @@ test('whatever stops a call is told, and logged as it was', async () => {
   await reaches({ held: null });
   await phone.joined();
 
-  for (const [status, code] of [[422, 'bad_number'], [503, 'call_failed']] as const) {
+  for (const [status, code] of [
+    [422, 'bad_number'],
+    [503, 'call_failed'],
+  ] as const) {
     carrier.behave({ fault: { status, errorCode: code } });
     await calls.place(number, DANA);
     await reaches({ held: null, notice: { kind: 'failed', code } });
