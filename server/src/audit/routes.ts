@@ -28,6 +28,7 @@ export function adminAuditRoutes(api: Api, ctx: Context): void {
           where a.id < ${before} and ${matching(sql`a.user_id`, userId)}
             and ${matching(sql`a.workspace_id`, workspaceId)} and ${matching(sql`a.action`, action)}
           order by a.id desc limit ${limit + 1}`,
+        { replan: true },
       );
       return pageFrom(
         found,

@@ -15,6 +15,8 @@ export const auditEntries = pgTable(
   },
   (table) => [
     index('audit_entries_by_user').on(table.userId, table.id),
+    index('audit_entries_by_workspace').on(table.workspaceId, table.id),
+    index('audit_entries_by_action').on(table.action, table.id),
     index('audit_entries_by_time').on(table.createdAt),
   ],
 );

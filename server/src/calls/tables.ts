@@ -43,6 +43,7 @@ export const calls = pgTable(
   },
   (table) => [
     index('calls_by_time').on(table.workspaceId, table.startedAt, table.id),
+    index('calls_by_user').on(table.workspaceId, table.userId, table.startedAt, table.id),
     index('calls_by_contact').on(table.contactId),
     index('calls_of_strangers')
       .on(table.workspaceId, table.matchKey)

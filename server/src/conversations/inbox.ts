@@ -14,12 +14,15 @@ import { conversationJoins, conversationText } from './view';
 /** PostgreSQL has no year 0. */
 const position = z.tuple([instant.refine((time) => !time.startsWith('0000')), id]);
 
+/** The index of labels holds only these, so it serves only a statement that says so. */
+const LABELLED = sql`c.label_ids <> '{}'`;
+
 function inTab(tab: InboxTab, userId: string): SQL | undefined {
   return {
     all: undefined,
     mine: sql`c.assignee_id = ${userId}`,
     unassigned: sql`c.assignee_id is null`,
-    labelled: sql`c.label_ids <> '{}'`,
+    labelled: LABELLED,
   }[tab];
 }
 
@@ -35,7 +38,7 @@ function listed(scope: Scope, { tab, status, channelId, contactId, labelId, curs
     status && sql`c.status = ${status}`,
     channelId && sql`c.channel_id = ${channelId}`,
     contactId && sql`c.contact_id = ${contactId}`,
-    labelId && sql`c.label_ids @> array[${labelId}::uuid]`,
+    labelId && sql`${LABELLED} and c.label_ids @> array[${labelId}::uuid]`,
     cursor && after(cursor),
   ];
   return sql.join(
@@ -81,6 +84,8 @@ export async function listInbox(db: Db, scope: Scope, query: InboxQuery): Promis
     db,
     sql`select ${conversationText} as row from ${candidates(scope, where, query.limit)} c
         ${conversationJoins} ${NEWEST_FIRST} limit ${size}`,
+    // A rare label is best found by its index, and a common one by walking the inbox.
+    { replan: query.labelId !== undefined },
   );
   const { items, nextCursor } = pageFrom(
     found,

@@ -39,8 +39,14 @@ export const conversations = pgTable(
   },
   (table) => [
     unique('conversations_address_unique').on(table.channelId, table.addressKey),
-    // With the status in these, a filter passes over the others without reading their rows.
-    index('conversations_by_time').on(table.workspaceId, table.lastMessageAt, table.id, table.status),
+    // With the status and the channel in these, a filter passes over the others without reading their rows.
+    index('conversations_by_time').on(
+      table.workspaceId,
+      table.lastMessageAt,
+      table.id,
+      table.status,
+      table.channelId,
+    ),
     index('conversations_by_assignee').on(
       table.workspaceId,
       table.assigneeId,
@@ -52,6 +58,10 @@ export const conversations = pgTable(
       .on(table.teamId, table.lastMessageAt, table.id, table.status)
       .where(sql`team_id is not null`),
     index('conversations_by_contact').on(table.contactId),
+    index('conversations_by_label')
+      .using('gin', table.labelIds)
+      .with({ fastupdate: false })
+      .where(sql`label_ids <> '{}'`),
     index('conversations_unread')
       .on(table.workspaceId, table.assigneeId, table.teamId)
       .where(sql`unread_count > 0`),
