@@ -71,7 +71,7 @@ test('acceptance 9: a partner’s pages and searches hold only their own and the
   await Promise.all(Array.from({ length: 12 }, (_, n) => bridge.write(`+4477009008${10 + n}`, 'Parcel')));
   const all = (await omar.api.inbox()).map(({ id }) => id);
   expect(await pages(omar, { limit: 4 })).toEqual([all.slice(0, 4), all.slice(4, 8), all.slice(8)]);
-  expect((await pages(omar, { limit: 5, q: 'parc' })).flat()).toEqual(all);
+  for (const q of ['p', 'parc']) expect((await pages(omar, { limit: 5, q })).flat()).toEqual(all);
   expect(await priya.api.inbox()).toEqual([]);
 
   const team = await bed.admin.createTeam({ workspaceId, name: 'Couriers' });
@@ -90,6 +90,15 @@ test('acceptance 9: a partner’s pages and searches hold only their own and the
   }
   expect(await patched(priya, all[0]!, { assigneeId: priya.id })).toBe(404);
   expect((await omar.api.send('GET', `/conversations?workspaceId=${workspaceId}&cursor=x`)).status).toBe(400);
+});
+
+test('letters that begin a word in most messages still find a name that holds them', async () => {
+  const { bridge, members } = await office();
+  for (const from of [dana, eric, '+447700900001']) await bridge.write(from, 'Thanks');
+  await bridge.write(mei, 'Hello');
+  await bridge.write({ address: '+447700900002', name: 'Ben' }, 'Hello');
+  const [, ...found] = (await members.maya.api.inbox()).map(({ id }) => [id]);
+  expect(await pages(members.maya, { limit: 1, q: 't' })).toEqual(found);
 });
 
 test('a search finds names and the newest message with the words, and no character is an operator', async () => {

@@ -7,12 +7,23 @@ import { conversationJoins, conversationJson } from './view';
 
 /** With this many matching messages, walking the inbox from the top fills a page sooner than gathering them all. */
 const COMMON_HITS = sql.raw('5000');
+/** So few letters can begin a word in most messages, and the word index gathers them all before it gives one. */
+const FEW_LETTERS = 3;
+const SAMPLED_CONVERSATIONS = sql.raw('1000');
 
-function namedContacts(workspaceId: string, typed: string): SQL {
+/** About the row `contacts`. The test of the whole text is the one that the index serves. */
+function contactHolds(typed: string, within: 'all' | 'name'): SQL {
   const test = contactQuery(typed)?.match;
-  // The test of the whole text is the one that the index serves; the other narrows it to the name.
-  const named = test ? sql`${passing(test)} and ${passing({ ...test, within: 'name' })}` : sql`false`;
-  return sql`select id from contacts where workspace_id = ${workspaceId} and deleted_at is null and ${named}`;
+  return test ? sql`deleted_at is null and ${passing({ ...test, within })}` : sql`false`;
+}
+
+/** Whether the latest messages of the newest conversations are enough to fill the page. */
+function fillsFromTop(holdsWords: SQL, where: SQL, size: SQL): SQL {
+  return sql`exists (
+    select from (
+      select c.last_message_id from conversations c where ${where} ${NEWEST_FIRST} limit ${SAMPLED_CONVERSATIONS}
+    ) c
+    where (select ${holdsWords} from messages m where m.id = c.last_message_id) offset ${size})`;
 }
 
 /**
@@ -21,6 +32,8 @@ function namedContacts(workspaceId: string, typed: string): SQL {
  */
 export function searchStatement(workspaceId: string, typed: string, where: SQL, size: SQL): SQL {
   const holdsWords = sql`m.search @@ ${searchQuery(typed)}::tsquery`;
+  const plainlyCommon = typed.length <= FEW_LETTERS ? fillsFromTop(holdsWords, where, size) : sql`false`;
+  const isNamed = contactHolds(typed, 'name');
 
   const fromHits = sql`
     select c.*, hit.seq as match_seq
@@ -42,15 +55,17 @@ export function searchStatement(workspaceId: string, typed: string, where: SQL, 
       order by m.seq desc limit 1
     ) hit on true
     where (select common from words) and ${where}
-      and (hit.seq is not null or c.contact_id in (select id from named))
+      and (hit.seq is not null or (select ${isNamed} from contacts where id = c.contact_id))
     ${NEWEST_FIRST} limit ${size}`;
 
   return sql`
     with hits as materialized (
       select m.conversation_id, m.seq from messages m where m.workspace_id = ${workspaceId} and ${holdsWords}
     ),
-    words as (select exists (select from hits offset ${COMMON_HITS}) as common),
-    named as (${namedContacts(workspaceId, typed)})
+    words as (select ${plainlyCommon} or exists (select from hits offset ${COMMON_HITS}) as common),
+    named as (
+      select id from contacts where workspace_id = ${workspaceId} and ${contactHolds(typed, 'all')} and ${isNamed}
+    )
     select ${conversationJson} as row, (
       select json_build_object('id', m.id, 'seq', m.seq, 'body', m.body)
       from messages m where m.conversation_id = c.id and m.seq = c.match_seq
