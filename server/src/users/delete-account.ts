@@ -5,7 +5,6 @@ import { phoneNumbers } from '../channels/tables';
 import type { Tx } from '../context';
 import { conversations } from '../conversations/tables';
 import { announceConversations, announceList } from '../live/announce';
-import { messages } from '../messages/tables';
 import { quickReplies } from '../quick-replies/tables';
 import { memberships } from '../workspaces/tables';
 import { lockAccount, signOutEverywhere } from './accounts';
@@ -40,11 +39,6 @@ export async function deleteAccount(tx: Tx, origin: Origin, userId: string): Pro
   await tx.update(memberships).set({ active: false, teamIds: [] }).where(eq(memberships.userId, userId));
   await tx.delete(quickReplies).where(eq(quickReplies.ownerUserId, userId));
   await handBackWork(tx, userId);
-  // Phones replace a cached message only with a higher revision.
-  await tx
-    .update(messages)
-    .set({ rev: sql`rev + 1` })
-    .where(eq(messages.senderUserId, userId));
   await tx
     .update(users)
     .set({
