@@ -53,6 +53,21 @@ export function seesContact(member: Member): SQL {
   return within(member, sql`contacts.workspace_id`, 'seeAllContacts', own);
 }
 
+/**
+ * Adds nothing to `seesContact`, but names a partner's few contacts by id, so that listing them doesn't take
+ * reading the workspace's whole book.
+ */
+export function withinOwnBook(scope: Scope): SQL | undefined {
+  if (seesWholeBook(scope)) return undefined;
+  return sql`contacts.id = any(array(
+    select c.contact_id from conversations c where ${seesConversation(scope)}
+    union all select id from contacts made where made.created_by = ${scope.userId}))`;
+}
+
+export function seesWholeBook(scope: Scope): boolean {
+  return may(scope.role, 'seeAllContacts') || scope.partnersSeeAllContacts;
+}
+
 /** About the row `calls`. */
 export function seesCall(member: Member): SQL {
   return within(member, sql`calls.workspace_id`, 'seeAllCalls', sql`calls.user_id = ${userOf(member)}`);

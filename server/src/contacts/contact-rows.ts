@@ -1,7 +1,7 @@
 import type { Contact } from '@staff-messaging/contract/contacts';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Caller, Scope } from '../access/scope';
-import { seesContact } from '../access/visibility';
+import { seesContact, withinOwnBook } from '../access/visibility';
 import type { Db } from '../db/query';
 import { notFound } from '../errors';
 import { contacts } from './book-tables';
@@ -30,6 +30,11 @@ export function asContact(row: ContactRow): Contact {
 /** The contacts that this person may see and that are not deleted. */
 export function liveContacts(scope: Scope): SQL | undefined {
   return and(seesContact(scope), isNull(contacts.deletedAt));
+}
+
+/** The same, for a list rather than a look-up by id. */
+export function listedContacts(scope: Scope): SQL | undefined {
+  return and(liveContacts(scope), withinOwnBook(scope));
 }
 
 export function contactsWithIds(db: Db, ids: string[], within: SQL | undefined): Promise<ContactRow[]> {

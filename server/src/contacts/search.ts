@@ -5,7 +5,7 @@ import { and, arrayContains, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Scope } from '../access/scope';
 import type { Db } from '../db/query';
-import { asContact, contactColumns, liveContacts } from './contact-rows';
+import { asContact, contactColumns, listedContacts } from './contact-rows';
 import { pageFrom, readCursor } from '../db/keyset';
 import { contacts } from './book-tables';
 
@@ -46,7 +46,7 @@ export async function searchContacts(
     .from(contacts)
     .where(
       and(
-        liveContacts(scope),
+        listedContacts(scope),
         query ? passing(query.match) : undefined,
         tag.length > 0 ? arrayContains(contacts.tagKeys, tag.map(tagKey)) : undefined,
         cursor ? after(readCursor(cursor, position)) : undefined,

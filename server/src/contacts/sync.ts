@@ -1,9 +1,9 @@
 import type { SyncPage, SyncRow } from '@staff-messaging/contract/contact-sync';
-import { may } from '@staff-messaging/contract/roles';
 import { and, count, eq, gt, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Scope } from '../access/scope';
+import { seesWholeBook } from '../access/visibility';
 import type { Db } from '../db/query';
-import { liveContacts } from './contact-rows';
+import { listedContacts } from './contact-rows';
 import { contactBooks, contacts } from './book-tables';
 
 const PAGE_ROWS = 5000;
@@ -19,7 +19,7 @@ function asSyncRow(row: Pick<typeof contacts.$inferSelect, keyof typeof columns>
 
 /** What a partner sees changes with assignments, which the counter knows nothing of. */
 async function wholeBook(db: Db, scope: Scope): Promise<SyncPage> {
-  const rows = await db.select(columns).from(contacts).where(liveContacts(scope));
+  const rows = await db.select(columns).from(contacts).where(listedContacts(scope));
   return { reset: true, rows: rows.map(asSyncRow), removedIds: [], cursor: '', remaining: 0 };
 }
 
@@ -31,8 +31,7 @@ async function countOf(db: Db, where: SQL | undefined): Promise<number> {
 /** The changes after a cursor, oldest first. */
 export async function syncContacts(db: Db, scope: Scope, cursor = ''): Promise<SyncPage> {
   const [book] = await db.select().from(contactBooks).where(eq(contactBooks.workspaceId, scope.workspaceId));
-  const seesAll = may(scope.role, 'seeAllContacts') || scope.partnersSeeAllContacts;
-  if (!book || !seesAll) return wholeBook(db, scope);
+  if (!book || !seesWholeBook(scope)) return wholeBook(db, scope);
 
   const [, epoch, held, began] = CURSOR.exec(cursor) ?? [];
   // A cursor ahead of the counter was given out before the database went back to a backup.

@@ -4,7 +4,7 @@ import type { Scope } from '../access/scope';
 import type { Context } from '../context';
 import type { Db } from '../db/query';
 import { changeBook } from './change-book';
-import { contactColumns, liveContacts } from './contact-rows';
+import { contactColumns, listedContacts } from './contact-rows';
 import { contacts } from './book-tables';
 import { spelledAsInUse } from './tag-spelling';
 
@@ -13,7 +13,7 @@ export async function countTags(db: Db, scope: Scope): Promise<TagCount[]> {
   const { rows } = await db.execute<TagCount>(sql`
     select min(spelling) as name, count(*)::int as count
     from ${contacts}, unnest(${contacts.tags}, ${contacts.tagKeys}) as tag(spelling, key)
-    where ${liveContacts(scope)} group by key order by 2 desc, key`);
+    where ${listedContacts(scope)} group by key order by 2 desc, key`);
   return rows;
 }
 
