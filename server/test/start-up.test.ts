@@ -83,6 +83,16 @@ test('malformed requests get an error that names the cause', async () => {
   expect(await post(`"${'x'.repeat(1_048_576)}"`)).toMatchObject({ status: 413, code: 'too_large' });
 });
 
+test('a request that needs no body may be labelled as JSON all the same', async () => {
+  const { maya } = (await bed.createWorkspace({ members: { maya: 'agent' } })).members;
+  const headers = {
+    'content-type': 'application/json',
+    authorization: `Bearer ${await maya.api.accessToken()}`,
+  };
+  const statusOf = async (method) => (await fetch(`${bed.server.url}/api/me`, { method, headers })).status;
+  expect([await statusOf('PATCH'), await statusOf('DELETE')]).toEqual([400, 204]);
+});
+
 test('the OpenAPI page is generated from the routes', async () => {
   const { paths } = await (await fetch(`${bed.server.url}/api/docs/json`)).json();
   expect(JSON.stringify(paths['/api/messages'].post.requestBody)).toContain('clientId');

@@ -42,6 +42,11 @@ function createFastify({ settings, log }: Context): FastifyInstance {
     frameworkErrors: replyWithError,
   }) as unknown as FastifyInstance;
 
+  // Many clients label every request as JSON, those with no body too, which Fastify would refuse.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
   app.setValidatorCompiler<ZodType>(({ schema }) => (data) => {
     demandModestShape(data);
     const result = schema.safeParse(data, { reportInput: true });
