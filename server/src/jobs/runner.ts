@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { rows, texts } from '../db/query';
 import type { Job } from './job';
@@ -71,7 +71,7 @@ export class JobRunner {
         sql`update jobs set leased_until = ${leaseEnd}, attempts = attempts + 1
             where id = (
               select id from jobs j
-              where run_at <= now() and (leased_until is null or leased_until < now())
+              where run_at <= now() and (leased_until is null or leased_until < now()) and id <> all(${this.runningIds()})
                 and kind = any(${texts(this.jobs.map((job) => job.kind))}) and pool <> all(${texts(this.fullPools())})
                 and not exists (select from jobs earlier where earlier.lane = j.lane and earlier.id < j.id)
               order by run_at, id limit 1 for update skip locked)
@@ -88,6 +88,11 @@ export class JobRunner {
       this.running.set(claim, { job, done });
       this.wanted = true;
     }
+  }
+
+  /** A long transaction or a stall can outlast a lease, which must not start a job that is still running here. */
+  private runningIds(): SQL {
+    return sql`${sql.param([...this.running.keys()].map(({ id }) => id))}::bigint[]`;
   }
 
   private fullPools(): string[] {
@@ -119,10 +124,9 @@ export class JobRunner {
 
   private async renewLeases(): Promise<void> {
     if (this.running.size === 0) return;
-    const ids = [...this.running.keys()].map(({ id }) => id);
     await rows(
       this.ctx.db,
-      sql`update jobs set leased_until = ${leaseEnd} where id = any(${sql.param(ids)}::bigint[]) and leased_until is not null`,
+      sql`update jobs set leased_until = ${leaseEnd} where id = any(${this.runningIds()}) and leased_until is not null`,
     );
   }
 }
