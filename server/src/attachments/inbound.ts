@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import type { InboundMedia } from '@staff-messaging/contract/bridge';
 import { limits } from '@staff-messaging/contract/limits';
 import { type SQL, sql } from 'drizzle-orm';
-import { callBridge } from '../bridge/client';
+import { callBridge, deadline } from '../bridge/client';
 import type { Context, Tx } from '../context';
 import { rows } from '../db/query';
 import { defineJob, enqueue } from '../jobs/job';
@@ -12,6 +12,7 @@ import { keepAttachment } from './keep';
 import { MediaFault } from './media-fault';
 import { prepare, type Prepared, type Received } from './prepare';
 import { saveStream } from './save-stream';
+import { isStoreFailure } from './storage/store-failure';
 import { inScratch } from './workshop';
 
 const DOWNLOAD_MS = 5 * 60_000;
@@ -46,14 +47,17 @@ export interface KeptFile {
 
 /** Returns the size, and throws when it is worth another try. */
 async function download(source: Source, id: string, path: string, stop: AbortSignal): Promise<number | Loss> {
-  const signal = AbortSignal.any([stop, AbortSignal.timeout(DOWNLOAD_MS)]);
+  const signal = deadline(DOWNLOAD_MS, stop);
   const reply = await callBridge(source, `/media/${encodeURIComponent(id)}`, { signal });
   if (reply.status !== 200 || !reply.body) {
     await reply.body?.cancel();
     if (GONE_STATUSES.includes(reply.status)) return 'media_unavailable';
     throw new Error(`The bridge answered ${reply.status} for media.`);
   }
-  return (await saveStream(Readable.from(reply.body), path, limits.attachmentBytes.file)) ?? 'too_large';
+  return (
+    (await saveStream(Readable.from(reply.body, { signal }), path, limits.attachmentBytes.file)) ??
+    'too_large'
+  );
 }
 
 async function prepareOrFile(
@@ -135,7 +139,9 @@ export const mediaCopy = defineJob<Copy>({
     try {
       await copy(ctx, job, attempt, signal);
     } catch (error) {
-      if (signal.aborted || Date.now() - new Date(createdAt).getTime() < GIVE_UP_MS) throw error;
+      // A full disk is no reason to give up: the bridge may still have the file once there is room.
+      if (signal.aborted || isStoreFailure(error) || Date.now() - createdAt.getTime() < GIVE_UP_MS)
+        throw error;
       ctx.log.warn({ err: error, messageId: job.messageId }, 'Gave up copying a customer’s media');
       await settle(ctx, job.messageId, sql`error_code = ${'media_unavailable' satisfies Loss}`);
     }

@@ -8,6 +8,13 @@ export interface BridgeTarget {
   secret: string;
 }
 
+/** Not `AbortSignal.timeout`: Node collects one that only `AbortSignal.any` refers to, and it never fires. */
+export function deadline(afterMs: number, stop?: AbortSignal): AbortSignal {
+  const late = new AbortController();
+  setTimeout(() => late.abort(), afterMs).unref();
+  return stop ? AbortSignal.any([stop, late.signal]) : late.signal;
+}
+
 /** A signed POST of `body`, or a GET without one. A redirect comes back as the reply that it is. */
 export function callBridge(
   { bridgeUrl, secret }: BridgeTarget,

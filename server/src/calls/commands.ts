@@ -1,6 +1,6 @@
 import type { CallCommand } from '@staff-messaging/contract/bridge';
 import { eq } from 'drizzle-orm';
-import { callBridge } from '../bridge/client';
+import { callBridge, deadline } from '../bridge/client';
 import { phoneNumbers } from '../channels/tables';
 import type { Context, Tx } from '../context';
 import { ApiError } from '../errors';
@@ -21,16 +21,13 @@ export async function tellBridge(
   const [number] = await ctx.db.select().from(phoneNumbers).where(eq(phoneNumbers.id, numberId));
   if (!number?.bridgeUrl || !number.secret) return 0;
   const { bridgeUrl, secret } = number;
-  const giveUp = new AbortController();
-  const timer = setTimeout(() => giveUp.abort(), PATIENCE_MS);
-  const signal = stop ? AbortSignal.any([stop, giveUp.signal]) : giveUp.signal;
+  const signal = deadline(PATIENCE_MS, stop);
   const status = await callBridge({ bridgeUrl, secret }, '/calls', { body: command, signal })
     .then(async (reply) => {
       await reply.body?.cancel();
       return reply.status;
     })
     .catch(() => 0);
-  clearTimeout(timer);
   if (!taken(status))
     ctx.log.warn({ numberId, command: command.type, status }, 'a bridge did not take a command');
   return status;
