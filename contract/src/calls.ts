@@ -11,6 +11,8 @@ export const callTiming = {
   renewMs: 15_000,
   /** A call whose lease was not renewed for this long is ended. */
   leaseMs: 60_000,
+  /** The lease begins with the first renewal. A client that never renews has this long. */
+  unleasedMs: 4 * 3_600_000,
 } as const;
 
 export const sessionDescription = z.string().max(65_536);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isLive, mayCallFrom, type NewCall } from '@staff-messaging/contract/calls';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Caller, Scope } from '../access/scope';
 import { phoneNumbers } from '../channels/tables';
 import type { Context, Tx } from '../context';
@@ -32,7 +32,7 @@ async function logOutgoing(tx: Tx, scope: Scope, signInId: string, wanted: NewCa
       ...(await farEnd(tx, workspaceId, toE164)),
       ...(number.kind === 'personal'
         ? { state: 'ended' }
-        : { state: 'ringing', externalId: id, holderId: signInId, renewedAt: sql`now()` }),
+        : { state: 'ringing', externalId: id, holderId: signInId }),
     })
     .onConflictDoNothing()
     .returning();

@@ -16,7 +16,6 @@ const outgoing: CallProgress = {
   direction: 'out',
   userId: 'ann',
   holderId: 'ann-1',
-  renewedAt: at(0),
   farSdp: null,
 };
 
@@ -53,7 +52,7 @@ test('the rules hold under any order of accept, decline, hang-up, failure and ti
     let now = 0;
     let hangups = 0;
     // The watching job's last look, after which nothing may be left open.
-    for (const [waitMs, happened] of [...events, [callTiming.leaseMs, tick] as const]) {
+    for (const [waitMs, happened] of [...events, [callTiming.unleasedMs, tick] as const]) {
       now += waitMs;
       const { call: next, hangup } = advance(call, happened, at(now));
       if (hangup) hangups++;
@@ -98,4 +97,10 @@ test('a renewed call lasts, and a lost one is logged up to the last word from it
     problem: 'connection_lost',
     durationSec: 195,
   });
+});
+
+test('a client that never renews keeps its call, for up to four hours', () => {
+  const { call } = advance(incoming(['ann']), { type: 'accept', userId: 'ann', signInId: 'ann-1' }, at(0));
+  expect(advance(call, tick, at(callTiming.unleasedMs - 1)).call.state).toBe('active');
+  expect(advance(call, tick, at(callTiming.unleasedMs)).call.state).toBe('ended');
 });

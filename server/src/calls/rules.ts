@@ -55,9 +55,10 @@ export function rings(call: Pick<CallProgress, 'state' | 'rung' | 'declinedBy'>,
 
 /** Until the call is missed, or its lease runs out. */
 export function msLeft(call: CallProgress, now: string): number {
-  return call.state === 'ringing'
-    ? callTiming.ringMs - msBetween(call.startedAt, now)
-    : callTiming.leaseMs - msBetween(call.renewedAt ?? call.startedAt, now);
+  if (call.state === 'ringing') return callTiming.ringMs - msBetween(call.startedAt, now);
+  return call.renewedAt
+    ? callTiming.leaseMs - msBetween(call.renewedAt, now)
+    : callTiming.unleasedMs - msBetween(call.startedAt, now);
 }
 
 function ringingIn(call: CallProgress, event: CallEvent, now: string): Step {
@@ -67,7 +68,7 @@ function ringingIn(call: CallProgress, event: CallEvent, now: string): Step {
   const { userId } = event;
   if (event.type === 'accept') {
     const holder = { userId, holderId: event.signInId, nearSdp: event.sdp ?? null };
-    return { call: { ...call, ...holder, state: 'active', answeredAt: now, renewedAt: now, farSdp: null } };
+    return { call: { ...call, ...holder, state: 'active', answeredAt: now, farSdp: null } };
   }
   const declinedBy = [...call.declinedBy, userId];
   if (declinedBy.length < call.rung.length) return { call: { ...call, declinedBy } };

@@ -117,8 +117,10 @@ export function createLine(parts: LineParts): Line {
       stage = 'held';
       extendLease();
       onRow(call);
+      // The server watches for a lost phone only from its first renewal.
+      if (!signal.aborted) renew();
       // The hang-up may have overtaken the request.
-      if (signal.aborted && isLive(call)) endOnServer();
+      else if (isLive(call)) endOnServer();
     } catch (error) {
       close(whyNot(error));
       // With no reply, the server may have made the call all the same.

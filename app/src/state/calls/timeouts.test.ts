@@ -33,6 +33,8 @@ test('a held call lasts while its lease is renewed, and ends once it cannot be',
     onChange: jest.fn(),
     onClosed,
   }).connect();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(http.post.mock.calls).toEqual([['/calls/call/renew']]);
   await jest.advanceTimersByTimeAsync(5 * callTiming.leaseMs);
   expect(device.idle).toBe(false);
 
