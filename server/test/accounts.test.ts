@@ -220,6 +220,20 @@ test('the audit trail has sign-ins, failures and access changes, and believes no
   expect(JSON.stringify(trail)).not.toContain('secret');
 });
 
+test('a person’s memberships page like any list', async () => {
+  const account = await bed.createAccount('Maya');
+  for (const name of ['Kestrel', 'harbour', 'Kestrel'])
+    await bed.addMember((await bed.createWorkspace({ name })).id, account, 'agent');
+  const { api } = await signInAt(url, account);
+  const first = await api.get('/memberships', { limit: 2 });
+  const rest = await api.get('/memberships', { limit: 2, cursor: first.nextCursor });
+  expect(first.items.map(({ workspace }) => workspace.name)).toEqual(['harbour', 'Kestrel']);
+  expect(rest).toEqual({
+    items: [expect.not.objectContaining({ workspaceId: first.items[1].workspaceId })],
+    nextCursor: null,
+  });
+});
+
 test('the administrator’s lists page through namesakes, and no character is a wildcard', async () => {
   const { id: workspaceId } = await bed.createWorkspace();
   const namesakes = await Promise.all(
