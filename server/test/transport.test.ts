@@ -43,6 +43,12 @@ test('with TLS files the server speaks only HTTPS, and without SMTP it offers no
   const dispatcher = new Agent({ connect: { ca: readFileSync(join(folder, 'cert.pem')) } });
   const options = await fetch(`${server.url}/api/auth/options`, { dispatcher });
   expect(await options.json()).toEqual({ emailCode: false, customerServiceUrl: null });
+  const asking = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: '{"email":"maya@example.com"}',
+  };
+  expect((await fetch(`${server.url}/api/auth/otp`, { ...asking, dispatcher })).status).toBe(202);
   await expect(fetch(`${server.url.replace('https:', 'http:')}/healthz`)).rejects.toThrow();
 });
 

@@ -45,7 +45,7 @@ export async function askForCode(
   email: string,
   locale?: string,
 ): Promise<void> {
-  if (!canMail(ctx.settings)) throw new ApiError('unavailable', 'This server does not send sign-in codes.');
+  if (!canMail(ctx.settings)) return ctx.log.warn('a sign-in code was asked for, but SMTP_URL is not set');
   const key = emailKey(ctx, email);
   await ctx.write(async (tx) => {
     const codeId = await countAttempt(tx, 'codeRequest', { ...origin, emailKey: key });
