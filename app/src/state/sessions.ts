@@ -48,7 +48,7 @@ export interface WorkspacesState {
 export interface Workspaces {
   store: StoreApi<WorkspacesState>;
   choose(workspaceId: string): void;
-  /** The session of any workspace that the person belongs to. Only the current one gets events. */
+  /** The session of any workspace that the person belongs to. Only the current one is kept fresh. */
   get(workspaceId: string): WorkspaceSession | undefined;
   refresh(): Promise<void>;
 }

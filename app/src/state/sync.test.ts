@@ -2,6 +2,8 @@ import { dataUri } from '../../test/memory-device';
 import { CUSTOMER, withRealServer } from '../../test/phones';
 import { eventually } from '../../test/simulated-phone';
 import { getMe } from '../api/me';
+import { noticeTray } from '../native/notice-tray';
+import { noticesOf } from './notices';
 
 const lab = withRealServer();
 const to = ({ id, conversation }) => ({ workspaceId: id, conversationId: conversation.id });
@@ -196,12 +198,22 @@ describe('access', () => {
     const office = await lab.office();
     const { maya, priya } = office.members;
     const phone = await lab.phoneOf(maya);
+    const shown = new Set<string>();
+    jest.spyOn(noticeTray, 'show').mockImplementation(async ({ id }) => void shown.add(id));
+    jest
+      .spyOn(noticeTray, 'dismiss')
+      .mockImplementation(async (matches) => shown.forEach((id) => matches(id) && shown.delete(id)));
+    noticesOf(phone.session);
     phone.watchThread(office.conversation.id);
+    await phone.joined();
+    await office.bridge.write(CUSTOMER, 'Hello?');
+    await eventually(() => expect(shown.size).toBe(1));
     await holds(phone, 'Where is my order?');
     phone.setNetwork(false);
     await phone.session.outbox.send(to(office), await document(phone, 'private'));
     await phone.engines.signIn.signOut();
     expect([...phone.hardware.values.keys(), ...phone.hardware.files.keys()]).toEqual(['signIn']);
+    await eventually(() => expect(shown.size).toBe(0));
 
     phone.setNetwork(true);
     await phone.signIn(priya);
@@ -257,6 +269,24 @@ describe('access', () => {
       await expect(media.uri(conversation.id, attachment)).rejects.toMatchObject({ code: 'not_found' });
     },
   );
+
+  test('a conversation taken from a partner goes while another workspace is open', async () => {
+    const [harbour, kestrel] = [await lab.office(), await lab.office('Kestrel')];
+    const { omar, priya } = harbour.members;
+    await lab.bed.addMember(kestrel.id, priya, 'partner');
+    await omar.api.changeConversation(harbour.conversation.id, { assigneeId: priya.id });
+    const phone = await lab.phoneOf(priya);
+    phone.session.workspaces.choose(harbour.id);
+    phone.watchInbox();
+    await phone.joined();
+    await holds(phone, 'Where is my order?');
+    phone.session.workspaces.choose(kestrel.id);
+    await phone.joined();
+    await phone.restart();
+    await phone.joined();
+    await omar.api.changeConversation(harbour.conversation.id, { assigneeId: omar.id });
+    await forgets(phone, 'Where is my order?');
+  });
 
   test('a changed role starts the cache afresh, and an ended membership leaves only what was unsent', async () => {
     const office = await lab.office();

@@ -69,7 +69,6 @@ function followEvents(workspace: WorkspaceSession): void {
   const reader = { connection: session.connection, signal };
   const checkAccess = untilAnswered(reader, () => dropTakenAway(workspace));
   on('conversation:update', inbox.accept);
-  on('conversation:removed', ({ id, rev }) => inbox.remove(id, rev));
   on('message:new', threads.accept);
   on('message:status', threads.accept);
   on('workspace:changed', ({ list }) =>

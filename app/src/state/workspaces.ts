@@ -143,6 +143,10 @@ export async function loadWorkspaces(
         // Before the first list, one event would pass for the only workspace.
         if (store.getState().memberships) bestEffort(apply());
       });
+      live.on('conversation:removed', ({ workspaceId, id, rev }) => {
+        const workspace = get(workspaceId);
+        void workspace?.restored.then(() => workspace.inbox.remove(id, rev));
+      });
       live.onSync(() => void refresh());
       atEnd(signal, () => opened.forEach(({ close }) => close()));
       void refresh();

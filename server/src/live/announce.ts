@@ -10,7 +10,7 @@ import { messageJoins, messageJson } from '../messages/view';
 import { emitTo } from './emit';
 import { gathered } from './gathered';
 import { recountSoon, sendMemberships } from './memberships';
-import { memberRoom, signInRoom } from './rooms';
+import { memberRoom, signInRoom, userRoom } from './rooms';
 
 // Writers say what changed. Rows and recipients are both read here, after the commit and in one
 // statement, so no writer chooses who hears and nobody gets a row that they may not see.
@@ -47,7 +47,8 @@ function sendConversation(
   if (!reassigned) return;
   const lost = formerViewers.filter((userId) => !viewers.includes(userId));
   const gained = viewers.filter((userId) => !formerViewers.includes(userId));
-  emitTo(ctx, roomsOf(workspaceId, lost), 'conversation:removed', { id, workspaceId, rev });
+  // A phone also holds the conversations of workspaces that it does not have open.
+  emitTo(ctx, lost.map(userRoom), 'conversation:removed', { id, workspaceId, rev });
   // A partner's contact book follows their conversations.
   emitTo(ctx, roomsOf(workspaceId, [...lost, ...gained]), 'contacts:changed', { workspaceId });
   recountSoon(ctx, workspaceId, [...lost, ...gained]);
