@@ -30,8 +30,8 @@ export interface Drafts {
   /** By `draftKey`. */
   store: StoreApi<Record<string, Draft>>;
   get(conversationId: string, kind: DraftKind): Draft | undefined;
-  /** Shows at once, and resolves when it is on disk. */
-  save(fields: DraftFields): Promise<void>;
+  /** Shows at once, and resolves when it is on disk. `formerId` is for one that comes back from the outbox. */
+  save(fields: DraftFields, formerId?: string | null): Promise<void>;
   /** Resolves when every draft is on disk. */
   flush(): Promise<void>;
   /** Deletes its files too. */
@@ -71,9 +71,9 @@ export async function loadDrafts({ storage, files }: Partition, newId: () => str
   return {
     store,
     get,
-    save(fields) {
+    save(fields, formerId) {
       const key = draftKey(fields.conversationId, fields.kind);
-      const id = store.getState()[key]?.id ?? newId();
+      const id = store.getState()[key]?.id ?? formerId ?? newId();
       store.setState({ [key]: { ...fields, id, savedAt: new Date().toISOString() } });
       return inTurn(() => write(key));
     },

@@ -87,6 +87,7 @@ class FakeRecorder extends Emitter {
   uri = '';
   halted = false;
   private since: number | null = null;
+  private startedAt = 0;
   private moments: number[] = [];
   private closed = false;
 
@@ -109,7 +110,7 @@ class FakeRecorder extends Emitter {
     if (hardware.permission !== 'granted') throw new Error('Recording permission has not been granted');
     if (Platform.OS === 'ios' && !hardware.mode.allowsRecording)
       throw new Error('Recording not allowed on iOS');
-    this.since = Date.now();
+    this.since = this.startedAt = Date.now();
     this.halted = false;
   }
   halt() {
@@ -121,8 +122,11 @@ class FakeRecorder extends Emitter {
   }
   getStatus() {
     const runningMs = this.since === null ? 0 : Date.now() - this.since;
+    // On iOS it is read off a clock, which runs on when the system halts the recorder.
+    const countedMs =
+      Platform.OS === 'ios' ? Date.now() - this.startedAt : this.moments.length * FRAME_MS + runningMs;
     return {
-      durationMillis: this.closed ? 0 : Math.round(this.moments.length * FRAME_MS + runningMs),
+      durationMillis: this.closed ? 0 : Math.round(countedMs),
       metering: this.isRecording ? -30 + 20 * Math.sin(Date.now() / 300) : undefined,
     };
   }

@@ -41,9 +41,11 @@ async function open(onLost: () => void): Promise<Take> {
       id,
       read(): ReturnType<Take['read']> {
         const { durationMillis, metering } = recorder.getStatus();
-        // iOS sends no event for a call or an alarm, and the status may go on saying that it records.
-        if (!recorder.isRecording) onLost();
-        return { durationMs: durationMillis, level: levelOfDecibels(metering ?? -Infinity) };
+        if (recorder.isRecording)
+          return { durationMs: durationMillis, level: levelOfDecibels(metering ?? -Infinity) };
+        // iOS sends no event for a call or an alarm, and the status may go on counting the time since.
+        onLost();
+        return { durationMs: 0, level: 0 };
       },
       async stop(): Promise<void> {
         endings.remove();

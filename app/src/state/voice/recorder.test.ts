@@ -173,6 +173,43 @@ test('cancelling a send puts the note back into review', async () => {
   expect(hardware.disk.size).toBe(1);
 });
 
+test.each([0, 1, 2])('killed after %i writes of a cancelled send, the note is there once', async (writes) => {
+  await phone.record(3000);
+  await send();
+  phone.device.writesUntilKill = writes;
+  phone.recorder.cancelSend(phone.queued[0]);
+  await wait(0);
+  await phone.crash();
+  const notes = [phone.draft(), phone.queued[0]?.media].filter(Boolean);
+  expect(notes.map((note) => Math.round(seconds(note)))).toEqual([3]);
+});
+
+test('a cancelled note takes the place of one just deleted, and a recording does not hold a cancel up', async () => {
+  await phone.record(3000);
+  await send();
+  await phone.record(2000);
+  phone.recorder.remove(dana.conversationId);
+  await wait(1000);
+  phone.recorder.cancelSend(phone.queued[0]);
+  await wait(UNDO_MS);
+  expect(seconds(phone.draft())).toBeCloseTo(3, 0);
+
+  await send();
+  await phone.record(2000);
+  phone.recorder.cancelSend(phone.queued[0]);
+  await wait(0);
+  expect([phone.queued, hardware.microphoneOn()]).toEqual([[], true]);
+});
+
+test('the time for which an interrupted app was suspended is no part of the note’s length', async () => {
+  await phone.record(20_000);
+  hardware.interrupt();
+  await wait(0);
+  jest.setSystemTime(Date.now() + 20 * 60_000);
+  await wait(1000);
+  expect(phone.draft().durationMs / 1000).toBeCloseTo(20, 0);
+});
+
 test('a tap straight after a deletion does not send the deleted note', async () => {
   await phone.record(3000);
   phone.recorder.remove(dana.conversationId);

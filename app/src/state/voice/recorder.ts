@@ -1,5 +1,6 @@
 import { limits } from '@staff-messaging/contract/limits';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { bestEffort } from '../../lib/lifetime';
 import type { AudioDevice } from '../../lib/voice/audio-device';
 import { UNDO_MS, WARNING_MS } from '../../lib/voice/timing';
 import type { Destination, OutboxItem } from '../outbox-item';
@@ -216,8 +217,13 @@ export function createRecorder(session: UserSession, audio: AudioDevice): Record
       if (attempt?.recipient.conversationId === conversationId) pause();
       confirmRemoval(conversationId);
     },
-    cancelSend: (item: OutboxItem): void =>
-      enqueue(item.conversationId, () => drafts.takeBack(item.clientId)),
+    cancelSend({ conversationId, clientId }: OutboxItem): void {
+      // A recording is the newer draft, and holds up the queue for longer than the note takes to go.
+      if (attempt?.recipient.conversationId === conversationId)
+        return bestEffort(session.outbox.discard(clientId));
+      confirmRemoval(conversationId);
+      enqueue(conversationId, () => drafts.takeBack(clientId));
+    },
     dismissNotice: (): void => store.setState({ notice: null }),
   };
 }

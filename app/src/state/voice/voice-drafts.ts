@@ -125,11 +125,13 @@ export function createVoiceDrafts(
         await files.keep(await files.uri(part.path), path);
         copies.push({ ...part, path });
       }
-      const unsent = find();
-      await outbox.discard(clientId);
       const { durationMs, waveform } = media;
-      await drafts.save({ workspaceId, conversationId, kind: 'voice', files: copies, durationMs, waveform });
-      if (!unsent) await drafts.discard(conversationId, 'voice');
+      // The draft comes first, under the id that the item names, so a kill in between leaves just the item.
+      await drafts.save(
+        { workspaceId, conversationId, kind: 'voice', files: copies, durationMs, waveform },
+        queued.draftId,
+      );
+      await (find() ? outbox.discard(clientId) : drafts.discard(conversationId, 'voice'));
     },
 
     async discard(conversationId: string): Promise<void> {
