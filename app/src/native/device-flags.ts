@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceFlag } from '../lib/device';
@@ -18,7 +23,8 @@ export function watchForeground(): DeviceFlag {
 export function watchNetwork(): DeviceFlag {
   const store = createStore<boolean>(() => true);
   // Not `isInternetReachable`: the company's server may be on a network with no way out.
-  const take = ({ isConnected }: NetworkState): void => store.setState(isConnected !== false);
+  // Nor `isConnected`, which on Android is false for a kind that the library can't name, such as satellite.
+  const take = ({ type }: NetworkState): void => store.setState(type !== NetworkStateType.NONE);
   const read = (): void => bestEffort(getNetworkStateAsync().then(take));
   addNetworkStateListener(take);
   // A suspended app hears of no changes.
