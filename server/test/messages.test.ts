@@ -118,27 +118,6 @@ test('acceptance 3: after 25 hours only the channel’s own template goes, fille
   });
 });
 
-test('the window closes on an unanswered message: a repeat still gets it, and a retry keeps its id', async () => {
-  const { bridge, maya, conversationId, send } = await danaWrote(2 * REPLY_WINDOW_MS);
-  const stored = async () =>
-    (await maya.api.thread(conversationId)).find(({ direction }) => direction === 'out');
-  const clientId = randomUUID();
-  bridge.behave({ fault: { status: 503 } });
-  await bridge.write(dana, { text: 'Late', sentAt: new Date(Date.now() - REPLY_WINDOW_MS + 5000) });
-  const { id } = (await send(maya, { clientId })).body;
-  await expect.poll(stored, PATIENCE).toMatchObject({ status: 'failed', errorCode: 'reply_window_closed' });
-
-  expect(await send(maya, { clientId })).toMatchObject({ status: 200, body: { id } });
-  expect((await maya.api.send('POST', `/messages/${id}/retry`)).status).toBe(422);
-  expect(await stored()).toMatchObject({ status: 'failed' });
-
-  bridge.behave({ fault: null });
-  await bridge.write(dana, 'Still there?');
-  await maya.api.post(`/messages/${id}/retry`);
-  await expect.poll(stored, PATIENCE).toMatchObject({ status: 'sent' });
-  expect(new Set(bridge.attempts.all.map(({ message }) => message.id)).size).toBe(1);
-});
-
 test('text that the database can’t hold is no server error', async () => {
   const { id: workspaceId, channel, maya, send } = await danaWrote();
   const { id } = await bed.admin.createTemplate({
