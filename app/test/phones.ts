@@ -35,7 +35,7 @@ export function withRealServer(): PhoneLab {
   } as PhoneLab;
   beforeAll(async () => {
     lab.bed = await startTestbed({ DATA_DIR: ':memory:' });
-  }, 120_000);
+  });
   afterEach(() => phones.splice(0).forEach((phone) => phone.close()));
   afterAll(() => lab.bed?.close());
   return lab;

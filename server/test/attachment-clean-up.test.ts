@@ -8,7 +8,7 @@ import { startTestbed } from '@staff-messaging/testbed';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 
-test('the clean-up removes only old uploads that were never sent', { timeout: 120_000 }, async () => {
+test('the clean-up removes only old uploads that were never sent', async () => {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'clean-up-'));
   const bed = await startTestbed({ DATA_DIR });
   onTestFinished(() => bed.close().then(() => rm(DATA_DIR, { recursive: true })));

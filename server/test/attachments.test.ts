@@ -17,7 +17,7 @@ beforeAll(async () => {
   bed = await startTestbed();
   workspace = await bed.createWorkspace({ members: { maya: 'agent', omar: 'support', pat: 'partner' } });
   ({ maya, omar, pat } = workspace.members);
-}, 120_000);
+});
 afterAll(() => bed.close());
 
 const part = (bytes, fileName = 'file', mime = 'application/octet-stream') => ({
@@ -78,7 +78,7 @@ function settled({ id }) {
   }, patiently);
 }
 
-describe('attachments', { timeout: 90_000 }, () => {
+describe('attachments', () => {
   test('a note’s parts reach the customer as one Ogg/Opus, and a customer’s Ogg reaches the app as AAC', async () => {
     const conversation = await newConversation();
     const { attachment } = await maya.api.replyWithMedia(conversation.id, 'voice', tone(1), tone(2));

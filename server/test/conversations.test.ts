@@ -11,7 +11,7 @@ const mei = { address: '+447700900789', name: 'Mei Tanaka' };
 let bed: Testbed;
 beforeAll(async () => {
   bed = await startTestbed({ DATA_DIR: ':memory:' });
-}, 120_000);
+});
 afterAll(() => bed.close());
 
 const office = () => bed.createWorkspace({ members: { maya: 'agent', omar: 'support', priya: 'partner' } });

@@ -11,7 +11,7 @@ const PATIENCE = { timeout: 30_000 };
 let bed: Testbed;
 beforeAll(async () => {
   bed = await startTestbed({ DATA_DIR: ':memory:' });
-}, 120_000);
+});
 afterAll(() => bed.close());
 
 async function danaWrote(agoMs = 0) {

@@ -32,5 +32,4 @@ test.runIf(postgresUrl)(
     expect(await reply).toMatchObject({ body: 'On its way' });
     expect(await omar.api.thread(id)).toHaveLength(2);
   },
-  120_000,
 );

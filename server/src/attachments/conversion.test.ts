@@ -36,7 +36,7 @@ const tone = (seconds) => `sine=440:d=${seconds}:r=48000`;
 const convert = (parts, formats = ['aac', 'ogg_opus']) => convertVoice(converter, { folder, parts, formats });
 const bytesOf = (name) => readFile(join(folder, name));
 
-describe('voice conversion', { timeout: 120_000 }, () => {
+describe('voice conversion', () => {
   test('joins cut-off ADTS, WebM with no duration and MP3, in order', async () => {
     const adts = await record('a.aac', tone(2), '-ar 44100 -ac 2');
     await truncate(join(folder, adts), (await bytesOf(adts)).length - 100);
@@ -125,7 +125,7 @@ test('a photo is turned upright and loses its location; SVG is refused', async (
   await expect(cleanPhoto(folder, 'drawing')).rejects.toMatchObject({ code: 'unreadable_media' });
 });
 
-test('a QuickTime video becomes an MP4 with no location', { timeout: 60_000 }, async () => {
+test('a QuickTime video becomes an MP4 with no location', async () => {
   const clip = await record('clip.mov', 'testsrc=d=1:s=64x48', '-metadata location=+51.5000-000.1200/');
   expect((await bytesOf(clip)).includes('+51.5000')).toBe(true);
   await cleanVideo(converter, folder, clip);

@@ -210,4 +210,4 @@ test('in any order of steps, one microphone at most is open and everything ends'
     }),
     { seed: 7, numRuns: 12, endOnFailure: true },
   );
-}, 120_000);
+});

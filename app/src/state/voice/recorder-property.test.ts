@@ -93,4 +93,4 @@ test('in any order of events the microphone goes off, nothing is dropped unasked
     { seed: 4, numRuns: 200 },
   );
   expect(checkedTakes).toBeGreaterThan(50);
-}, 120_000);
+});
