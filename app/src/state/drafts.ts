@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { LocalFile } from '../lib/device';
+import type { Device, LocalFile } from '../lib/device';
 import { takingTurns } from '../lib/in-turn';
+import { atEnd, bestEffort } from '../lib/lifetime';
 import { readAllStored } from '../lib/stored-json';
 import type { Partition } from './partitions';
 
 const PREFIX = 'draft/';
+const TOPIC = 'drafts';
 
 export type DraftKind = 'text' | 'voice';
 
@@ -45,11 +47,18 @@ export interface Drafts {
 
 export const draftKey = (conversationId: string, kind: DraftKind): string => `${conversationId}/${kind}`;
 
-export async function loadDrafts({ storage, files }: Partition, newId: () => string): Promise<Drafts> {
-  const stored = await readAllStored<Draft>(storage, PREFIX);
-  const store = createStore<Record<string, Draft>>(() =>
-    Object.fromEntries(stored.map((draft) => [draftKey(draft.conversationId, draft.kind), draft])),
-  );
+export async function loadDrafts(
+  { storage, files }: Partition,
+  { newId, tabs }: Device,
+  signal: AbortSignal,
+): Promise<Drafts> {
+  async function read(): Promise<Record<string, Draft>> {
+    const drafts = await readAllStored<Draft>(storage, PREFIX);
+    return Object.fromEntries(drafts.map((draft) => [draftKey(draft.conversationId, draft.kind), draft]));
+  }
+
+  const first = await read();
+  const store = createStore(() => first);
   const written = new Map<string, Draft | undefined>(Object.entries(store.getState()));
   const handingOver = new Set<string>();
   const inTurn = takingTurns();
@@ -66,7 +75,25 @@ export async function loadDrafts({ storage, files }: Partition, newId: () => str
     if (written.get(key) === draft || handingOver.has(key)) return;
     await (draft ? storage.set(PREFIX + key, JSON.stringify(draft)) : storage.remove([PREFIX + key]));
     written.set(key, draft);
+    tabs.announce(TOPIC);
   }
+
+  /** Otherwise a tab could record over another's draft, or delete the files of one that has been sent. */
+  async function followOtherTabs(): Promise<void> {
+    const stored = await read();
+    for (const key of new Set([...written.keys(), ...Object.keys(stored)])) {
+      const [shown, draft] = [store.getState()[key], stored[key]];
+      const changedHere = written.get(key) !== shown || handingOver.has(key);
+      if (changedHere || JSON.stringify(draft) === JSON.stringify(shown)) continue;
+      written.set(key, draft);
+      if (draft) store.setState({ [key]: draft });
+      else hide(key);
+    }
+  }
+  atEnd(
+    signal,
+    tabs.onAnnounce(TOPIC, () => bestEffort(inTurn(followOtherTabs))),
+  );
 
   return {
     store,

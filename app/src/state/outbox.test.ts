@@ -32,7 +32,7 @@ function scene() {
     hardware.onKill = () => lifetime.abort();
     const device = hardware.device('');
     const own = openPartition(device, 'own', signal);
-    const drafts = await loadDrafts(own, device.newId);
+    const drafts = await loadDrafts(own, device, signal);
     const connection = { online, check: async () => online.getState() };
     const onSent = async () => {};
     const outbox = await loadOutbox({ device, own, http, connection, drafts, signal, now: Date.now, onSent });

@@ -58,7 +58,7 @@ export async function openUserSession(parts: SessionParts): Promise<UserSession>
   const tokens = createTokens(device, connection.http, signInId, signal, parts.onRejected);
   const http = authorisedHttp(connection.http, tokens);
   const user = createStore<User>(() => parts.user);
-  const [clock, drafts] = await Promise.all([loadServerClock(own.storage), loadDrafts(own, device.newId)]);
+  const [clock, drafts] = await Promise.all([loadServerClock(own.storage), loadDrafts(own, device, signal)]);
   const live = createLive(device, connection, tokens, clock, signal);
 
   const inTurn = takingTurns();

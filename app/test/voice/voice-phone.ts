@@ -102,7 +102,7 @@ export class VoicePhone {
     const memory = this.device.device('http://unused.invalid');
     const device = { ...memory, foreground: mine(memory.foreground) };
     const own = { storage: device.storage, files };
-    const drafts = await loadDrafts(own, device.newId);
+    const drafts = await loadDrafts(own, device, signal);
     const connection = { online: createStore(() => false) };
     const outbox = await loadOutbox({ device, own, drafts, connection, signal, now: Date.now } as never);
     const workspaces = { store: mine(this.workspaces) };
