@@ -1,3 +1,4 @@
+import { wavTone } from '@staff-messaging/testbed';
 import { dataUri } from '../../test/memory-device';
 import { CUSTOMER, withRealServer } from '../../test/phones';
 import { eventually } from '../../test/simulated-phone';
@@ -38,6 +39,24 @@ describe('sending', () => {
     expect(await harbour.members.omar.api.thread(harbour.conversation.id)).toHaveLength(3);
     expect(phone.link.count('POST /api/attachments')).toBe(1);
     expect(kestrel.bridge.arrivals.all).toEqual([]);
+  });
+
+  test('a voice note goes to its own customer once, through a switch during its upload and a lost reply', async () => {
+    const [harbour, kestrel] = [await lab.office(), await lab.office('Kestrel')];
+    await lab.bed.addMember(kestrel.id, harbour.members.maya, 'agent');
+    const phone = await lab.phoneOf(harbour.members.maya);
+    const { workspaces, outbox } = phone.session;
+    workspaces.choose(harbour.id);
+    await phone.session.files.keep(dataUri(wavTone(3)), 'note.wav');
+    const files = [{ path: 'note.wav', mime: 'audio/wav', fileName: 'note.wav' }];
+    phone.link.failNext('POST /api/attachments', 'lose_reply');
+    outbox.progress.subscribe(() => workspaces.choose(kestrel.id));
+    await outbox.send(to(harbour), { type: 'media', media: { kind: 'voice', files } });
+    await new Promise((sent) => outbox.store.subscribe((items) => items.length === 0 && sent(null)));
+    await harbour.bridge.arrivals.waitFor(({ kind }) => kind === 'voice');
+    expect(await harbour.members.omar.api.thread(harbour.conversation.id)).toHaveLength(2);
+    expect(phone.workspace.workspaceId).toBe(kestrel.id);
+    expect([kestrel.bridge.arrivals.all, phone.hardware.files.size]).toEqual([[], 0]);
   });
 
   test('a reply whose answer was lost counts as sent, though the conversation has since been taken away', async () => {
