@@ -2,6 +2,8 @@ import type { Transporter } from 'nodemailer';
 import { isLoopback, type Settings } from '../settings';
 
 const PATIENCE_MS = 15_000;
+/** Keeps a sign-in code out of the team's inbox, where a person's address leads to a channel's mailbox. */
+export const PERSONAL_HEADER = 'x-staff-messaging-personal';
 
 /** The library is loaded at its first use, so a server that sends no mail never holds it. */
 export async function smtpClient(
@@ -37,6 +39,6 @@ export async function sendMail(
     to: { name: '', address: to },
     subject,
     text: body,
-    headers: { 'Auto-Submitted': 'auto-generated' },
+    headers: { 'Auto-Submitted': 'auto-generated', [PERSONAL_HEADER]: 'yes' },
   });
 }

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { InboundMedia } from '@staff-messaging/contract/bridge';
@@ -59,28 +60,40 @@ export function keepOriginal(ctx: Context, mail: StoredMail): Promise<KeptFile> 
   return keepPart(ctx, mail, undefined, ORIGINAL);
 }
 
+/** The library turns each character set that it knows into UTF-8. Old programs write Latin-1 and don't say so. */
+function decode(bytes: Buffer, { parameters }: Part, cutShort: boolean): string {
+  const saysUtf8 = /^utf-?8$/i.test(parameters?.charset ?? '');
+  return bytes.toString(saysUtf8 || cutShort || isUtf8(bytes) ? 'utf8' : 'latin1');
+}
+
 async function readText({ client, uid }: StoredMail, parts: Part[]): Promise<Omit<Content, 'files'>> {
   const texts: string[] = [];
   let room = TEXT_BYTES;
-  for (const part of parts) {
+  for (const part of parts.slice(0, MOST_PARTS)) {
     const { content } = await client.download(uid, numberOf(part), { uid: true, maxBytes: room });
     if (!content) throw new Error('A part of the mail is missing');
     const bytes = await buffer(content);
-    texts.push(part.type === 'text/html' ? await htmlAsText(bytes.toString()) : bytes.toString());
+    const written = decode(bytes, part, bytes.length >= room);
+    texts.push(part.type === 'text/html' ? await htmlAsText(written) : written);
     if ((room -= bytes.length) <= 0) break;
   }
-  return { text: storable(texts.join('\n\n')).replaceAll('\r\n', '\n').trim(), whole: room > 0 };
+  const text = storable(texts.join('\n\n')).replaceAll('\r\n', '\n').trim();
+  return { text, whole: room > 0 && parts.length <= MOST_PARTS };
 }
 
 export async function readContent(ctx: Context, mail: StoredMail): Promise<Content> {
   const found = await mail.client.fetchOne(mail.uid, { bodyStructure: true }, { uid: true });
   if (!found || !found.bodyStructure) throw new Error('The mail has no structure');
-  const [texts, attached] = [textParts(found.bodyStructure), fileParts(found.bodyStructure)];
-  const { text, whole } = await readText(mail, texts.slice(0, MOST_PARTS));
+  const structure = found.bodyStructure;
+  const plain = await readText(mail, textParts(structure, 'plainest'));
+  const { text, whole } = plain.text ? plain : await readText(mail, textParts(structure, 'richest'));
+  const attached = fileParts(structure);
   const files: KeptFile[] = [];
   for (const part of attached.slice(0, MOST_PARTS)) {
     const fileName = fileNameOf(part) ?? (part.type === ORIGINAL.mime ? 'forwarded.eml' : null);
     files.push(await keepPart(ctx, mail, numberOf(part), { kind: kindOf(part), mime: part.type, fileName }));
   }
-  return { text, files, whole: whole && Math.max(texts.length, attached.length) <= MOST_PARTS };
+  // A mail server reports a broken structure as an empty one.
+  const mayHideMore = !text && files.length === 0 && structure.type !== 'text/plain';
+  return { text, files, whole: whole && attached.length <= MOST_PARTS && !mayHideMore };
 }

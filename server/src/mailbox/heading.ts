@@ -4,6 +4,7 @@ import { emailAddress } from '@staff-messaging/contract/common';
 import { oneLine } from '@staff-messaging/contract/contacts';
 import type { Address, Email } from 'postal-mime';
 import { cutText } from '../contacts/cut-text';
+import { PERSONAL_HEADER } from '../mail/send';
 import { isOwnMessageId, messageIdsIn, shortReferences } from './message-id';
 
 const SUBJECT_CHARS = 500;
@@ -43,14 +44,14 @@ function reportIn(mail: Email, body: string): Heading {
   return failed && messageId ? { kind: 'bounce', messageId } : { kind: 'ignored' };
 }
 
-/** `auto-generated` is not among these: a site's contact form says that of a customer's own words. */
+/** `auto-generated` alone is not enough: contact forms and help desks say that of a person's own words. */
 function isAutoReply(mail: Email): boolean {
   return (
     headerOf(mail, 'auto-submitted').startsWith('auto-replied') ||
     headerOf(mail, 'precedence') === 'auto_reply' ||
     headerOf(mail, 'x-autoreply') !== '' ||
     headerOf(mail, 'x-autorespond') !== '' ||
-    (headerOf(mail, 'auto-submitted').startsWith('auto-generated') && isOwnMessageId(mail.inReplyTo ?? ''))
+    (headerOf(mail, 'auto-submitted').startsWith('auto-generated') && headerOf(mail, 'return-path') === '<>')
   );
 }
 
@@ -69,12 +70,13 @@ export async function readHeading(start: Buffer, ownAddress: string): Promise<He
     /^mailer-daemon\b/i.test(mail.from?.address || mail.from?.name || '');
   if (isReport) return reportIn(mail, raw.slice(headerBytes));
 
-  // An answer belongs at Reply-To, which is also where a contact form names the customer.
-  const from = senderIn(mail.replyTo?.[0]) ?? author ?? { address: UNKNOWN_SENDER };
-  const [messageId] = messageIdsIn(mail.messageId);
-  if (isAutoReply(mail) || from.address === ownAddress || isOwnMessageId(messageId ?? '')) {
+  // An answer belongs at Reply-To, which is where a contact form names the customer. But a list names us there.
+  const replyTo = mail.replyTo?.map(senderIn).find((sender) => sender && sender.address !== ownAddress);
+  const from = replyTo ?? author ?? { address: UNKNOWN_SENDER };
+  if (isAutoReply(mail) || from.address === ownAddress || headerOf(mail, PERSONAL_HEADER) !== '') {
     return { kind: 'ignored' };
   }
+  const [messageId] = messageIdsIn(mail.messageId);
   const [answers] = messageIdsIn(mail.inReplyTo);
   const earlier = messageIdsIn(mail.references ?? answers);
   return {

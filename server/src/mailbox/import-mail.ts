@@ -41,7 +41,9 @@ async function wording(ctx: Context, box: Mailbox, letter: Letter, text: string)
   const thread = await findThread(ctx.db, box.channelId, letter.from.address);
   const carriesOn = letter.answers && thread && bareSubject(thread.subject) === bareSubject(letter.subject);
   const answered = await answeredText(ctx, box.channelId, letter);
-  const body = answered === undefined ? text : withoutQuotedHistory(text, box.address, answered);
+  const { address, displayName } = box;
+  const body =
+    answered === undefined ? text : withoutQuotedHistory(text, { address, displayName, text: answered });
   return [carriesOn ? '' : letter.subject, body].filter(Boolean).join('\n\n');
 }
 

@@ -18,13 +18,12 @@ function isText(part: Part): boolean {
   return /^text\/(plain|html)$/.test(part.type) && part.disposition !== 'attachment' && !fileNameOf(part);
 }
 
-/** The parts that make up the text. Of alternatives, the first with anything in it is the plainest. */
-export function textParts(part: Part): Part[] {
-  const children = childrenOf(part)?.map(textParts);
+/** The parts that make up the text. Alternatives run from the plainest to the richest. */
+export function textParts(part: Part, version: 'plainest' | 'richest'): Part[] {
+  const children = childrenOf(part)?.map((child) => textParts(child, version));
   if (!children) return isText(part) && (part.size ?? Infinity) > 0 ? [part] : [];
   if (part.type !== 'multipart/alternative') return children.flat();
-  const isWritten = ({ size = Infinity }: Part): boolean => size > '\r\n\r\n'.length;
-  return children.find((parts) => parts.some(isWritten)) ?? children[0] ?? [];
+  return children.filter((parts) => parts.length > 0).at(version === 'plainest' ? 0 : -1) ?? [];
 }
 
 export function fileParts(part: Part, parent?: Part): Part[] {

@@ -1,41 +1,52 @@
 const QUOTED = /^\s*(>|$)/;
 const RULE = /^\s*(_{10,}|-{2,}[^-]{1,60}-{2,})\s*$/;
 
-const squashed = (text: string): string => text.replace(/[\s>]+/g, '');
-
-/** "On Monday, Maya <help@…> wrote:", which may be wrapped over two lines, and then lines marked with ">". */
-function markedQuoteStart(lines: string[]): number {
-  const last = lines.findLastIndex((line) => !QUOTED.test(line));
-  if (!lines.slice(last + 1).some((line) => line.trim())) return -1;
-  const paragraph = lines.findLastIndex((line, index) => index < last && QUOTED.test(line)) + 1;
-  const introduces = (from: number): boolean =>
-    /\d.*[:：]\s*$/s.test(
-      lines
-        .slice(from, last + 1)
-        .join()
-        .slice(-400),
-    );
-  if (last - paragraph <= 1 && introduces(paragraph)) return paragraph;
-  return introduces(last) ? last : last + 1;
+/** The mail of ours that a reply answers. */
+export interface SentMail {
+  address: string;
+  displayName: string;
+  text: string;
 }
 
-/** Outlook marks nothing, and people answer inside its copy, so that goes only if it is still as we sent it. */
-function unmarkedQuoteStart(lines: string[], ownAddress: string, answered: string): number {
-  const from = lines.findIndex(
-    (line) => /^[^:]{1,20}:/.test(line) && line.toLowerCase().includes(ownAddress),
+const squashed = (text: string): string => text.replace(/[\s>]+/g, '');
+
+/** Where "On 6 May, Help <help@…> wrote:" begins, if it ends at line `end`. It may be wrapped over two. */
+function introductionStart(lines: string[], end: number, sent: SentMail): number | undefined {
+  const datesAndNamesUs = (line = ''): boolean =>
+    /\d/.test(line) && (line.includes(sent.displayName) || line.toLowerCase().includes(sent.address));
+  if (!/[:：]$/.test(lines[end]?.trimEnd() ?? '')) return undefined;
+  return [end, end - 1].find((index) => datesAndNamesUs(lines[index]));
+}
+
+/** The lines from `first` on are marked with ">". Apple Mail marks its introduction too. */
+function markedQuoteStart(lines: string[], first: number, sent: SentMail): number {
+  const opening = lines.findIndex((line, index) => index >= first && squashed(line) !== '');
+  const copy = lines.slice(introductionStart(lines, opening, sent) === opening ? opening + 1 : first);
+  if (!squashed(sent.text).includes(squashed(copy.join('')))) return -1;
+  return introductionStart(lines, first - 1, sent) ?? first;
+}
+
+/** Outlook marks nothing, and heads its copy with "From: Help <help@…>". */
+function unmarkedQuoteStart(lines: string[], sent: SentMail): number {
+  const original = squashed(sent.text);
+  let [copy, first] = ['', lines.length];
+  while (first > 0 && copy.length < original.length) copy = squashed(lines[--first] ?? '') + copy;
+  if (!original || copy !== original) return -1;
+  const from = lines.findLastIndex(
+    (line, index) => index < first && /^[^:]{1,20}:/.test(line) && line.toLowerCase().includes(sent.address),
   );
-  if (from < 0 || !squashed(lines.slice(from).join('')).endsWith(squashed(answered))) return -1;
   const before = lines.findLastIndex((line, index) => index < from && line.trim() !== '');
   return RULE.test(lines[before] ?? '') ? before : from;
 }
 
 /**
- * A reply without the copy of our mail that ends it. Quotes with answers between them stay, and so does a
- * mail that is nothing but a quote. `answered` is the text that we sent.
+ * A reply without the copy of our mail that ends it. People answer inside that copy, so it goes only if it is
+ * still as we sent it. A mail that is nothing but a quote stays too.
  */
-export function withoutQuotedHistory(text: string, ownAddress: string, answered: string): string {
+export function withoutQuotedHistory(text: string, sent: SentMail): string {
   const lines = text.trimEnd().split('\n');
-  const marked = markedQuoteStart(lines);
-  const start = marked < 0 ? unmarkedQuoteStart(lines, ownAddress, answered) : marked;
+  const marked = lines.findLastIndex((line) => !QUOTED.test(line)) + 1;
+  const start =
+    marked < lines.length ? markedQuoteStart(lines, marked, sent) : unmarkedQuoteStart(lines, sent);
   return (start > 0 && lines.slice(0, start).join('\n').trim()) || text;
 }

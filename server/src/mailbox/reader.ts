@@ -50,12 +50,19 @@ async function newUids(client: ImapFlow, { lastUid, importsFrom }: Mailbox): Pro
   return uids.filter((uid) => uid > lastUid).sort((a, b) => a - b);
 }
 
+/** A server that is throttling us, or has lost its storage, refuses every mail for a while. */
+async function handsOutLaterMail(client: ImapFlow, uid: number): Promise<boolean> {
+  const newest = await client.fetchOne('*', { uid: true, source: { maxLength: 1 } });
+  return Boolean(newest && newest.uid > uid && newest.source);
+}
+
 /** A mail's messages and the step past it are one commit, so a crash neither loses nor doubles it. */
-async function readMail(ctx: Context, box: Mailbox, client: ImapFlow, uid: number): Promise<boolean> {
+export async function readMail(ctx: Context, box: Mailbox, client: ImapFlow, uid: number): Promise<boolean> {
   if (!(await ctx.write((tx) => update(tx, box, { tries: box.tries + 1 })))) return false;
-  const write = await importMail(ctx, box, client, uid).catch((error: unknown) => {
+  const write = await importMail(ctx, box, client, uid).catch(async (error: unknown) => {
     const refusedByMailServer = client.usable && (error as { responseStatus?: string }).responseStatus;
-    if (!refusedByMailServer || box.tries < MOST_TRIES) throw error;
+    if (!refusedByMailServer || box.tries < MOST_TRIES || !(await handsOutLaterMail(client, uid)))
+      throw error;
     ctx.log.error({ channelId: box.channelId, uid }, 'passed over a mail that its server will not hand out');
     return null;
   });

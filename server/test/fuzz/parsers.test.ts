@@ -20,6 +20,8 @@ import { withoutQuotedHistory } from '../../src/mailbox/quotes';
 import { searchQuery, searchVector } from '../../src/messages/search-words';
 import { oddCursor, oddText, runs } from './values';
 
+const SENT = { address: 'help@example.com', displayName: 'Maya', text: 'Hi' };
+
 /** Text made of a format's own tokens, which are given with `¦` between them, and of odd characters. */
 function soup(tokens: string) {
   const token = fc.oneof({ weight: 6, arbitrary: fc.constantFrom(...tokens.split('¦')) }, oddText);
@@ -135,7 +137,7 @@ describe('whatever the input', { timeout: 3_600_000 }, () => {
 
   test('cutting quoted history keeps the start of a mail', () =>
     holds(soup('Hi¦\n¦\n> ¦On 1 May Maya wrote:¦\nFrom: help@example.com¦__________¦ '), (text) =>
-      expect(text).toContain(withoutQuotedHistory(text, 'help@example.com', 'Hi')),
+      expect(text).toContain(withoutQuotedHistory(text, SENT)),
     ));
 });
 
@@ -147,7 +149,7 @@ describe('a long run of one token', () => {
     'contact fields': (text) =>
       contactFields.safeParse({ name: text, tags: [text], email: text, notes: text }),
     'a template': (text) => fillTemplate(text, []),
-    'quoted history': (text) => withoutQuotedHistory(`Hi\n${text}x\n> Hi`, 'help@example.com', 'Hi'),
+    'quoted history': (text) => withoutQuotedHistory(`Hi\n${text}x\n> Hi`, SENT),
     'a vCard': (text) => importsCleanly(`BEGIN:VCARD\nNOTE:${text}\nTEL;${text}`),
   };
   test.each(Object.keys(readers))('does not hold up %s', async (name) => {

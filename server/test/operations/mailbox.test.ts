@@ -175,6 +175,16 @@ test('a bounce or a refusal fails its message, and machines’ mail starts nothi
   expect((await senders()).filter((address) => /daemon|harbour/.test(address))).toEqual([]);
 });
 
+test('a sign-in code that lands in the mailbox is not shown to the team', async () => {
+  await bed.addMember(maya.workspaceId, await bed.createAccount('Owner', { email: ADDRESS }), 'support');
+  await bed.admin.post('/auth/otp', { email: ADDRESS });
+  const { parsed, text } = await bed.standin.mail.waitFor(({ to }) => to.includes(ADDRESS));
+  const before = await senders();
+  imap.deliver('help', `${parsed.headerLines.map(({ line }) => line).join('\n')}\n\n${text}`);
+  await readToTheEnd();
+  expect(await senders()).toHaveLength(before.length + 1);
+});
+
 test('long, broken and huge mail is kept, and holds up no other', async () => {
   await arrive({ from: 'long@example.com', text: 'word '.repeat(20_000) });
   await arrive({ from: 'deep@example.com', html: `${'<div>'.repeat(20_000)}Deep` });
@@ -192,6 +202,16 @@ test('long, broken and huge mail is kept, and holds up no other', async () => {
   expect((await threadOf('deep@example.com', 2))[1]!.attachment!.fileName).toBe('original.eml');
   expect((await threadOf('huge@example.com', 1))[0]!.attachment!.sizeBytes).toBe(8_000_000);
   expect((await threadOf('unknown@sender.invalid', 1))[0]!.body).toMatch(/^Nul.? inside$/);
+});
+
+test('words are not lost to a blank plain version, a missing boundary or an unnamed character set', async () => {
+  await arrive({ from: 'blank@example.com', text: ' \n \n \n', html: '<p>Only here</p>' });
+  imap.deliver('help', 'From: unbounded@example.com\nContent-Type: multipart/mixed; boundary=b\n\nHidden\n');
+  imap.deliver('help', Buffer.from('From: latin@example.com\n\nCafé', 'latin1'));
+
+  expect((await threadOf('blank@example.com', 1))[0]!.body).toBe('Only here');
+  expect((await threadOf('unbounded@example.com', 2))[1]!.attachment!.fileName).toBe('original.eml');
+  expect((await threadOf('latin@example.com', 1))[0]!.body).toBe('Café');
 });
 
 test('while files can’t be stored the fault is named as ours, and the mail waits', async () => {
