@@ -21,16 +21,24 @@ export interface DataFolder {
   close: () => void;
 }
 
+function openLockFile(folder: string): number {
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    return openSync(join(folder, 'lock'), 'a+');
+  } catch (error) {
+    throw new Error(`DATA_DIR must be a folder that this user can write to: ${(error as Error).message}`);
+  }
+}
+
 export function openDataFolder(settings: Settings): DataFolder {
   if (settings.DATA_DIR === ':memory:') {
     const path = mkdtempSync(join(tmpdir(), 'staff-messaging-'));
     return { path, temporary: true, close: () => rmSync(path, { recursive: true, force: true }) };
   }
   const path = resolve(settings.DATA_DIR);
-  mkdirSync(path, { recursive: true, mode: 0o700 });
   // The kernel drops this lock when its holder dies, so a restart after a crash never waits for it.
   // Servers on PostgreSQL keep only files here, and may share them.
-  const lock = openSync(join(path, 'lock'), 'a+');
+  const lock = openLockFile(path);
   if (!tryLock(lock, { shared: settings.DATABASE_URL !== undefined })) {
     throw new Error(`Another server is already using the data folder ${path}.`);
   }

@@ -16,7 +16,7 @@ import { JobRunner } from './jobs/runner';
 import { shareEvents } from './live/across-processes';
 import { acceptSockets } from './live/sockets';
 import { createLog } from './log';
-import type { Settings } from './settings';
+import { isLoopback, type Settings } from './settings';
 import { signerWith } from './signer';
 
 /** Without its database nothing under way can finish, and each part would wait for it in turn. */
@@ -61,9 +61,10 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
   ctx.live.attach(app.server);
 
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE'
-      ? new Error(`Port ${settings.PORT} is already in use. Choose another with PORT.`)
-      : error;
+    if (error.code === 'EADDRINUSE')
+      throw new Error(`Port ${settings.PORT} is already in use. Choose another with PORT.`);
+    const ofAddress = error.syscall === 'listen' || error.syscall === 'getaddrinfo';
+    throw ofAddress ? new Error(`HOST and PORT can't be listened on: ${error.message}`) : error;
   });
   onClose(async () => {
     ctx.live.engine.close();
@@ -78,5 +79,7 @@ export async function runServer(settings: Settings, onClose: Context['onClose'])
   serving = true;
   onClose(() => void leaveIfDatabaseIsSilent(ctx));
   onClose(() => log.info('stopping'));
+  if (!settings.PUBLIC_URL && (settings.TLS_PROXY || !isLoopback(settings.HOST)))
+    log.warn(`PUBLIC_URL is not set, so web chat and links to files point at ${ownUrl}`);
   log.info({ url: ownUrl }, 'ready');
 }

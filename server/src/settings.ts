@@ -1,5 +1,6 @@
-import { accessSync, constants } from 'node:fs';
+import { accessSync, constants, readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
+import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
 import { iceServer } from '@staff-messaging/contract/calls';
 import { httpUrl } from '@staff-messaging/contract/common';
@@ -15,14 +16,19 @@ const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must list IP addresses or ranges',
 });
 
-const readableFile = z.string().refine((path) => {
+function succeeds(attempt: () => unknown): boolean {
   try {
-    accessSync(path, constants.R_OK);
+    attempt();
     return true;
   } catch {
     return false;
   }
-}, 'must be a file that this user can read');
+}
+
+const readableFile = z.string().refine((path) => succeeds(() => accessSync(path, constants.R_OK)), {
+  error: 'must be a file that this user can read',
+  abort: true,
+});
 
 const iceServers = z.string().transform((json, context) => {
   try {
@@ -73,6 +79,20 @@ const schema = z
   .refine((set) => Boolean(set.TLS_CERT_FILE) === Boolean(set.TLS_KEY_FILE), {
     path: ['TLS_KEY_FILE'],
     error: 'goes together with TLS_CERT_FILE',
+  })
+  .refine(
+    ({ TLS_CERT_FILE: cert, TLS_KEY_FILE: key }) =>
+      !cert ||
+      !key ||
+      succeeds(() => createSecureContext({ cert: readFileSync(cert), key: readFileSync(key) })),
+    {
+      path: ['TLS_CERT_FILE'],
+      error: 'must be a PEM certificate whose key, with no passphrase, is in TLS_KEY_FILE',
+    },
+  )
+  .refine((set) => !set.SMTP_URL || set.MAIL_FROM?.includes('@'), {
+    path: ['MAIL_FROM'],
+    error: 'must be the address that SMTP_URL sends from',
   })
   .refine((set) => new Set([!set.S3_URL, !set.S3_ACCESS_KEY_ID, !set.S3_SECRET_ACCESS_KEY]).size === 1, {
     path: ['S3_URL'],

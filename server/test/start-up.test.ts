@@ -35,6 +35,15 @@ test('a taken port or a wrong setting gets one clear line', async () => {
   expect(await refusal({ DATABASE_URL: 'mysql://me:secret@127.0.0.1/x' })).not.toContain('secret');
 });
 
+const plainFile = import.meta.filename;
+test.each([
+  ['MAIL_FROM: must be', { SMTP_URL: 'smtp://127.0.0.1' }],
+  ['DATA_DIR must be a folder', { DATA_DIR: plainFile }],
+  ['TLS_CERT_FILE: must be a PEM', { TLS_CERT_FILE: plainFile, TLS_KEY_FILE: plainFile }],
+])('a refusal names its setting: %s', async (line, settings) => {
+  expect(await refusal(settings)).toContain(line);
+});
+
 test('a commit on the embedded database reaches the disk before it is acknowledged', async () => {
   const database = await openDurablePglite(join(scratch, 'synced'));
   onTestFinished(() => database.close());

@@ -19,7 +19,7 @@ const { readSettings } = settings;
 test('a host beyond loopback needs TLS files or a declared proxy', () => {
   for (const HOST of ['0.0.0.0', '::', '127.example.com'])
     expect(() => readSettings({ HOST })).toThrow(/^HOST.*TLS/);
-  expect(() => readSettings({ TLS_CERT_FILE: 'cert.pem' })).toThrow('TLS_KEY_FILE');
+  expect(() => readSettings({ TLS_CERT_FILE: 'package.json' })).toThrow('TLS_KEY_FILE');
   expect(() => readSettings({ TLS_PROXY: '::1', ADMIN_TOKEN: 'short' })).toThrow('ADMIN_TOKEN');
   expect(() => readSettings({ HOST: '0.0.0.0', TLS_PROXY: 'true' })).toThrow('TLS_PROXY');
   expect(readSettings({ HOST: '0.0.0.0', TLS_PROXY: '192.0.2.0/24, ::1' }).TLS_PROXY).toEqual([
