@@ -15,7 +15,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { endProcess, endWithThisProcess } from './child';
-import { findProgram, freePort } from './places';
+import { findProgram, reservePort } from './places';
 import { unprivileged } from './postgres';
 
 /** Version 2.4 has another language for its settings. */
@@ -46,7 +46,7 @@ export class Dovecot {
   async start(): Promise<void> {
     const program = findDovecot();
     if (!program) throw new Error('Dovecot 2.3 is not installed');
-    this.port ||= await freePort();
+    this.port ||= await reservePort();
     const file = join(this.folder, 'dovecot.conf');
     writeFileSync(file, this.settings());
     const child = spawn(program, ['-F', '-c', file], { ...this.owner, stdio: ['ignore', 'ignore', 'pipe'] });

@@ -1,6 +1,11 @@
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { delimiter, dirname, join } from 'node:path';
+
+/** Below the range that the system gives to whoever asks for any port. */
+const RESERVABLE = { first: 20_000, count: 6000 };
 
 function rootAbove(folder: string): string {
   if (existsSync(join(folder, 'testbed', 'package.json'))) return folder;
@@ -26,4 +31,22 @@ export function freePort(wanted = 0): Promise<number> {
       probe.close(() => resolve(port));
     });
   });
+}
+
+/**
+ * A port that no other test takes while its program starts or is down. The claim to it is a second port, which
+ * this process holds until it ends.
+ */
+export async function reservePort(): Promise<number> {
+  for (;;) {
+    const port = RESERVABLE.first + randomInt(RESERVABLE.count);
+    const claim = createServer().unref();
+    try {
+      await once(claim.listen(port + RESERVABLE.count, '127.0.0.1'), 'listening');
+      return await freePort(port);
+    } catch (error) {
+      claim.close();
+      if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    }
+  }
 }

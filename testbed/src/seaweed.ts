@@ -1,11 +1,11 @@
 import { spawn } from 'node:child_process';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { endProcess, endWithThisProcess } from './child';
-import { findProgram, freePort, repoRoot } from './places';
+import { findProgram, repoRoot, reservePort } from './places';
 import type { ServerSettings } from './server-process';
 
 const PORTS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
@@ -30,14 +30,8 @@ export async function startSeaweed(): Promise<Seaweed> {
   const key = { accessKey: randomUUID(), secretKey: randomUUID() };
   const identities = [{ name: 'server', credentials: [key], actions: ['Read', 'Write', 'List'] }];
   writeFileSync(join(folder, 's3.json'), JSON.stringify({ identities }));
-  const free = new Set<number>();
-  // It binds some only after seconds, so they come from below the range that the system gives to others.
-  while (free.size < PORTS.length)
-    await freePort(randomInt(20_000, 30_000)).then(
-      (port) => free.add(port),
-      () => undefined,
-    );
-  const ports = Object.fromEntries(PORTS.map((name, index) => [name, [...free][index]]));
+  const ports: Record<string, number> = {};
+  for (const name of PORTS) ports[name] = await reservePort();
   const flags = {
     ...ports,
     dir: folder,

@@ -8,7 +8,7 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { endProcess, endWithThisProcess } from './child';
-import { repoRoot } from './places';
+import { repoRoot, reservePort } from './places';
 import { createDatabase } from './postgres';
 
 const KEPT_LOG_LINES = 2000;
@@ -70,6 +70,7 @@ export class ServerProcess {
 
   /** Resolves once it is ready, and rejects with its last words if it ends first. */
   async start(): Promise<void> {
+    if (this.settings.PORT === '0') this.settings.PORT = String(await reservePort());
     const child = this.launch(['serve']);
     this.child = child;
     this.url = await new Promise((resolve, reject) => {
@@ -83,7 +84,6 @@ export class ServerProcess {
         reject(new Error(`The server did not start: ${this.log.slice(-20).join('\n')}`)),
       );
     });
-    this.settings.PORT = new URL(this.url).port;
   }
 
   /** Calls back when the process that is running now ends. */
