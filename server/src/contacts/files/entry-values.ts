@@ -30,7 +30,7 @@ const WHOLE_NUMBER_DIGITS = 9;
 /** A slash or a comma may stand between two numbers or inside one, as in "030/1234567". */
 function numbersIn(cell: string): string[] {
   return cell.split(BETWEEN_VALUES).flatMap((piece) => {
-    const parts = piece.split(/\/|(?<!,),(?!,)| or /);
+    const parts = piece.split(/\/|(?<!,),(?!,)| or | & | (?=\+)/);
     const digits = parts.map((part) => part.replace(/\P{Nd}/gu, '').length);
     const several = (digits[0] ?? 0) >= WHOLE_NUMBER_DIGITS || digits.every((count) => count >= 7);
     return several && !/^\s*\d+[.,]0+\s*$/.test(piece) ? parts : [piece];
@@ -100,7 +100,7 @@ export function readEntry(entry: Entry, country: string): ReadEntry {
     if (code) problems.push({ code, value });
   };
 
-  const phones = phonesOf(entry.phones, country, setAside);
+  const phones = phonesOf(entry.phones, entry.country ?? country, setAside);
   const email = emailOf(entry.emails, setAside);
   const company = within(contactLimits.companyChars, entry.company, setAside) || null;
   const name =

@@ -4,12 +4,15 @@ import {
   type ImportProblem,
   type ImportReport,
 } from '@staff-messaging/contract/contact-import';
+import { foldText } from '@staff-messaging/contract/fold';
 
 /** One person as a file gives them, before any of the product's rules are applied. */
 export interface Entry {
   row: number;
   name: string;
   phones: string[];
+  /** Where the row says which country its numbers belong to. */
+  country?: string;
   emails: string[];
   company: string;
   tags: string[];
@@ -52,12 +55,20 @@ export function refusePastRowLimit(count: number, allowance = 0): void {
 
 const FAMILY_NAME_FIRST = /^[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー\s]+$/u;
 
-export function joinName(given: string, middle: string, family: string): string {
+function joinName(given: string, middle: string, family: string): string {
   // Some sheets repeat the whole name in the column for one part of it.
   if (given && family.startsWith(`${given} `)) return family;
   if (family && given.endsWith(` ${family}`)) return given;
   const parts = FAMILY_NAME_FIRST.test(given + family) ? [family, given, middle] : [given, middle, family];
   return parts.filter(Boolean).join(' ');
+}
+
+/** The parts name an entry that has no name. Where its name is another, such as "Mum", they go to the notes. */
+export function addNameParts(entry: Entry, given: string, middle: string, family: string): void {
+  const joined = joinName(given, middle, family);
+  if (!entry.name) entry.name = joined;
+  else if ([given, middle, family].some((part) => part && !foldText(entry.name).includes(foldText(part))))
+    entry.others.unshift(['', joined]);
 }
 
 /** The groups that Google puts everybody in, which say nothing about a contact. */

@@ -67,6 +67,11 @@ describe('vCard', () => {
     );
   });
 
+  it('keeps apart the cards of files that were joined with no line end', async () => {
+    const file = card('FN:Mum', 'N:Roy;Ann').trimEnd() + card('FN:Bo');
+    expect(await read(file)).toMatchObject([{ name: 'Mum', notes: 'Ann Roy' }, { name: 'Bo' }]);
+  });
+
   it('reads on past a stray line and a card that never ends', async () => {
     const file = `BEGIN:VCARD\nFN:Ann\nwhat is this\n${card('N:田中;芽衣', 'item1.TEL:020 7946 0302', 'item1.X-ABLabel:Fax')}`;
     expect(await read(file)).toMatchObject([
@@ -77,6 +82,70 @@ describe('vCard', () => {
 });
 
 describe('tables', () => {
+  it.each([
+    'First Name,Last Name,Display Name',
+    'Nombre,Apellidos,Nombre en pantalla',
+    'Nome,Cognome,Nome visualizzato',
+    'Имя,Фамилия,Отображаемое имя',
+  ])("names by Thunderbird's display name under %s, and notes a name that differs", async (headings) => {
+    expect(await read(`${headings}\nInès,Roy,Inès Roy\nZoë,Roy,Mum\nRené,Roy,`)).toMatchObject([
+      { name: 'Inès Roy', notes: '' },
+      { name: 'Mum', notes: 'Zoë Roy' },
+      { name: 'René Roy', notes: '' },
+    ]);
+  });
+
+  it.each([
+    ['Customer #,Name', '1001,Ann Lee'],
+    ['Customer First Name,Customer Last Name', 'Ann,Lee'],
+    ['Name (First),Name (Last)', 'Ann,Lee'],
+    ['Full Name,First Name', 'Ann Lee,Annie'],
+  ])('finds the name under %s', async (headings, row) => {
+    expect(await read(`${headings}\n${row}`)).toMatchObject([{ name: 'Ann Lee' }]);
+  });
+
+  it.each([
+    'Contact',
+    'Contact #',
+    'Business',
+    'Privat',
+    'Abitazione',
+    'Nomer Telepon',
+    'Phone (with country code)',
+  ])('reads numbers under %s as phones', async (heading) => {
+    expect(await read(`Name,Mobile,${heading}\nAnn,${MOBILE},020 7946 0300`)).toMatchObject([
+      { phones: [MOBILE, '+442079460300'], company: null, notes: '' },
+    ]);
+  });
+
+  it.each([
+    ['Account number', '1234567890'],
+    ['ip_address', '203.0.113.201'],
+    ['Number', '1'],
+    ['助理的电话', '020 7946 0300'],
+    ['Miscellaneous', 'Likes tea'],
+    ['Home postcode', 'LS1 4AP'],
+    ['Priority', 'High'],
+  ])('keeps %s in the notes', async (heading, cell) => {
+    expect(await read(`Name,${heading}\nAnn,${cell}`)).toMatchObject([
+      { phones: [], notes: `${heading}: ${cell}`, problems: [] },
+    ]);
+  });
+
+  it("reads a number as its row's country code says", async () => {
+    const rows = ['1,2025550104', '+1,12025550104', 'US,(202) 555-0104', '1,+447700900301', ',07700 900301'];
+    const entries = await read(['Country code,Phone', ...rows].join('\n'));
+    expect(entries.flatMap(({ phones }) => phones)).toEqual([
+      ...Array(3).fill('+12025550104'),
+      MOBILE,
+      MOBILE,
+    ]);
+  });
+
+  it('takes no person for the headings', async () => {
+    expect(await read('Name,Type\nAnn,Lead\nMarcella Ray,Customer\nBo,Lead')).toHaveLength(3);
+  });
+
   it.each([
     'First Name,Last Name,Company,Mobile Phone,E-mail Address,Business Fax',
     'Given Name,Family Name,Organization 1 - Name,Phone 1 - Value,E-mail 1 - Value,Birthday',
@@ -130,6 +199,7 @@ Ann,"Tiles, trade ::: * myContacts",Mobile,07700 900301 ::: 07700 900302,Work Fa
 
   it.each([
     ['07700 900301 / 07700 900302', [MOBILE, '+447700900302'], []],
+    ['+44 7700 900301 +44 7700 900302', [MOBILE, '+447700900302'], []],
     ['07700/900301', [MOBILE], []],
     ['07700 900301 / 302', [MOBILE], ['unreadable_phone']],
     ['7700900301.0', [MOBILE], []],

@@ -1,9 +1,9 @@
 import iconv from 'iconv-lite';
 import libqp from 'libqp';
 import {
+  addNameParts,
   emptyEntry,
   isAutomaticGroup,
-  joinName,
   refusePastRowLimit,
   type Entry,
   type FileContent,
@@ -25,6 +25,7 @@ interface Card {
 
 export const CARD_START = /^[\s\ufeff]*BEGIN:VCARD\s*$/i;
 const CARD_END = /^\s*END:VCARD\s*$/i;
+const BETWEEN_JOINED_FILES = /^END:VCARD(?=\ufeff?BEGIN:VCARD)/gim;
 const PROPERTY = /^(?:([\w-]+)\.)?([\w-]+)(;(?:"[^"]*"|[^":])*)?:(.*)$/s;
 const QUOTED_PRINTABLE = /^[^:]{0,200}QUOTED-PRINTABLE/i;
 const BASE64_LINE = /^[A-Za-z0-9+/=]*$/;
@@ -64,7 +65,7 @@ function readProperty(line: string): Property | null {
 
 function* cardsIn(text: string): Generator<Card> {
   let card: Card | null = null;
-  for (const line of logicalLines(text)) {
+  for (const line of logicalLines(text.replace(BETWEEN_JOINED_FILES, '$&\n'))) {
     const starts = CARD_START.test(line);
     if (starts || CARD_END.test(line)) {
       if (card) yield card;
@@ -130,7 +131,7 @@ function entryOf({ properties, strayLines }: Card, row: number): Entry {
     properties.find(({ name }) => name === 'N')?.value ?? '',
     ';',
   );
-  entry.name ||= joinName(given, middle, family);
+  addNameParts(entry, given, middle, family);
   entry.tags = entry.tags.filter((tag) => !isAutomaticGroup(tag));
   if (strayLines.length > 0) {
     entry.problems.push({ code: 'broken_row', value: strayLines.join('\n') });

@@ -1,6 +1,9 @@
 import type { ColumnChoices, ImportColumn } from '@staff-messaging/contract/contact-import';
+import { isSupportedCountry } from 'libphonenumber-js';
+import phoneMetadata from 'libphonenumber-js/min/metadata';
 import { readTags } from './cells';
-import { emptyEntry, joinName, refusePastRowLimit, type Entry, type FileContent } from './entry';
+import { addNameParts, emptyEntry, refusePastRowLimit, type Entry, type FileContent } from './entry';
+import { headsCountryCodes } from './headings';
 import { columnsOf, findHeadings, type TableRow } from './table-layout';
 
 /** What programs write in place of an empty cell; the dates and "Unspecified" are Outlook's. */
@@ -40,11 +43,16 @@ function entryOf({ number, cells, broken }: TableRow, columns: readonly Column[]
     else if (use === 'phone' && !/fax/i.test(kind)) entry.phones.push(cell);
     else entry.others.push([kind || heading, cell]);
   }
-  entry.name ||= joinName(parts.given_name, parts.middle_name, parts.family_name);
+  addNameParts(entry, parts.given_name, parts.middle_name, parts.family_name);
   if (broken || cells.slice(width).some(Boolean)) {
     entry.problems.push({ code: 'broken_row', value: cells.filter(Boolean).join(', ') });
   }
   return entry;
+}
+
+/** A "Country code" is written as 44, +44 or GB. */
+function countryOf(code = ''): string | undefined {
+  return isSupportedCountry(code) ? code : phoneMetadata.country_calling_codes[Number(code)]?.[0];
 }
 
 /** Reads rows that are not blank, from a text file or a sheet. */
@@ -60,5 +68,10 @@ export function readTable(rows: readonly TableRow[], choices: ColumnChoices): Om
   refusePastRowLimit(body.length);
   const columns = columnsOf(headings, body, choices);
   const withKinds = columns.map((column) => withKind(column, headings));
-  return { columns, entries: body.map((row) => entryOf(row, withKinds, headings.length || Infinity)) };
+  const codes = columns.find(({ heading, use }) => use === 'labelled_note' && headsCountryCodes(heading));
+  const entries = body.map((row) => ({
+    ...entryOf(row, withKinds, headings.length || Infinity),
+    country: codes && countryOf(row.cells[codes.index]),
+  }));
+  return { columns, entries };
 }

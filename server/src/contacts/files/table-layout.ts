@@ -1,6 +1,6 @@
 import type { ColumnChoices, ColumnUse, ImportColumn } from '@staff-messaging/contract/contact-import';
 import { LEADING_ROWS } from './entry';
-import { readHeading } from './headings';
+import { mayHeadNumbers, readHeading } from './headings';
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
@@ -21,10 +21,13 @@ const SAMPLE_CELLS = 50;
 const EXAMPLE_CHARS = 60;
 const LIKE_EMAIL = /^[^\s@]{1,64}@[^\s@]+$/;
 const LIKE_PHONE = /^[+(]?(?:[\s().-]{0,3}\d){8,15}$/;
-const LIKE_DATE = /^\d{1,4}[./-]\d{1,2}[./-]\d{1,4}$/;
+const LIKE_DATE_OR_IP = /^(?:\d{1,4}[./-]\d{1,2}[./-]\d{1,4}|[1-9]\d{0,2}(?:\.\d{1,3}){3})$/;
+const LIKE_ID = /^[1-9]\d*$/;
+/** A program writes several columns of bookkeeping. A lone "Priority" is a person's own. */
+const FEWEST_BOOKKEEPING = 3;
 
 function isLikePhone(cell: string): boolean {
-  return LIKE_PHONE.test(cell) && !LIKE_DATE.test(cell);
+  return LIKE_PHONE.test(cell) && !LIKE_DATE_OR_IP.test(cell);
 }
 
 function holdsAddress({ cells }: TableRow): boolean {
@@ -52,18 +55,34 @@ export function findHeadings(rows: readonly TableRow[]): Headings {
   return { at: firstEntry > 0 ? above.findIndex((row) => filledCells(row) === widest) : -1, score };
 }
 
-function guessUse(sample: string[], taken: ReadonlySet<ColumnUse>): ColumnUse {
-  const mostly = (test: (cell: string) => boolean): boolean => sample.filter(test).length * 2 > sample.length;
-  if (!taken.has('email') && mostly((cell) => LIKE_EMAIL.test(cell))) return 'email';
-  if (!taken.has('phone') && mostly(isLikePhone)) return 'phone';
-  const named = taken.has('name') || taken.has('given_name') || taken.has('family_name');
-  return !named && mostly((cell) => /^\p{L}[^\d@]*$/u.test(cell)) ? 'name' : 'labelled_note';
+function mostly(sample: string[], test: (cell: string) => boolean): boolean {
+  return sample.filter(test).length * 2 > sample.length;
 }
 
-/** "Nom" beside "Prénom" is the family name, and "Nombre" beside "Apellidos" the given one. */
-function nameBeside(uses: ReadonlySet<ColumnUse>): ColumnUse {
-  if (uses.has('given_name') === uses.has('family_name')) return 'name';
-  return uses.has('given_name') ? 'family_name' : 'given_name';
+/** Among known headings, plain digits under an unknown one are sooner an account number than a phone. */
+function guessUse(sample: string[], taken: ReadonlySet<ColumnUse>, amongKnown: boolean): ColumnUse {
+  if (!taken.has('email') && mostly(sample, (cell) => LIKE_EMAIL.test(cell))) return 'email';
+  if (
+    !taken.has('phone') &&
+    mostly(sample, (cell) => isLikePhone(cell) && !(amongKnown && LIKE_ID.test(cell)))
+  )
+    return 'phone';
+  const named = taken.has('name') || taken.has('given_name') || taken.has('family_name');
+  return !named && mostly(sample, (cell) => /^\p{L}[^\d@]*$/u.test(cell)) ? 'name' : 'labelled_note';
+}
+
+function usesByHeading(headings: readonly string[], samples: string[][]): (ColumnUse | undefined)[] {
+  const readings = headings.map(readHeading);
+  const count = (use: ColumnUse): number => readings.filter((reading) => reading?.use === use).length;
+  const [hasGiven, hasFamily] = [count('given_name') > 0, count('family_name') > 0];
+  const byProgram = count('leave_out') >= FEWEST_BOOKKEEPING;
+  return headings.map((heading, index) => {
+    const reading = readings[index];
+    if (mayHeadNumbers(heading) && mostly(samples[index] ?? [], isLikePhone)) return 'phone';
+    if (reading?.mayBePart && hasGiven !== hasFamily) return hasGiven ? 'family_name' : 'given_name';
+    if (reading?.use === 'leave_out' && reading.exact && !byProgram) return 'labelled_note';
+    return reading?.use;
+  });
 }
 
 function samplesOf(body: readonly TableRow[]): string[][] {
@@ -83,14 +102,15 @@ export function columnsOf(
   body: readonly TableRow[],
   choices: ColumnChoices,
 ): ImportColumn[] {
-  const readings = headings.map(readHeading);
-  const taken = new Set(readings.flatMap((reading) => reading?.use ?? []));
-  const nameUse = nameBeside(taken);
+  const samples = samplesOf(body);
+  const headed = usesByHeading(headings, samples);
+  const taken = new Set(headed.filter((use) => use !== undefined));
+  const amongKnown = taken.size > 0;
   Object.values(choices).forEach((use) => taken.add(use));
-  return samplesOf(body).flatMap((sample, index) => {
+  return samples.flatMap((sample, index) => {
     if (sample[0] === undefined) return [];
-    const known = readings[index]?.use;
-    const use = choices[index] ?? (known === 'name' ? nameUse : known) ?? guessUse(sample, taken);
+    const known = headed[index];
+    const use = choices[index] ?? known ?? guessUse(sample, taken, amongKnown);
     taken.add(use);
     const example = sample[0].slice(0, EXAMPLE_CHARS);
     const heading = (headings[index] ?? '').slice(0, EXAMPLE_CHARS);
