@@ -19,7 +19,6 @@ function Countries({ onChoose }: Pick<CountrySheetProps, 'onChoose'>): ReactElem
     <>
       <SearchField value={typed} onChangeText={setTyped} placeholder={t('contacts.edit.searchCountry')} />
       <View style={styles.list}>
-        {' '}
         {useCountries(typed).map(({ code, name, flag, callingCode }) => (
           <ListRow
             key={code}

@@ -44,7 +44,7 @@ function OwnerLink({ ownerId, phone }: { ownerId: string; phone: string }): Reac
       style={styles.owner}
       onPress={() => navigation.dispatch(StackActions.push('Contact', { contactId: ownerId }))}
     >
-      <Avatar name={name} size={36} />{' '}
+      <Avatar name={name} size={36} />
       <View style={styles.ownerLines}>
         <View style={styles.ownerName}>
           <Txt variant="control" numberOfLines={1}>
@@ -55,7 +55,7 @@ function OwnerLink({ ownerId, phone }: { ownerId: string; phone: string }): Reac
           </Txt>
         </View>
         <Txt variant="preview" weight={700} tone="accent">
-          {t('contacts.edit.openOwner')}{' '}
+          {t('contacts.edit.openOwner')}
         </Txt>
       </View>
       <Icon glyph={ChevronRight} size={16} tone="accent" mirror />

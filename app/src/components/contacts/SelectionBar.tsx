@@ -49,7 +49,6 @@ export function SelectionBar({ selection: { chosen, end } }: { selection: Select
   return (
     <View style={[styles.bar, { paddingBottom: bottom + space.md }]}>
       <View style={[styles.line, styles.heading]}>
-        {' '}
         <Txt variant="name" weight={700} maxFontSizeMultiplier={BAR_GROWTH}>
           {t('contacts.select.tag', { count: total })}
         </Txt>
