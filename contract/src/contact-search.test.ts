@@ -21,6 +21,9 @@ test.each([
   ['soren', 'Søren'],
   ['dang', 'Đặng'],
   ['小明', '王小明'],
+  ['田中芽衣', '田中 芽衣'],
+  ['芽衣 佐々木', '佐々木 芽衣'],
+  ['김민준', '김 민준'],
 ])('searching %s finds %s', (query, name) => {
   expect(rank({ name }, query)).not.toBeNull();
 });
@@ -29,7 +32,9 @@ test.each([
   '07700 900',
   '900123',
   '+44 (0)7700 900-123',
+  '+44 07700 900123',
   '0044 7700 900123',
+  '0044 (0)7700 900',
   '011 44 7700',
   '٠٧٧٠٠٩٠٠',
   '8 (916) 123-45-67',
@@ -50,6 +55,14 @@ test.each(['%', '_', 'd_na', 'd*', '\\', '(', 'dana smith', '123 900', '+7700', 
     expect(rank(dana, query)).toBeNull();
   },
 );
+
+test.each([
+  ['+5511987654321', '+551187654321'],
+  ['+5215512345678', '+525512345678'],
+])('%s and %s find each other', (one, other) => {
+  expect(rank({ phones: [one] }, other)).not.toBeNull();
+  expect(rank({ phones: [other] }, one)).not.toBeNull();
+});
 
 test('a blank query is no search', () => {
   expect(contactQuery(' \n\u200b')).toBeNull();

@@ -1,5 +1,5 @@
 import { foldText } from './fold';
-import { nationalDigits } from './phones';
+import { nationalDigits, phoneMatchKey, readPhone } from './phones';
 
 export interface SearchableContact {
   name: string;
@@ -27,8 +27,10 @@ const PUNCTUATION =
   /[-.,;:/()[\]<>"\u00ab\u00bb\u00b7\u060c\u2010-\u2015\u201c-\u201e\u2212\u3001\u3002\u30fb]+/g;
 const AROUND_ADDRESS = /^(?:mailto:|[<("])+|[>)",;]/g;
 /** The "(0)" of "+44 (0)20", which is not dialled from abroad. */
-const OPTIONAL_TRUNK = /(\+\d{1,3}) ?\(0\)/g;
+const OPTIONAL_TRUNK = /((?:\+|00)\d{1,3}) ?\(0\)/g;
 const GAP_IN_NUMBER = /([\d+]) (?=\d)/g;
+/** Chinese, Japanese and Korean names are saved with or without a space, and mostly typed without. */
+const GAP_IN_CJK = /([\u3005\u3040-\u9fff\uac00-\ud7a3]) (?=[\u3040-\u9fff\uac00-\ud7a3])/g;
 /** What is dialled in place of "+" in most of the world, and in North America. */
 const EXIT_CODE = /^(?:00|011)(?=[1-9])/;
 
@@ -49,6 +51,10 @@ export function searchWords(text: string): string[] {
     .filter(Boolean);
 }
 
+function closeGaps(words: string[]): string {
+  return words.join(' ').replace(GAP_IN_CJK, '$1');
+}
+
 /**
  * All that a search looks at: the name's words on the first line and the rest on the second, with a space on
  * both sides of every word. The server stores it and sends it to phones, so neither folds while searching.
@@ -57,17 +63,21 @@ export function contactSearchText({ name, company, email, phones }: SearchableCo
   const rest = [
     ...searchWords(company ?? ''),
     ...searchWords(email ?? ''),
-    ...phones.flatMap((phone) => [phone, nationalDigits(phone)]),
+    ...phones.flatMap((phone) => [...new Set([phone, phoneMatchKey(phone)]), nationalDigits(phone)]),
   ];
-  return ` ${searchWords(name).join(' ')} \n ${rest.filter(Boolean).join(' ')} `;
+  return ` ${closeGaps(searchWords(name))} \n ${closeGaps(rest.filter(Boolean))} `;
 }
 
 export function nameLine(searchText: string): string {
   return searchText.slice(0, searchText.indexOf('\n'));
 }
 
+/** An international number is also looked for as the duplicate check would see it. */
 function spellings(word: string): string[] {
-  return EXIT_CODE.test(word) ? [word, word.replace(EXIT_CODE, '+')] : [word];
+  const international = word.replace(EXIT_CODE, '+');
+  if (!international.startsWith('+')) return [word];
+  const reading = readPhone(international, '');
+  return [...new Set([word, international, reading.ok ? phoneMatchKey(reading.e164) : word])];
 }
 
 /** Null for a blank query, which lists everyone. */
@@ -85,7 +95,7 @@ export function contactQuery(query: string): ContactQuery | null {
   return {
     match: test('all', '', ''),
     ranks: [
-      { within: 'start', terms: [[` ${words.join(' ')}`]] },
+      { within: 'start', terms: [[` ${closeGaps(words)}`]] },
       test('name', ' ', ''),
       ...(telling ? [test('all', ' ', ' ')] : []),
       test('name', '', ''),

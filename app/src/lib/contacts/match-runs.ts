@@ -1,4 +1,4 @@
-import { searchWords, type ContactQuery } from '@staff-messaging/contract/contact-search';
+import { nameLine, searchWords, type ContactQuery } from '@staff-messaging/contract/contact-search';
 import { foldText } from '@staff-messaging/contract/fold';
 import { displayPhone } from '@staff-messaging/contract/phones';
 import type { BookEntry } from './book-entry';
@@ -11,6 +11,8 @@ export interface TextRun {
 /** A character with the marks and Hangul letters that join it, which fold together and are bolded together. */
 const CLUSTER = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 const NUMBER = /^\+?\d+$/;
+/** Numbers, and Chinese, Japanese and Korean names, are found across their spaces. */
+const UNSPACED = /^\+?\d+$|[\u3040-\u9fff\uac00-\ud7a3]/;
 /** A number typed in national form starts with up to this many digits that its international form lacks. */
 const TRUNK_DIGITS = 2;
 
@@ -21,7 +23,7 @@ function locate(folded: readonly string[], spelling: string): [number, number] |
   let text = '';
   folded.forEach((piece, cluster) => {
     const isGap = !spelling.includes(piece) && piece !== '' && searchWords(piece).length === 0;
-    const kept = isGap ? (isNumber || piece === "'" ? '' : ' ') : piece;
+    const kept = isGap ? (UNSPACED.test(spelling) || piece === "'" ? '' : ' ') : piece;
     text += kept;
     while (owners.length < text.length) owners.push(cluster);
   });
@@ -62,7 +64,7 @@ const matchedLength = (runs: readonly TextRun[]): number =>
 /** The line under a name: the field that explains the match, or else the company, a number or the e-mail. */
 export function detailLine(entry: BookEntry, query: ContactQuery | null): DetailLine | null {
   const unexplained = query?.match.terms.filter(
-    (term) => !term.some((spelling) => searchWords(entry.name).join(' ').includes(spelling)),
+    (term) => !term.some((spelling) => nameLine(entry.searchText).includes(spelling)),
   );
   const rest =
     query && unexplained?.length ? { ...query, match: { ...query.match, terms: unexplained } } : null;

@@ -65,6 +65,7 @@ test.each([
   ['Dana Anders', 'an', 'Dana [An]ders'],
   ['Sean O’Brien', 'obri', 'Sean [O’Bri]en'],
   ['王小明', '小明', '王[小明]'],
+  ['田中 芽衣', '田中芽', '[田中 芽]衣'],
   ['+44 7700 900123', '07700 900', '+44 [7700 900]123'],
   ['dana.fox@x.example', 'dana.fox@x', '[dana.fox@x].example'],
 ])('in %s, the query %s is bold as %s', (text, query, expected) => {
