@@ -32,6 +32,19 @@ test.each([
     expect(parse(enter(chunks, country), country).data?.phones).toEqual([e164]);
 });
 
+test.each([
+  ['447700900123', '+44 ', '+44 7700 900123'],
+  ['0033612345678', '+44 ', '+33 6 12 34 56 78'],
+  ['9198765432', '+91 ', '+91 91987 65432'],
+])('%s beside the code %s becomes %s', (text, code, value) => {
+  for (const chunks of [[text], [...text]]) expect(enter(chunks, 'GB', code)).toBe(value);
+});
+
+test('a digit taken from the middle leaves the rest where it is', () => {
+  const mask = (text) => phoneMask(text, phoneParts('07700 900555', 'GB'), 'GB');
+  expect(formatWithMask({ text: '0700 900555', mask }).masked).toBe('0700 900555');
+});
+
 test('a pasted link is read, and the picker changes the country of what was typed', () => {
   expect(parse(enter(['tel:+44-7700-900123'])).data.phones).toEqual(['+447700900123']);
   expect(parse(withCallingCode(enter(['06 12 34 56 78']), '33', 'GB')).data.phones).toEqual(['+33612345678']);
@@ -57,7 +70,7 @@ test('what was searched for lands in the field that it looks like', () => {
   const form = (query) => seededForm(seedFromSearch(query, 'GB'));
   expect(form(' Dana Fox ').name).toBe('Dana Fox');
   expect(form('dana@x.example').email).toBe('dana@x.example');
-  expect(form('07700 900123').phones).toEqual([{ typed: '+44 7700900123' }]);
+  expect(form('07700 900123').phones).toEqual([{ typed: '+44 7700 900123' }]);
   expect(form('900 1').phones).toEqual([{ typed: '900 1' }]);
 });
 
