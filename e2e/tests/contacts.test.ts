@@ -25,6 +25,16 @@ async function openMenu(page: Page, item: string) {
   await button(page, item).click();
 }
 
+/** The page itself taps, since the offer lasts only seconds and a busy machine could miss it. */
+function undoOnceShown(page: Page, text: string) {
+  return page.waitForFunction((awaited) => {
+    const undo = document.querySelector<HTMLElement>('[role=alert] [role=button]');
+    const due = undo?.textContent === 'Undo' && document.body.innerText.includes(awaited);
+    if (due) undo.click();
+    return due;
+  }, text);
+}
+
 async function addInventedPeople(workspace: Workspace) {
   const people = [
     ['Aisha Karim', null, 'Lead'],
@@ -108,13 +118,28 @@ test('search, tags and the index rail work, also offline', async ({ page, contex
   await expect(button(page, 'Edit')).toBeDisabled();
 });
 
+test('a tag that is too rare for a chip is found by typing', async ({ page, workspace }) => {
+  for (const name of ['Ann', 'Bo'])
+    await add(workspace, `${name} Lee`, { tags: Array.from({ length: 25 }, (_, n) => `${name} ${n}`) });
+  await add(workspace, 'Cy Lee', { tags: ['Wholesale'] });
+  await openContacts(page, workspace);
+  await button(page, 'Tags').click();
+  await field(page, 'Tag name').fill('whole');
+  await button(dialog(page), 'Wholesale').click();
+  await expect(row(page, 'Ann Lee')).toBeHidden();
+  await expect(row(page, 'Cy Lee')).toBeVisible();
+});
+
 test('many contacts are tagged, deleted and brought back, and a tag is renamed everywhere', async ({
   page,
   workspace,
 }) => {
   await addInventedPeople(workspace);
   await openContacts(page, workspace);
-  await row(page, 'Aisha Karim').click({ delay: 700 });
+  await row(page, 'Aisha Karim').hover();
+  await page.mouse.down();
+  await expect(shown(page, '1 selected')).toBeVisible();
+  await page.mouse.up();
   for (const name of ['Amara Okafor', 'Ben Whitlock']) await page.getByRole('checkbox', { name }).click();
   await expect(page.getByPlaceholder('Search name, phone').or(page.getByRole('slider'))).toHaveCount(0);
   await button(page, 'Trade 2 of 3').click();
@@ -123,9 +148,7 @@ test('many contacts are tagged, deleted and brought back, and a tag is renamed e
   await expect(button(page, 'Remove Trade from 3 contacts')).toBeVisible();
 
   await button(page, 'Delete').click();
-  await button(dialog(page), 'Delete').click();
-  await expect(shown(page, '20 in')).toBeVisible();
-  await button(page, 'Undo').click();
+  await Promise.all([undoOnceShown(page, '20 in'), button(dialog(page), 'Delete').click()]);
   await expect(button(page, 'Trade 3')).toBeVisible();
 
   await row(page, 'Bianca Moretti').click();

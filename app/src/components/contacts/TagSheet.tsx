@@ -8,6 +8,7 @@ import { TagChoice, Wrapping } from './TagChips';
 
 interface TagSheetProps {
   open: boolean;
+  title?: string;
   /** Not worth suggesting. */
   taken?: readonly string[];
   onChoose: (tag: string) => void;
@@ -16,7 +17,7 @@ interface TagSheetProps {
 
 const MOST_SUGGESTIONS = 8;
 
-export function TagSheet({ open, taken = [], onChoose, onClose }: TagSheetProps): ReactElement {
+export function TagSheet({ open, title, taken = [], onChoose, onClose }: TagSheetProps): ReactElement {
   const { t } = useTranslation();
   const known = useKnownTags();
   const [typed, setTyped] = useState('');
@@ -33,7 +34,7 @@ export function TagSheet({ open, taken = [], onChoose, onClose }: TagSheetProps)
     <Sheet
       open={open}
       onClose={onClose}
-      title={t('contacts.tags.add')}
+      title={title ?? t('contacts.tags.add')}
       footer={<Button label={t('common.done')} disabled={!name} onPress={() => choose(name)} />}
     >
       <TextField
