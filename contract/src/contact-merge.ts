@@ -60,6 +60,6 @@ export function mergeContacts(
   const overflow: OverflowingField[] = [];
   if (phones.length > contactLimits.phones) overflow.push('phones');
   if (tags.length > contactLimits.tags) overflow.push('tags');
-  if (notes.length > contactLimits.notesChars) overflow.push('notes');
+  if ([...notes].length > contactLimits.notesChars) overflow.push('notes');
   return { values: { name, phones, email, company, tags, notes }, overflow };
 }

@@ -132,7 +132,13 @@ export const workspacePageQuery = workspaceQuery.extend(pageQuery.shape);
 /** `tag` may be repeated, and a contact must have them all. */
 export const contactListQuery = workspacePageQuery.extend({
   q: z.string().max(limits.queryChars).optional(),
-  tag: z.union([tagName.transform((tag) => [tag]), z.array(tagName).max(contactLimits.tags)]).default([]),
+  tag: z
+    .union([
+      z.literal('').transform((): string[] => []),
+      tagName.transform((tag) => [tag]),
+      z.array(tagName).max(contactLimits.tags),
+    ])
+    .default([]),
 });
 export type ContactListQuery = z.infer<typeof contactListQuery>;
 

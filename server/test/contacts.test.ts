@@ -89,7 +89,7 @@ describe('senders', () => {
   it('makes one contact for five messages at once, whatever its name', async () => {
     const { agent, write } = await openDesk();
     await Promise.all(Array.from({ length: 5 }, () => write({ address: PHONE, name: '😀'.repeat(200) })));
-    expect(await agent.list()).toMatchObject([{ name: '😀'.repeat(60), phones: [PHONE] }]);
+    expect(await agent.list()).toMatchObject([{ name: '😀'.repeat(120), phones: [PHONE] }]);
   });
 });
 
@@ -150,6 +150,7 @@ describe('tags', () => {
     await agent.bulk('untag', [ann.id], ['TRADE']);
     const both = await agent.get(`/contacts?workspaceId=${workspaceId}&tag=vip&tag=Trade`);
     expect(both.body.items).toMatchObject([{ name: 'Bo' }]);
+    expect(await agent.list({ q: '', tag: '' })).toHaveLength(3);
 
     await agent.bulk('delete', [cy.id]);
     expect((await agent.post('/tags/rename', { workspaceId, from: 'trade', to: 'vip' })).body).toEqual({

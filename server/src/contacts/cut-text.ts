@@ -1,8 +1,5 @@
-/** The start of a text, never ending in half a character. */
+/** The start of a text, counted in whole characters as the schemas count them. */
 export function cutText(text: string, limit: number): string {
   if (text.length <= limit) return text;
-  return text
-    .slice(0, limit)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
+  return [...text.slice(0, 2 * limit)].slice(0, limit).join('').trimEnd();
 }

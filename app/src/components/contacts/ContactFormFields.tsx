@@ -30,7 +30,7 @@ export function FieldGroup({ label, children }: { label: string; children: React
 }
 
 export function notesCounter(notes: string): string {
-  return `${numberText(notes.length)} / ${numberText(contactLimits.notesChars)}`;
+  return `${numberText([...notes].length)} / ${numberText(contactLimits.notesChars)}`;
 }
 
 function TagsField({ control }: { control: ContactControl }): ReactElement {

@@ -87,8 +87,9 @@ function atMost(limit: number, values: string[], setAside: SetAside): string[] {
 
 function within(limit: number, text: string, setAside: SetAside): string {
   const line = oneLine(text);
-  if (line.length > limit) setAside(line, 'too_long');
-  return cutText(line, limit);
+  const kept = cutText(line, limit);
+  if (kept !== line) setAside(line, 'too_long');
+  return kept;
 }
 
 /** Applies the product's rules to an entry. It never fails: whatever breaks a rule is set aside. */

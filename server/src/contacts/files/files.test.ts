@@ -245,6 +245,11 @@ Ann,"Tiles, trade ::: * myContacts",Mobile,07700 900301 ::: 07700 900302,Work Fa
     ]);
   });
 
+  it('counts characters as the form does', async () => {
+    const name = '𠮷'.repeat(120);
+    expect(await read(`Name\n${name}`)).toMatchObject([{ name, problems: [] }]);
+  });
+
   it('reads the sheet of a workbook that holds contacts, and names the rest', async () => {
     const people = [['Customers'], [], ['Name', 'Mobile'], ['Ann', 447700900301]];
     const file = workbookOf({ Cover: [['Read me']], People: people });
