@@ -37,7 +37,6 @@ function RowBody({ title, subtitle, icon, leading, trailing, danger }: RowConten
   );
   return (
     <>
-      {' '}
       {icon && !hasLargeText() && (
         <IconDisc glyph={icon} {...(danger && { tone: 'danger', wash: 'dangerWash' })} />
       )}

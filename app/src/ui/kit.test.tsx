@@ -48,6 +48,11 @@ test('a sheet’s content sees the contexts of its screen, and is gone once clos
   await waitFor(() => expect(screen.queryByText('Harbour')).toBeNull(), { timeout: 10_000 });
 });
 
+test('a row puts no text outside a Text, which a phone cannot draw', () => {
+  render(<SwitchRow title="Calls" value onChange={() => {}} />);
+  expect(screen.getByRole('switch')).toHaveTextContent('Calls', { normalizer: (text) => text });
+});
+
 test('a busy dialog cannot be confirmed twice', async () => {
   const confirmed = jest.fn();
   const dialog = (busy: boolean) => (

@@ -28,7 +28,6 @@ export function SecondCall({ call }: { call: LiveCall }): ReactElement {
         </View>
       </View>
       <View style={buttonPair.row}>
-        {' '}
         <Button
           pill
           small

@@ -28,7 +28,7 @@ export function QuickReplyRow({ reply, typed = '', onPress }: QuickReplyRowProps
         <View style={styles.owner}>
           <Icon glyph={reply.ownerUserId ? User : Users} size={13} tone="inkSoft" />
           <Txt variant="caption" tone="inkSoft">
-            {reply.ownerUserId ? t('quickReplies.own') : t('quickReplies.shared')}{' '}
+            {reply.ownerUserId ? t('quickReplies.own') : t('quickReplies.shared')}
           </Txt>
         </View>
       </View>

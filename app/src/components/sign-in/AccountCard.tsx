@@ -28,7 +28,7 @@ export function AccountCard({ large, trailing, children }: AccountCardProps): Re
           </Txt>
           {children}
         </View>
-        {!stacked && trailing}{' '}
+        {!stacked && trailing}
       </View>
       {stacked && trailing}
     </Card>

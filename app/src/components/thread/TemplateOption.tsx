@@ -30,7 +30,7 @@ export function TemplateOption({ template, values, onPress }: TemplateOptionProp
           <View style={styles.approved}>
             <Icon glyph={CircleCheck} size={13} tone="good" />
             <Txt variant="micro" weight={600} tone="good">
-              {t('thread.template.approved')}{' '}
+              {t('thread.template.approved')}
             </Txt>
           </View>
         </View>

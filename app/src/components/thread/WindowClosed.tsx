@@ -38,7 +38,7 @@ export function WindowClosed({ conversationId, onChooseTemplate }: WindowClosedP
         </Txt>
       ) : null}
       {/* In large text it would hide the messages. The header and the picker say it too. */}
-      {!hasLargeText() && <WindowClosedNotice />}{' '}
+      {!hasLargeText() && <WindowClosedNotice />}
       <Button icon={LayoutTemplate} label={t('thread.template.choose')} onPress={onChooseTemplate} />
     </View>
   );
