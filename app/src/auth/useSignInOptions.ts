@@ -4,6 +4,7 @@ import { getSignInOptions } from '../api/auth';
 import { useOffline } from '../hooks/useOffline';
 import { bestEffort } from '../lib/lifetime';
 import { readStored } from '../lib/stored-json';
+import { untilAnswered } from '../state/read-again';
 import { useEngines } from './contexts';
 
 const KEY = 'signInOptions';
@@ -18,12 +19,13 @@ export function useSignInOptions(): SignInOptions {
     const remembered = readStored<SignInOptions>(device.storage, KEY);
     bestEffort(remembered.then((stored) => setOptions((fresh) => fresh ?? stored)));
     if (offline) return;
-    bestEffort(
-      getSignInOptions(connection.http).then((fresh) => {
-        setOptions(fresh);
-        return device.storage.set(KEY, JSON.stringify(fresh));
-      }),
-    );
+    const shown = new AbortController();
+    void untilAnswered({ connection, signal: shown.signal }, async () => {
+      const fresh = await getSignInOptions(connection.http);
+      setOptions(fresh);
+      await device.storage.set(KEY, JSON.stringify(fresh));
+    })();
+    return () => shown.abort();
   }, [connection, device, offline]);
   return options ?? NONE;
 }

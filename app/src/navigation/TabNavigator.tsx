@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspaceSession } from '../auth/contexts';
 import { useBookWarmUp } from '../hooks/contacts/useBook';
+import { useListsWarmUp } from '../hooks/useListsWarmUp';
 import { useMembership } from '../hooks/useMembership';
 import { CallsNavigator } from './CallsNavigator';
 import { ContactsNavigator } from './ContactsNavigator';
@@ -23,6 +24,7 @@ export function TabNavigator(): ReactElement {
   const { unreadCount } = useMembership();
   const { key } = useWorkspaceSession();
   useBookWarmUp();
+  useListsWarmUp();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen

@@ -4,13 +4,14 @@ import { useUserSession } from '../../auth/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { statusColors } from '../../theme';
 import { FilterChip } from '../../ui';
-import { toastSaveFailure } from '../toast-failure';
+import { useSavedChoice } from '../useSavedChoice';
 
 /** A tap switches between online and away. */
 export function AvailabilityChip(): ReactElement {
   const { t } = useTranslation();
   const { setAvailability } = useUserSession();
-  const online = useCurrentUser().availability === 'online';
+  const [availability, choose] = useSavedChoice(useCurrentUser().availability, setAvailability);
+  const online = availability === 'online';
   return (
     <FilterChip
       role="switch"
@@ -18,7 +19,7 @@ export function AvailabilityChip(): ReactElement {
       aria-label={t('common.online')}
       label={t(online ? 'common.online' : 'common.away')}
       color={online ? statusColors.open : statusColors.pending}
-      onPress={() => setAvailability(online ? 'away' : 'online').catch(toastSaveFailure)}
+      onPress={() => choose(online ? 'away' : 'online')}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useUserSession } from '../../auth/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { changeAppearance, useAppearance } from '../../theme';
 import { Card, ListRow, Segments, SwitchRow } from '../../ui';
-import { toastSaveFailure } from '../toast-failure';
+import { useSavedChoice } from '../useSavedChoice';
 
 const schemes = ['system', 'light', 'dark'] as const;
 const avatarStyles = ['faces', 'initials'] as const;
@@ -16,13 +16,14 @@ const avatarStyles = ['faces', 'initials'] as const;
 export function AvailabilityGroup(): ReactElement {
   const { t } = useTranslation();
   const { setAvailability } = useUserSession();
+  const [chosen, choose] = useSavedChoice(useCurrentUser().availability, setAvailability);
   return (
     <Card title={t('preferences.availability')}>
       <Segments
         label={t('preferences.availability')}
-        value={useCurrentUser().availability}
+        value={chosen}
         options={availability.options.map((value) => ({ value, label: t(`common.${value}`) }))}
-        onChange={(chosen) => setAvailability(chosen).catch(toastSaveFailure)}
+        onChange={choose}
       />
     </Card>
   );
@@ -53,20 +54,19 @@ export function NotifyGroup(): ReactElement {
   const { t } = useTranslation();
   const { changeProfile } = useUserSession();
   const user = useCurrentUser();
+  const [messages, setMessages] = useSavedChoice(user.notifyMessages, (notifyMessages) =>
+    changeProfile({ notifyMessages }),
+  );
+  const [calls, setCalls] = useSavedChoice(user.notifyCalls, (notifyCalls) => changeProfile({ notifyCalls }));
   return (
     <Card title={t('preferences.notifications')} flush>
       <SwitchRow
         icon={MessageCircle}
         title={t('preferences.notifyMessages')}
-        value={user.notifyMessages}
-        onChange={(notifyMessages) => changeProfile({ notifyMessages }).catch(toastSaveFailure)}
+        value={messages}
+        onChange={setMessages}
       />
-      <SwitchRow
-        icon={Phone}
-        title={t('common.tabs.calls')}
-        value={user.notifyCalls}
-        onChange={(notifyCalls) => changeProfile({ notifyCalls }).catch(toastSaveFailure)}
-      />
+      <SwitchRow icon={Phone} title={t('common.tabs.calls')} value={calls} onChange={setCalls} />
     </Card>
   );
 }

@@ -8,18 +8,18 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMembership } from '../../hooks/useMembership';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { Avatar, Banner, OptionRow, SearchField, Segments, Sheet } from '../../ui';
-import { useConversationEdit, type EditSheetProps } from './conversation-edit';
+import type { EditSheetProps } from './conversation-edit';
 
 /** With more colleagues than this, the sheet gets a search field. */
 const SHORT_LIST = 8;
 
-export function AssignSheet({ conversation, open, onClose }: EditSheetProps): ReactElement {
+export function AssignSheet({ conversation, open, onChange, onClose }: EditSheetProps): ReactElement {
   const { t } = useTranslation();
   const userId = useCurrentUser().id;
   const { role } = useMembership();
   const teammates = useWorkspaceList('teammates');
   const teams = useWorkspaceList('teams');
-  const [{ assigneeId, teamId }, change] = useConversationEdit(conversation);
+  const { assigneeId, teamId } = conversation;
   const [list, setList] = useState<'people' | 'teams'>('people');
   const [search, setSearch] = useState('');
   const disabled = !mayAssign({ userId, role }, conversation.assigneeId);
@@ -28,7 +28,7 @@ export function AssignSheet({ conversation, open, onClose }: EditSheetProps): Re
     return {
       disabled,
       onPress() {
-        change(choice);
+        onChange(choice);
         onClose();
       },
     };

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { Button, Dot, Empty, OptionRow, Sheet } from '../../ui';
-import { useConversationEdit, type EditSheetProps } from './conversation-edit';
+import type { EditSheetProps } from './conversation-edit';
 
-export function LabelSheet({ conversation, open, onClose }: EditSheetProps): ReactElement {
+export function LabelSheet({ conversation, open, onChange, onClose }: EditSheetProps): ReactElement {
   const { t } = useTranslation();
   const labels = useWorkspaceList('labels');
-  const [{ labelIds }, change] = useConversationEdit(conversation);
+  const { labelIds } = conversation;
 
   function toggle(toggledId: string): void {
     // Taken from the workspace's list, so that a label deleted meanwhile is not sent back.
-    change({
+    onChange({
       labelIds: labels.map(({ id }) => id).filter((id) => labelIds.includes(id) !== (id === toggledId)),
     });
   }

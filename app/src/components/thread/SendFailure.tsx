@@ -2,10 +2,11 @@ import { errorStatus } from '@staff-messaging/contract/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { failureText } from '../../hooks/failure-text';
+import { useBusy } from '../../hooks/useBusy';
 import { useSend } from '../../hooks/useSend';
 import { i18n } from '../../i18n';
 import { errorText } from '../../i18n/errors';
@@ -43,6 +44,8 @@ interface SendFailureProps {
 export function SendFailure({ row, onChooseTemplate }: SendFailureProps): ReactElement {
   const { t } = useTranslation();
   const { retry, discard } = useSend(row.conversationId);
+  // A second tap on a slow connection would be refused, and call a message unsent that is on its way.
+  const [retrying, tryAgain] = useBusy(useCallback(() => retry(row).catch(toastSendFailure), [retry, row]));
   const [deleting, setDeleting] = useState(false);
   useAnnouncement(t('thread.tick.failed'));
   return (
@@ -73,7 +76,8 @@ export function SendFailure({ row, onChooseTemplate }: SendFailureProps): ReactE
           small
           icon={RotateCw}
           label={t('common.retry')}
-          onPress={() => retry(row).catch(toastSendFailure)}
+          busy={retrying}
+          onPress={tryAgain}
         />
       </View>
       <Dialog

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statusColors } from '../../theme';
 import { Dot, OptionRow, Sheet } from '../../ui';
-import { useConversationEdit, type EditSheetProps } from './conversation-edit';
+import type { EditSheetProps } from './conversation-edit';
 
-export function StatusSheet({ conversation, open, onClose }: EditSheetProps): ReactElement {
+export function StatusSheet({ conversation, open, onChange, onClose }: EditSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [shown, change] = useConversationEdit(conversation);
   return (
     <Sheet open={open} onClose={onClose} title={t('inbox.status')}>
       {conversationStatus.options.map((status) => (
@@ -15,9 +14,9 @@ export function StatusSheet({ conversation, open, onClose }: EditSheetProps): Re
           key={status}
           title={t(`common.status.${status}`)}
           trailing={<Dot color={statusColors[status]} size={10} />}
-          selected={status === shown.status}
+          selected={status === conversation.status}
           onPress={() => {
-            change({ status });
+            onChange({ status });
             onClose();
           }}
         />

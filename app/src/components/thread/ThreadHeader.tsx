@@ -1,17 +1,18 @@
 import { e164 } from '@staff-messaging/contract/common';
-import type { Conversation } from '@staff-messaging/contract/conversations';
+import type { Conversation, ConversationChange } from '@staff-messaging/contract/conversations';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Tag from 'lucide-react-native/icons/tag';
-import UserCheck from 'lucide-react-native/icons/user-round-check';
-import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useConversationChange } from '../../hooks/useConversationChange';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { space, statusColors } from '../../theme';
 import { FilterChip, Header, IconButton, OnceOpened } from '../../ui';
 import { CallButton } from '../calls/CallButton';
 import { LabelChips } from '../LabelChips';
+import { toastSaveFailure } from '../toast-failure';
+import { AssignButton } from './AssignButton';
 import { AssignSheet } from './AssignSheet';
 import { CustomerTitle } from './CustomerTitle';
 import { LabelSheet } from './LabelSheet';
@@ -29,22 +30,23 @@ function phonesOf({ contact, address }: Conversation): string[] {
   return e164.safeParse(address).success ? [address] : [];
 }
 
-export function ThreadHeader({ conversation, onBack }: ThreadHeaderProps): ReactElement {
+export function ThreadHeader({ conversation: saved, onBack }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const [conversation, save] = useConversationChange(saved);
   const [sheet, setSheet] = useState<'status' | 'labels' | 'assign' | null>(null);
   const labels = useWorkspaceList('labels').filter(({ id }) => conversation.labelIds.includes(id));
   const status = t(`common.status.${conversation.status}`);
-  const editing = { conversation, onClose: () => setSheet(null) };
+  const editing = {
+    conversation,
+    onChange: (change: ConversationChange) => void save(change).catch(toastSaveFailure),
+    onClose: () => setSheet(null),
+  };
 
   const actions = (
     <View style={styles.actions}>
       <CallButton shape="icon" phones={phonesOf(conversation)} />
       <IconButton icon={Tag} label={t('thread.labels')} onPress={() => setSheet('labels')} />
-      <IconButton
-        icon={conversation.assigneeId || conversation.teamId ? UserCheck : UserPlus}
-        label={t('thread.assign.title')}
-        onPress={() => setSheet('assign')}
-      />
+      <AssignButton conversation={conversation} onPress={() => setSheet('assign')} />
     </View>
   );
   return (
