@@ -1,11 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import type { SignedInDevice } from '@staff-messaging/contract/auth';
 import type { ChannelRow } from '@staff-messaging/contract/channels';
+import type { Page } from '@staff-messaging/contract/common';
 import { startStandin } from '@staff-messaging/standin';
 import { StandinSite } from '@staff-messaging/standin/site';
-import { ServerProcess, Testbed } from '@staff-messaging/testbed';
+import { ServerProcess, Testbed, type Member } from '@staff-messaging/testbed';
 import { staff } from './cast';
+import type { Company } from './company';
 import { populate } from './populate';
 
 /** What the next start needs. It is written last, so a folder without it holds only a half-made demo. */
@@ -35,6 +38,12 @@ function secret(bytes: number): string {
   return randomBytes(bytes).toString('hex');
 }
 
+/** Settings would list the sign-ins that made the data as unknown devices. */
+async function signOut({ api }: Member): Promise<void> {
+  const { items } = await api.get<Page<SignedInDevice>>('/devices');
+  await api.delete(`/devices/${items.find(({ current }) => current)?.id}`);
+}
+
 export async function startDemo({ folder, port, standinPort, say }: DemoOptions): Promise<Demo> {
   const keysFile = join(folder, 'keys.json');
   const isNew = !existsSync(keysFile);
@@ -62,20 +71,25 @@ export async function startDemo({ folder, port, standinPort, say }: DemoOptions)
 
   async function fill(bed: Testbed): Promise<void> {
     say('Making the demo’s invented companies and customers…');
-    let firstWorkspaceId: string | undefined;
-    await populate(bed, keys.password, ({ id: workspaceId, name: company, channels, virtualNumbers }) => {
-      firstWorkspaceId ??= workspaceId;
-      for (const { bridge, ...channel } of channels.values()) {
-        keys.channels.push({ ...channel, company });
-        site.show({ ...channel, company }, bridge);
+    const companies: Company[] = [];
+    await populate(bed, keys.password, (founded) => {
+      companies.push(founded);
+      for (const { bridge, ...row } of founded.channels.values()) {
+        const channel = { ...row, company: founded.name };
+        keys.channels.push(channel);
+        site.show(channel, bridge);
       }
+    });
+    for (const { name, members, virtualNumbers } of companies) {
+      // Only now, or the calls that were just played would ring on the stand-in's page for ever.
       for (const [who, { id, e164, secret, carrier }] of virtualNumbers) {
-        const number = { id, e164, secret, label: `${staff[who].displayName}, ${company}` };
+        const number = { id, e164, secret, label: `${staff[who].displayName}, ${name}` };
         keys.numbers.push(number);
         site.showNumber(number, carrier);
       }
-    });
-    const webChat = { workspaceId: firstWorkspaceId, displayName: 'Ask Harbour' };
+      for (const member of members.values()) await signOut(member);
+    }
+    const webChat = { workspaceId: companies[0]?.id, displayName: 'Ask Harbour' };
     keys.webChatId = (await bed.admin.post<ChannelRow>('/admin/web-chats', webChat)).id;
     writeFileSync(`${keysFile}.new`, JSON.stringify(keys, null, 2), { mode: 0o600, flush: true });
     renameSync(`${keysFile}.new`, keysFile);

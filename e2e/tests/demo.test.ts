@@ -12,7 +12,15 @@ test('the restarted demo: a customer writes on the stand-in’s page, and the re
 }, testInfo) => {
   test.slow();
   const options = { folder: testInfo.outputPath('demo'), port: 0, standinPort: 0, say: () => {} };
-  await (await startDemo(options)).stop();
+  demo = await startDemo(options);
+  const visitor = await browser.newPage();
+  await visitor.goto(demo.bed.standin.url);
+  await expect(visitor.getByRole('button', { name: 'Dana Fox' })).toBeVisible();
+  await expect(visitor.getByRole('link', { name: 'Phone' }), 'no played call still rings').toHaveText(
+    'Phone',
+  );
+  await visitor.close();
+  await demo.stop();
   demo = await startDemo(options);
 
   const context = await browser.newContext({ baseURL: demo.bed.server.url });
