@@ -1,7 +1,16 @@
 import { i18n } from '.';
 import { textDirection } from './direction';
 import { errorText, fieldErrorText } from './errors';
-import { ageText, dayText, durationText, sizeText, timerText } from './format';
+import {
+  ageText,
+  dayText,
+  durationText,
+  lengthText,
+  momentText,
+  sizeText,
+  timerText,
+  timeText,
+} from './format';
 
 const noon = new Date(2026, 2, 18, 12).getTime();
 const MINUTE = 60_000;
@@ -30,8 +39,16 @@ test('days turn at midnight, not after 24 hours', () => {
   ]);
 });
 
+test('a call’s time names its day unless that is today', () => {
+  expect([1, 13].map((hours) => momentText(noon - hours * HOUR, noon))).toEqual([
+    timeText(noon - HOUR),
+    `Yesterday ${timeText(noon - 13 * HOUR)}`,
+  ]);
+});
+
 test('timers, durations and sizes', () => {
   expect([24_900, 3_723_000].map(timerText)).toEqual(['0:24', '1:02:03']);
+  expect([2400, 2600].map(lengthText)).toEqual(['0:02', '0:03']);
   expect([12_000, 252_000, 5 * MINUTE, 24 * HOUR - 2 * MINUTE].map(durationText)).toEqual([
     '12 s',
     '4 min 12 s',

@@ -56,6 +56,11 @@ export function dayText(moment: Moment, now: number = Date.now()): string {
   return days > 1 && days < 7 ? weekday(moment) : dateText(moment, now);
 }
 
+/** "14:05" today, and otherwise with its day: "Yesterday 14:05". */
+export function momentText(moment: Moment, now: number = Date.now()): string {
+  return dayjs(moment).isSame(now, 'day') ? timeText(moment) : `${dayText(moment, now)} ${timeText(moment)}`;
+}
+
 /** A list row's time: "now", "2m", "3h", "1d", and the date after a week. */
 export function ageText(moment: Moment, now: number = Date.now()): string {
   const minutes = dayjs(now).diff(moment, 'minute');
@@ -77,6 +82,11 @@ export function timerText(ms: number): string {
   const { hours, minutes, seconds } = split(ms);
   const lead = hours > 0 ? `${numberText(hours)}:${twoDigits(minutes)}` : numberText(minutes);
   return `${lead}:${twoDigits(seconds)}`;
+}
+
+/** How long a recording is, to the nearest second. */
+export function lengthText(ms: number): string {
+  return timerText(Math.round(ms / 1000) * 1000);
 }
 
 /** A length of time in words: "12 s", "4 min 12 s" or "23 h 58 m". */

@@ -1,6 +1,6 @@
 import type { MessagePreview } from '@staff-messaging/contract/conversations';
 import { i18n } from '.';
-import { timerText } from './format';
+import { lengthText } from './format';
 
 /** A message in one line: its text, or else what kind of thing it is. */
 export function previewText(
@@ -10,5 +10,5 @@ export function previewText(
   if (body || type === 'text' || type === 'template') return (body ?? '').replace(/\s+/g, ' ');
   if (type === 'file' && fileName) return fileName;
   const kind = i18n.t(`inbox.kind.${type}`);
-  return durationMs ? `${kind} · ${timerText(durationMs)}` : kind;
+  return durationMs ? `${kind} · ${lengthText(durationMs)}` : kind;
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useCallLog, type LoggedCall } from '../../hooks/calls/useCallLog';
 import { failureText } from '../../hooks/failure-text';
 import { useServerNow } from '../../hooks/useServerNow';
-import { ageText } from '../../i18n/format';
+import { momentText } from '../../i18n/format';
 import { Empty, LoadError, RowsSkeleton } from '../../ui';
 import { CallRow } from './CallRow';
 import { useCallSheet } from './useCallSheet';
@@ -43,7 +43,7 @@ export function CallRows({ filter, onDial }: CallRowsProps): ReactElement {
         data={log.items}
         keyExtractor={(item) => item.call.id}
         renderItem={({ item }) => (
-          <CallRow item={item} when={ageText(item.call.startedAt, now)} onCall={call} />
+          <CallRow item={item} when={momentText(item.call.startedAt, now)} onCall={call} />
         )}
         maintainVisibleContentPosition={unanchored}
         onEndReached={log.loadMore}

@@ -8,7 +8,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useUnsentItem } from '../../hooks/useUnsentItem';
 import { textDirection } from '../../i18n/direction';
 import { errorText } from '../../i18n/errors';
-import { ageText, timerText } from '../../i18n/format';
+import { ageText, lengthText } from '../../i18n/format';
 import type { UnsentItem } from '../../state/unsent';
 import { space } from '../../theme';
 import { Card, FieldError, IconButton, Pill, toast, Txt } from '../../ui';
@@ -29,7 +29,7 @@ export function UnsentCard({ item }: UnsentCardProps): ReactElement {
   const attached =
     voiceMs === null
       ? item.files[0]?.fileName
-      : t('settings.unsent.voiceNote', { length: timerText(voiceMs) });
+      : t('settings.unsent.voiceNote', { length: lengthText(voiceMs) });
   const problem = error ?? (errorCode && workspaceName ? errorText(errorCode) : undefined);
   const copied = (): void => toast({ title: t('common.copied'), kind: 'success' });
   return (
