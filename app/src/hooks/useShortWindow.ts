@@ -1,6 +1,9 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasLargeText } from '../theme';
 
-/** True on a small phone, where a full-sized keypad or picture would push the call's buttons off the screen. */
+/** True where a full-sized keypad or picture would push the call's buttons off the screen. */
 export function useShortWindow(): boolean {
-  return useWindowDimensions().height < 760;
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom < 760 || hasLargeText();
 }

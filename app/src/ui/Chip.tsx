@@ -68,7 +68,11 @@ export function FilterChip({
     <Tap {...tap} style={styles.target}>
       <View style={[styles.chip, styles.large, trailingIcon && styles.menu, tap.selected && styles.selected]}>
         {icon && <Icon glyph={icon} size={14} tone={tone} />}
-        {!icon && color && !tap.selected ? <Dot color={color} /> : null}
+        {!icon && color ? (
+          <View style={tap.selected && styles.ring}>
+            <Dot color={color} />
+          </View>
+        ) : null}
         <Txt variant="preview" weight={600} tone={tone} numberOfLines={1} style={styles.text}>
           {label}
         </Txt>
@@ -101,5 +105,6 @@ const useStyles = themedStyles((palette) => ({
   large: { minHeight: 32, gap: 6, paddingHorizontal: space.md },
   menu: { gap: 5, paddingStart: 10, paddingEnd: 6 },
   selected: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
+  ring: { borderRadius: radius.round, boxShadow: `0 0 0 2px ${palette.onFill}` },
   text: { flexShrink: 1 },
 }));

@@ -20,7 +20,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.frame, focused && styles.focused]}>
+    <View style={[styles.frame, props.value === '' && styles.empty, focused && styles.focused]}>
       <Icon glyph={Search} size={18} tone="inkFaint" />
       <Input
         role="searchbox"
@@ -52,6 +52,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.panel,
   },
+  empty: { paddingEnd: space.sm },
   focused: { borderColor: palette.accent },
   input: { flex: 1, minHeight: TOUCH, fontSize: 15 },
 }));

@@ -171,7 +171,7 @@ const useStyles = themedStyles((palette) => ({
   },
   heading: { flexDirection: 'row', alignItems: 'center', paddingStart: space.xl, paddingEnd: space.sm },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: space.sm },
   scrim: { flex: 1, backgroundColor: palette.scrim },
   content: { paddingHorizontal: space.xl, paddingTop: space.xs, gap: space.sm },
   footer: { marginTop: space.sm, gap: space.sm },

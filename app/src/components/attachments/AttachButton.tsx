@@ -11,7 +11,7 @@ import { useSystemSettings } from '../../hooks/useSystemSettings';
 import { errorText } from '../../i18n/errors';
 import { sizeText } from '../../i18n/format';
 import { pickSources, type PickSource } from '../../lib/picked-file';
-import { IconButton, ListRow, Sheet, toast } from '../../ui';
+import { Card, IconButton, ListRow, Sheet, toast } from '../../ui';
 import { CaptionSheet } from './CaptionSheet';
 
 const glyphs = { photo: Camera, video: Video, gallery: Images, file: FileText };
@@ -47,14 +47,16 @@ export function AttachButton({ conversationId }: { conversationId: string }): Re
     <>
       <IconButton icon={Paperclip} label={t('files.attach')} onPress={() => setChoosing(true)} />
       <Sheet open={choosing} onClose={() => setChoosing(false)} title={t('files.attach')}>
-        {pickSources.map((source) => (
-          <ListRow
-            key={source}
-            icon={glyphs[source]}
-            title={t(`files.source.${source}`)}
-            onPress={() => void choose(source)}
-          />
-        ))}
+        <Card flush>
+          {pickSources.map((source) => (
+            <ListRow
+              key={source}
+              icon={glyphs[source]}
+              title={t(`files.source.${source}`)}
+              onPress={() => void choose(source)}
+            />
+          ))}
+        </Card>
       </Sheet>
       {attaching.picked && (
         <CaptionSheet conversationId={conversationId} picked={attaching.picked} attaching={attaching} />

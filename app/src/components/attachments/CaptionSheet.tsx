@@ -7,7 +7,7 @@ import type { Attaching } from '../../hooks/attachments/useAttaching';
 import { useTextDraft } from '../../hooks/useTextDraft';
 import { sizeText } from '../../i18n/format';
 import type { PickedFile } from '../../lib/picked-file';
-import { Button, ListRow, Sheet, TextField } from '../../ui';
+import { Button, Card, ListRow, Sheet, TextField } from '../../ui';
 import { mediaGlyphs } from '../message-marks';
 import { toastSendFailure } from '../thread/SendFailure';
 
@@ -42,11 +42,13 @@ export function CaptionSheet({ conversationId, picked, attaching }: CaptionSheet
       {picked.kind === 'image' && (
         <Image source={{ uri: picked.uri }} resizeMode="contain" style={styles.photo} />
       )}
-      <ListRow
-        icon={mediaGlyphs[picked.kind]}
-        title={picked.fileName}
-        subtitle={sizeText(picked.sizeBytes)}
-      />
+      <Card flush>
+        <ListRow
+          icon={mediaGlyphs[picked.kind]}
+          title={picked.fileName}
+          subtitle={sizeText(picked.sizeBytes)}
+        />
+      </Card>
       <TextField
         label={t('files.caption')}
         multiline

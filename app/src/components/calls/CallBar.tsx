@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCalls } from '../../hooks/calls/useCalls';
 import { useParty } from '../../hooks/calls/useParty';
 import type { HeldCall } from '../../state/calls/call-state';
-import { space, themedStyles } from '../../theme';
+import { BAR_GROWTH, space, themedStyles } from '../../theme';
 import { Avatar, IconButton, Tap, Txt } from '../../ui';
 import { CallStatus } from './CallStatus';
 import { partyWords } from './wording';
@@ -32,10 +32,16 @@ export function CallBar({ call, onOpen, onHeight }: CallBarProps): ReactElement 
       <Tap onPress={onOpen} style={styles.call}>
         <Avatar name={avatarName} size={36} />
         <View style={styles.words}>
-          <Txt variant="control" weight={700} numberOfLines={1}>
+          <Txt variant="control" weight={700} numberOfLines={1} maxFontSizeMultiplier={BAR_GROWTH}>
             {title}
           </Txt>
-          <CallStatus call={call} variant="caption" weight={600} tone="good" />
+          <CallStatus
+            call={call}
+            variant="caption"
+            weight={600}
+            tone="good"
+            maxFontSizeMultiplier={BAR_GROWTH}
+          />
         </View>
       </Tap>
       <IconButton

@@ -17,7 +17,11 @@ export function CallButton({ phones, shape, style }: CallButtonProps): ReactElem
   const button = { icon: Phone, label: t('calls.call'), onPress: () => call(phones), style };
   return (
     <>
-      {shape === 'icon' ? <IconButton {...button} /> : <Button variant="soft" pill small {...button} />}
+      {shape === 'icon' ? (
+        <IconButton tone="accent" {...button} />
+      ) : (
+        <Button variant="soft" pill small {...button} />
+      )}
       {sheet}
     </>
   );

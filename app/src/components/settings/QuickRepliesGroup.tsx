@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useListItem } from '../../hooks/useListItem';
 import { useMembership } from '../../hooks/useMembership';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
-import { FormField, schemaResolver, SwitchRow } from '../../ui';
+import { Card, FormField, schemaResolver, SwitchRow } from '../../ui';
 import { QuickReplyRow } from '../quick-replies/QuickReplyRow';
 import { EditableList } from './EditableList';
 import { EditorSheet } from './EditorSheet';
@@ -50,7 +50,11 @@ function QuickReplyEditor({ reply, mayShare, onClose }: QuickReplyEditorProps): 
         errorFor={(code) => (code === 'already_exists' ? undefined : t('quickReplies.shortcutRule'))}
       />
       <FormField control={form.control} name="text" label={t('quickReplies.text')} multiline />
-      {mayShare && !reply && <SwitchRow title={t('quickReplies.share')} value={shared} onChange={share} />}
+      {mayShare && !reply && (
+        <Card flush>
+          <SwitchRow title={t('quickReplies.share')} value={shared} onChange={share} />
+        </Card>
+      )}
     </EditorSheet>
   );
 }

@@ -69,7 +69,7 @@ export function Composer({ conversation, input, onChooseTemplate }: ComposerProp
           <View style={!searching && styles.spacer}>
             {tooLong && !searching && (
               <LiveTxt variant="caption" tone="danger" role="alert">
-                {`${t('common.field.too_long')} ${numberText(body.length)} / ${numberText(limits.textChars)}`}
+                {`${t('common.field.too_long')}\n${numberText(body.length)} / ${numberText(limits.textChars)}`}
               </LiveTxt>
             )}
           </View>

@@ -72,9 +72,9 @@ const useStyles = themedStyles((palette) => ({
   hint: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   lock: {
     position: 'absolute',
-    end: 22,
+    end: 14,
     bottom: 108,
-    width: 52,
+    width: 68,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.md,

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { useStore } from 'zustand';
 import { useUserSession } from '../../auth/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { themedStyles, TOUCH } from '../../theme';
-import { Avatar, Sheet, Tap } from '../../ui';
+import { Avatar, Icon, Sheet, Tap } from '../../ui';
 import { WorkspaceChoices } from './WorkspaceChoices';
 
 /** The Inbox avatar, which opens the workspace picker. Its dot means that another workspace has unread messages. */
@@ -33,6 +34,9 @@ export function WorkspaceButton(): ReactElement {
         onPress={() => setOpen(true)}
       >
         <Avatar name={displayName} size={TOUCH} />
+        <View style={styles.chevron}>
+          <Icon glyph={ChevronDown} size={12} tone="onFill" />
+        </View>
         {unreadElsewhere && <View style={styles.dot} />}
       </Tap>
       {/* Goes with the workspace: sliding it away would hold up the next one's rows. */}
@@ -49,6 +53,16 @@ export function WorkspaceButton(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
+  chevron: {
+    position: 'absolute',
+    bottom: -3,
+    end: -3,
+    padding: 2,
+    borderRadius: 10,
+    borderWidth: 2,
+    borderColor: palette.panel,
+    backgroundColor: palette.accentFill,
+  },
   dot: {
     position: 'absolute',
     top: -1,
@@ -58,6 +72,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: 7,
     borderWidth: 2,
     borderColor: palette.panel,
-    backgroundColor: palette.accentFill,
+    backgroundColor: palette.dangerFill,
   },
 }));
