@@ -23,6 +23,8 @@ export interface ServerEvents {
   /** Any later change to a message: its status, or its attachment arriving. */
   'message:status': (message: Message) => void;
   'conversation:update': (conversation: Conversation) => void;
+  /** In place of `conversation:update`, when one change touches very many. The client fetches its own again. */
+  'conversations:changed': (change: { workspaceId: string }) => void;
   /** The person may no longer see it, as of this `rev`. */
   'conversation:removed': (removed: Pick<Conversation, 'id' | 'workspaceId' | 'rev'>) => void;
   /** A colleague's report, which only those who can see its conversation hear. */

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@staff-messaging/contract/common';
+import type { SyncPage } from '@staff-messaging/contract/contact-sync';
 import type { Conversation, InboxFilter } from '@staff-messaging/contract/conversations';
 import { startTestbed, type Member, type Testbed } from '@staff-messaging/testbed';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { eventually, listenAt } from './support/people';
 
 const dana = { address: '+447700900123', name: 'Dana Fox' };
 const eric = { address: '+447700900456', name: 'Éric Søren' };
@@ -206,4 +208,20 @@ test('a conversation is started once, with the contact’s own address, and the 
     contact: { name: 'Beatriz' },
     lastMessage: { body: 'Oi' },
   });
+});
+
+test('a change to very many conversations is one event, for those who see any of them', async () => {
+  const { id: workspaceId, bridge, members } = await office();
+  const { omar, priya } = members;
+  await Promise.all(Array.from({ length: 101 }, (_, index) => bridge.write(`visitor-${index}`, 'Hello')));
+  const { rows } = await omar.api.get<SyncPage>('/contacts/sync', { workspaceId });
+  const listen = async ({ api }: Member) => listenAt(bed.server.url, await api.accessToken(), workspaceId);
+  const [staff, partner] = [await listen(omar), await listen(priya)];
+
+  await omar.api.post('/contacts/bulk', { workspaceId, action: 'delete', ids: rows.map(([id]) => id) });
+  await eventually(() => expect(staff.heard('conversations:changed')).toEqual([{ workspaceId }]));
+  expect(staff.heard('conversation:update')).toEqual([]);
+  // Its answer comes after any event that was sent before.
+  await partner.join(workspaceId);
+  expect(partner.heard('conversations:changed')).toEqual([]);
 });

@@ -139,6 +139,22 @@ describe('sending', () => {
   });
 });
 
+test('a change to too many conversations to be sent one by one reaches the inbox', async () => {
+  const { id: workspaceId, bridge, members } = await lab.office();
+  await Promise.all(Array.from({ length: 100 }, (_, index) => bridge.write(`visitor-${index}`, 'Hello')));
+  const phone = await lab.phoneOf(members.maya);
+  await phone.joined();
+  const inbox = phone.watchInbox();
+  await eventually(() => expect(inbox()?.[0].contact).toBeTruthy());
+  const { rows } = await members.omar.api.get('/contacts/sync', { workspaceId });
+  await members.omar.api.post('/contacts/bulk', {
+    workspaceId,
+    action: 'delete',
+    ids: rows.map(([id]) => id),
+  });
+  await eventually(() => expect(inbox()?.[0].contact).toBeNull());
+});
+
 describe('tokens', () => {
   test('ten requests with an expired token share one refresh', async () => {
     const phone = await lab.phoneOf((await lab.office()).members.maya);

@@ -69,6 +69,7 @@ function followEvents(workspace: WorkspaceSession): void {
   const reader = { connection: session.connection, signal };
   const checkAccess = untilAnswered(reader, () => dropTakenAway(workspace));
   on('conversation:update', inbox.accept);
+  on('conversations:changed', () => bestEffort(catchUp(workspace)));
   on('message:new', threads.accept);
   on('message:status', threads.accept);
   on('workspace:changed', ({ list }) =>

@@ -54,9 +54,24 @@ function sendConversation(
   recountSoon(ctx, workspaceId, [...lost, ...gained]);
 }
 
+/** Thousands of rows would hold up the server and every phone, which has loaded few of them. */
+const MOST_SENT_WHOLE = 100;
+
+async function askToRefetch(ctx: Context, ids: string[]): Promise<void> {
+  const found = await rows<{ workspaceId: string; userId: string }>(
+    ctx.db,
+    sql`select distinct c.workspace_id as "workspaceId", viewer as "userId"
+        from (select distinct workspace_id, assignee_id, team_id from conversations where id = any(${uuids(ids)})) c,
+          json_array_elements_text(${membersWhere(seesConversation(eachMember))}) viewer`,
+  );
+  for (const { workspaceId, userId } of found)
+    emitTo(ctx, [memberRoom(workspaceId, userId)], 'conversations:changed', { workspaceId });
+}
+
 /** Give `before` when the assignee or team changed, so that those who lose sight of it are told. */
 export function announceConversations(tx: Tx, ids: string[], { before }: { before?: Assignment } = {}): void {
   if (ids.length === 0) return;
+  if (ids.length > MOST_SENT_WHOLE && !before) return tx.afterCommit((ctx) => askToRefetch(ctx, ids));
   tx.afterCommit(async (ctx) => {
     const found = await rows<Audience>(
       ctx.db,
