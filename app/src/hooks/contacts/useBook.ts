@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspaceSession } from '../../auth/contexts';
 import type { BookEntry } from '../../lib/contacts/book-entry';
@@ -12,8 +13,24 @@ export function useBook(): ContactBook {
   return contactBookOf(useWorkspaceSession());
 }
 
+/**
+ * A screen that is out of sight is not drawn again until it comes back. Each new customer changes the book, and
+ * would otherwise have the hidden tabs go through all of it while the person types.
+ */
 export function useBookState(): BookState {
-  return useStore(useBook().store);
+  const { store } = useBook();
+  const screen = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stops = [
+        store.subscribe(() => (screen?.isFocused() ?? true) && redraw()),
+        screen?.addListener('focus', redraw),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [store, screen],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
 }
 
 export function useBookEntry(id: string | undefined): BookEntry | undefined {
