@@ -11,9 +11,12 @@ import { spelledAsInUse } from './tag-spelling';
 /** Most used first. */
 export async function countTags(db: Db, scope: Scope): Promise<TagCount[]> {
   const { rows } = await db.execute<TagCount>(sql`
-    select min(spelling) as name, count(*)::int as count
-    from ${contacts}, unnest(${contacts.tags}, ${contacts.tagKeys}) as tag(spelling, key)
-    where ${listedContacts(scope)} group by key order by 2 desc, key`);
+    select min(spelling) as name, sum(holders)::int as count
+    from (
+      select tags, tag_keys, count(*) as holders from ${contacts}
+      where ${listedContacts(scope)} and tags <> '{}' group by tags, tag_keys
+    ) alike, unnest(tags, tag_keys) as tag(spelling, key)
+    group by key order by 2 desc, key`);
   return rows;
 }
 

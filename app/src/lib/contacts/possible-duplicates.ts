@@ -17,7 +17,8 @@ function nameInAnyOrder({ searchText }: BookEntry): string {
  * name that a thousand share makes a thousand pairs and not half a million.
  */
 export function possibleDuplicates(entries: readonly BookEntry[]): DuplicatePair[] {
-  const pairs = new Map<string, DuplicatePair>();
+  const pairs: DuplicatePair[] = [];
+  const pairedWith = new Map<BookEntry, BookEntry>();
   function pairBy(shared: DuplicatePair['shared'], keyOf: (entry: BookEntry) => string | null): void {
     const firsts = new Map<string, BookEntry>();
     for (const second of entries) {
@@ -25,10 +26,13 @@ export function possibleDuplicates(entries: readonly BookEntry[]): DuplicatePair
       if (!key) continue;
       const first = firsts.get(key);
       if (!first) firsts.set(key, second);
-      else if (!pairs.has(first.id + second.id)) pairs.set(first.id + second.id, { first, second, shared });
+      else if (pairedWith.get(second) !== first) {
+        pairedWith.set(second, first);
+        pairs.push({ first, second, shared });
+      }
     }
   }
   pairBy('email', (entry) => entry.email);
   pairBy('name', nameInAnyOrder);
-  return [...pairs.values()];
+  return pairs;
 }
