@@ -142,6 +142,14 @@ describe('tables', () => {
     ]);
   });
 
+  it.each(['Customer', 'Gold'])(
+    'keeps a first person who has no number, and is a %s like another',
+    async (kind) => {
+      const names = (await read(`Ann Lee,${kind},\nBo Ray,${kind},${MOBILE}`)).map(({ name }) => name);
+      expect(names).toEqual(['Ann Lee', 'Bo Ray']);
+    },
+  );
+
   it('takes no person for the headings', async () => {
     expect(await read('Name,Type\nAnn,Lead\nMarcella Ray,Customer\nBo,Lead')).toHaveLength(3);
   });
@@ -229,6 +237,19 @@ Ann,"Tiles, trade ::: * myContacts",Mobile,07700 900301 ::: 07700 900302,Work Fa
     const row = 'Inès Roy,07700 900301,ines@example.com,Roy Tiles';
     expect(await read(row)).toMatchObject([{ ...ines, row: 1, company: null, notes: 'Roy Tiles' }]);
     expect(await read(`Enw,Ffôn,Ebost,Cwmni\n${row}`, { columns: { 3: 'company' } })).toMatchObject([ines]);
+  });
+
+  it.each([
+    [
+      'utf-8',
+      'Zoë Hart',
+      'She said that the order is in the van and will be there in the morning. '.repeat(9),
+    ],
+    ['windows-1251', 'Иван Петров', ''],
+    ['windows-1250', 'Jiří Dvořák', ''],
+  ])('reads %s in a file with few letters beyond English', async (encoding, name, notes) => {
+    const file = iconv.encode(`Name,Phone,Notes\n${name},${MOBILE},${notes}`, encoding);
+    expect(await read(file)).toMatchObject([{ name }]);
   });
 
   it('reads a short file in the encoding that was chosen', async () => {

@@ -1,7 +1,12 @@
-import type { ColumnChoices, ReadingChoices } from '@staff-messaging/contract/contact-import';
+import {
+  importLimits,
+  textEncoding,
+  type ColumnChoices,
+  type ReadingChoices,
+} from '@staff-messaging/contract/contact-import';
 import { stripVTControlCharacters } from 'node:util';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { csvRows } from './csv-rows';
 import { RefusedFile, type FileContent } from './entry';
 import { CARD_START, readCards } from './read-cards';
@@ -11,6 +16,7 @@ import { readWorkbook } from './read-workbook';
 const ZIP = '504b0304';
 /** The container of .xls files, and of .xlsx files that have a password. */
 const COMPOUND_DOCUMENT = 'd0cf11e0';
+const DETECTION = { includeEncodings: textEncoding.options, maxBytes: importLimits.fileBytes };
 const OPENING_CHARS = 4096;
 const OTHER_DOCUMENT = /^\s*(?:%PDF|<[?!a-z]|\{\s*["\\]|\[\s*\{)|\0[^]{0,40}\0/i;
 
@@ -34,7 +40,10 @@ export async function readContactFile(
   const content =
     signature === ZIP
       ? await readWorkbook(bytes, columns)
-      : readText(iconv.decode(bytes, encoding ?? chardet.detect(bytes) ?? 'utf8'), columns);
+      : readText(
+          iconv.decode(bytes, encoding ?? chardet.detect(bytes, DETECTION).encoding ?? 'utf8'),
+          columns,
+        );
   if (content.entries.length === 0) throw new RefusedFile('no_entries');
   return content;
 }

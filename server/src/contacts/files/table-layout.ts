@@ -18,6 +18,8 @@ export interface Headings {
 }
 
 const SAMPLE_CELLS = 50;
+/** The most that one cell adds to a row's score. */
+const ONE_HEADING = 2;
 const EXAMPLE_CHARS = 60;
 const LIKE_EMAIL = /^[^\s@]{1,64}@[^\s@]+$/;
 const LIKE_PHONE = /^[+(]?(?:[\s().-]{0,3}\d){8,15}$/;
@@ -42,12 +44,21 @@ export function filledCells({ cells }: TableRow): number {
   return cells.filter(Boolean).length;
 }
 
+/** Such as "Customer" in a column of kinds. Headings come again only as a whole row, in files that were joined. */
+function sharesValue({ cells }: TableRow, rows: readonly TableRow[]): boolean {
+  return rows.some(
+    (row) => holdsAddress(row) && row.cells.some((cell, index) => cell && cell === cells[index]),
+  );
+}
+
 /** Finds the headings under any title, or in a language that is not known, or finds that there are none. */
 export function findHeadings(rows: readonly TableRow[]): Headings {
   const top = rows.slice(0, LEADING_ROWS);
   const widest = Math.max(0, ...top.map(filledCells));
   const isWide = (row: TableRow): boolean => filledCells(row) >= Math.min(2, widest);
-  const firstEntry = top.findIndex((row) => holdsAddress(row) && filledCells(row) * 2 > widest);
+  const isEntry = (row: TableRow): boolean =>
+    holdsAddress(row) || (headingScore(row) <= ONE_HEADING && sharesValue(row, top));
+  const firstEntry = top.findIndex((row) => isEntry(row) && filledCells(row) * 2 > widest);
   const above = firstEntry === -1 ? top : top.slice(0, firstEntry);
   const scores = above.map((row) => (isWide(row) && !holdsAddress(row) ? headingScore(row) : 0));
   const score = Math.max(0, ...scores);
