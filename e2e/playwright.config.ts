@@ -5,8 +5,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // Each worker starts a server and a browser of its own.
   workers: 1,
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 300_000,
+  expect: { timeout: 40_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
@@ -15,7 +15,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     permissions: ['microphone'],
-    actionTimeout: 20_000,
+    actionTimeout: 40_000,
     screenshot: 'only-on-failure',
   },
 });

@@ -32,8 +32,10 @@ test('a reply moves through its ticks, and one that the channel refuses says why
   await expect(tick(reply, 'Read')).toBeVisible();
 
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await reply.getByText('Friday').click({ delay: 900 });
+  await reply.getByText('Friday').hover();
+  await page.mouse.down();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Yes. Friday, 9 to 12?');
+  await page.mouse.up();
 
   bridge.failNext({ status: 422, errorCode: 'number_blocked' });
   await sendText(page, 'The driver will ring ahead.');

@@ -19,7 +19,7 @@ let bed, phone;
 beforeAll(async () => {
   bed = await startTestbed({ DATA_DIR: ':memory:' });
   phone = await SimulatedPhone.open(bed.server.url);
-}, 120_000);
+});
 afterAll(async () => {
   phone?.close();
   await bed?.close();

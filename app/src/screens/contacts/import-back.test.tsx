@@ -49,4 +49,4 @@ test('Android’s Back undoes one step of an import before it leaves', async () 
   expect(screen.getByText(addressBook)).toBeOnTheScreen();
   await back();
   expect(screen.queryByText(addressBook)).toBeNull();
-}, 120_000);
+});

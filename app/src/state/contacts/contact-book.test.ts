@@ -13,7 +13,7 @@ let postgres, bed, workspace, phone;
 beforeAll(async () => {
   postgres = await startPostgres();
   bed = await startTestbed({ DATABASE_URL: postgres.url });
-}, 120_000);
+});
 afterAll(async () => {
   await bed?.close();
   await postgres?.stop();
@@ -91,7 +91,7 @@ test('with eight writers at once, the phone’s book ends equal to the server’
   await book().catchUp();
   await restartOffline();
   expect(slim(entries())).toEqual(expected);
-}, 90_000);
+});
 
 test('the phone and the server give the same results in the same order', async () => {
   const word = fc.constantFrom(
@@ -125,7 +125,7 @@ test('the phone and the server give the same results in the same order', async (
     const ids = (rows) => [q, rows.map(({ id }) => id)];
     expect(ids(bookViews.index(entries()).best(contactQuery(q), 100))).toEqual(ids(await onServer({ q })));
   }
-}, 90_000);
+});
 
 test.each([0, 1])(
   'killed after %i writes of a change, the phone catches up on the next start',
