@@ -38,6 +38,11 @@ const literalText = [
   ),
 ].map((selector) => ({ selector, message: 'Text that people see or hear goes through i18n.' }));
 
+const looseSpace = {
+  selector: 'JSXElement[openingElement.name.name!="Txt"] > JSXExpressionContainer > Literal[value=" "]',
+  message: 'A browser ignores a space outside a text, but a phone reports it as an error.',
+};
+
 // No rule here needs type information, which keeps a full run to seconds; tsc does the rest.
 export default defineConfig(
   globalIgnores([
@@ -92,7 +97,7 @@ export default defineConfig(
     files: ['app/src/**/*.tsx'],
     ignores: tests,
     rules: {
-      'no-restricted-syntax': ['error', ...hermesGaps, ...sidedStyles, ...literalText],
+      'no-restricted-syntax': ['error', ...hermesGaps, ...sidedStyles, ...literalText, looseSpace],
     },
   },
   {
