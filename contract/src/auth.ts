@@ -6,7 +6,7 @@ import { user } from './users';
 export const CODE_DIGITS = 6;
 export const CODE_RESEND_SEC = 60;
 
-export const platform = z.enum(['ios', 'android', 'web']);
+const platform = z.enum(['ios', 'android', 'web']);
 
 /** What Settings shows for this sign-in. */
 export const deviceLabel = z.object({ name: z.string().trim().min(1).max(limits.nameChars), platform });

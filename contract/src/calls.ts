@@ -18,7 +18,7 @@ export const callTiming = {
 export const sessionDescription = z.string().max(65_536);
 export const keypadDigits = z.string().regex(/^[0-9*#A-D]{1,32}$/);
 
-export const callState = z.enum(['ringing', 'active', 'ended', 'missed', 'declined', 'failed']);
+const callState = z.enum(['ringing', 'active', 'ended', 'missed', 'declined', 'failed']);
 
 /** Why a call did not go through, or was cut. */
 export const callProblem = z.enum(['busy', 'bad_number', 'call_failed', 'connection_lost']);

@@ -1,7 +1,7 @@
 import { nameLine } from './contact-search';
 
 /** The section of names that begin with a digit or a symbol, which comes last. */
-export const OTHER_SECTION = '#';
+const OTHER_SECTION = '#';
 
 const LETTERED = '1';
 const UNLETTERED = '2';

@@ -5,7 +5,7 @@ import { id, rev, workspaceQuery } from './common';
 export const syncQuery = workspaceQuery.extend({ cursor: z.string().max(100).optional() });
 
 /** A contact without its notes. A tuple, since names of fields would be a third of a large book's bytes. */
-export const syncRow = z.tuple([
+const syncRow = z.tuple([
   id,
   rev,
   z.string(),

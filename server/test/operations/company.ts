@@ -8,7 +8,7 @@ import { startStandin } from '@staff-messaging/standin';
 import { expect, onTestFinished } from 'vitest';
 
 export const patiently = { timeout: 90_000, interval: 100 };
-export const AWKWARD_TEXT = 'a "quoted" \\ line\nand\u2028another, with 日本語 🙂 and $1';
+const AWKWARD_TEXT = 'a "quoted" \\ line\nand\u2028another, with 日本語 🙂 and $1';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'operations-'));

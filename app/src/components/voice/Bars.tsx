@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-export const BAR_WIDTH = 3;
-export const BAR_STEP = 5.5;
+const BAR_WIDTH = 3;
+const BAR_STEP = 5.5;
 export const BARS_HEIGHT = 30;
 
 export const barsFitting = (width: number): number => Math.max(0, Math.floor(width / BAR_STEP));

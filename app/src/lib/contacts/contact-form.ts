@@ -20,14 +20,7 @@ export interface ContactForm {
 }
 
 export type ContactField = keyof ContactForm;
-export const CONTACT_FIELDS: readonly ContactField[] = [
-  'name',
-  'phones',
-  'email',
-  'company',
-  'tags',
-  'notes',
-];
+const CONTACT_FIELDS: readonly ContactField[] = ['name', 'phones', 'email', 'company', 'tags', 'notes'];
 
 /** What a new contact starts with. */
 export interface ContactSeed {
