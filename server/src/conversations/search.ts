@@ -5,8 +5,11 @@ import { searchQuery } from '../messages/search-words';
 import { NEWEST_FIRST } from './order';
 import { conversationJoins, conversationJson } from './view';
 
-/** With this many matching messages, walking the inbox from the top fills a page sooner than gathering them all. */
-const COMMON_HITS = sql.raw('5000');
+/**
+ * With this many matching messages, walking the inbox from the top fills a page sooner than gathering them all:
+ * the walk reads about 40 × messages ÷ matches.
+ */
+const COMMON_HITS = sql`(select sqrt(40 * greatest(reltuples, 500000))::int from pg_class where oid = 'messages'::regclass)`;
 /** So few letters can begin a word in most messages, and the word index gathers them all before it gives one. */
 const FEW_LETTERS = 3;
 const SAMPLED_CONVERSATIONS = sql.raw('1000');
@@ -47,11 +50,11 @@ export function searchStatement(workspaceId: string, typed: string, where: SQL, 
     where not (select common from words) and ${where}
     ${NEWEST_FIRST} limit ${size}`;
 
-  // "is true" keeps the planner from reading the word index again for each conversation.
+  // Hidden in a coalesce, a rare word can't make the planner read the word index, or a whole thread, for each one.
   const fromTop = sql`
     select c.*, hit.seq as match_seq
     from conversations c left join lateral (
-      select m.seq from messages m where m.conversation_id = c.id and (${holdsWords}) is true
+      select m.seq from messages m where m.conversation_id = c.id and coalesce(${holdsWords}, false)
       order by m.seq desc limit 1
     ) hit on true
     where (select common from words) and ${where}

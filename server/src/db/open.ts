@@ -39,7 +39,9 @@ export async function openDatabase(
   }
   // In the address, because what that says overrides every other option.
   const connectionString = `${url}${url.includes('?') ? '&' : '?'}application_name=${name}`;
-  const pool = createPool({ ...OVER_NETWORK, connectionString, max: 10 }, log);
+  // PostgreSQL would compile a search of millions of messages, which takes ten times as long as running it.
+  const onConnect = (client: pg.ClientBase): Promise<unknown> => client.query('set jit = off');
+  const pool = createPool({ ...OVER_NETWORK, connectionString, max: 10, onConnect }, log);
   onClose(() => pool.end());
   await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
     throw new Error(`The database in DATABASE_URL can't be reached: ${error.message || error.code}`);
