@@ -22,6 +22,7 @@ function describe(thrown: unknown): object {
 /** Always give a log call its own message: pino would otherwise use the error's. */
 export function createLog(level: string): Logger {
   // A log on a full disk loses lines; it must not end the server or fill its memory.
-  const output = destination({ maxLength: UNWRITTEN_BYTES }).on('error', () => undefined);
+  // Unless it is synchronous, pino also retries those lines for ever at exit.
+  const output = destination({ sync: true, maxLength: UNWRITTEN_BYTES }).on('error', () => undefined);
   return pino({ level, base: { pid: process.pid }, serializers: { err: describe } }, output);
 }
