@@ -29,10 +29,14 @@ export function tintOf(color: string, palette: Palette): Tint {
   };
 }
 
-/** The same name has the same tint on every screen and phone. */
-export function tintFor(name: string, palette: Palette): Tint {
+/** A number under 65,521 that picks a name's looks, so that they are the same on every screen and phone. */
+export function nameHash(name: string): number {
   let hash = 0;
   for (let at = 0; at < name.length; at++) hash = (hash * 31 + name.charCodeAt(at)) % 65_521;
-  const hue = hues[hash % hues.length] ?? hues[0];
+  return hash;
+}
+
+export function tintFor(name: string, palette: Palette): Tint {
+  const hue = hues[nameHash(name) % hues.length] ?? hues[0];
   return { ...tintOf(hue, palette), fill: blend(hue, palette.panel, 0.2) };
 }

@@ -1,8 +1,8 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Face from 'react-native-boring-avatars';
-import { blend, dayPalette, hues, radius, tintFor, useAppearance, usePalette } from '../theme';
+import { blend, dayPalette, hues, nameHash, radius, tintFor, useAppearance, usePalette } from '../theme';
+import { Face } from './Face';
 import { Icon, IconDisc } from './Icon';
 import { Txt } from './Txt';
 
@@ -20,12 +20,8 @@ export const Avatar = memo(function Avatar({ name, size = 44 }: AvatarProps): Re
   const faces = useAppearance((appearance) => appearance.avatars === 'faces');
   if (name === '') return <IconDisc glyph={UserRound} size={size} tone="inkFaint" wash="well" />;
   if (!faces || size < SMALLEST_FACE) return <Initials name={name} size={size} corner={radius.round} />;
-  return (
-    // Clipped here: the library's round mask has one id for the whole page, and breaks in hidden screens.
-    <View aria-hidden style={[styles.face, { width: size, height: size }]}>
-      <Face variant="beam" square name={name} size={size} colors={faceColors} />
-    </View>
-  );
+  // The phones' library and the browser's hash a longer seed differently.
+  return <Face seed={String.fromCharCode(nameHash(name))} size={size} colors={faceColors} />;
 });
 
 export function WorkspaceTile({ name, size = 48 }: AvatarProps): ReactElement {
@@ -61,6 +57,5 @@ function Initials({ name, size, corner }: Required<AvatarProps> & { corner: numb
 }
 
 const styles = StyleSheet.create({
-  face: { borderRadius: radius.round, overflow: 'hidden' },
   initials: { alignItems: 'center', justifyContent: 'center' },
 });
