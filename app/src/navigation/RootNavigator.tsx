@@ -9,6 +9,7 @@ import { DeletedContactsScreen } from '../screens/contacts/DeletedContactsScreen
 import { DuplicateContactsScreen } from '../screens/contacts/DuplicateContactsScreen';
 import { ThreadScreen } from '../screens/inbox/ThreadScreen';
 import type { RootRoutes } from './routes';
+import { stackScene } from './scene-options';
 import { TabNavigator } from './TabNavigator';
 import { workspaceLayout } from './workspace-layout';
 
@@ -16,7 +17,7 @@ const Screens = createNativeStackNavigator<RootRoutes>();
 
 export function RootNavigator(): ReactElement {
   return (
-    <Screens.Navigator screenOptions={{ headerShown: false }}>
+    <Screens.Navigator screenOptions={stackScene}>
       <Screens.Screen name="Tabs" component={TabNavigator} />
       <Screens.Group screenLayout={workspaceLayout}>
         {/* From iOS 26 a swipe anywhere goes back, and would take over a drag along a voice note. */}

@@ -13,6 +13,7 @@ import { CallsNavigator } from './CallsNavigator';
 import { ContactsNavigator } from './ContactsNavigator';
 import { InboxNavigator } from './InboxNavigator';
 import type { TabRoutes } from './routes';
+import { tabScene } from './scene-options';
 import { SettingsNavigator } from './SettingsNavigator';
 import { TabBar, tabOptions } from './TabBar';
 import { workspaceLayout } from './workspace-layout';
@@ -26,7 +27,7 @@ export function TabNavigator(): ReactElement {
   useBookWarmUp();
   useListsWarmUp();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator screenOptions={tabScene} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
         name="InboxTab"
         component={InboxNavigator}
