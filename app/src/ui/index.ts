@@ -7,6 +7,7 @@ export * from './Chip';
 export * from './Column';
 export * from './Dialog';
 export * from './Empty';
+export * from './even-list/EvenList';
 export * from './FormField';
 export * from './Header';
 export * from './Icon';

@@ -8,7 +8,7 @@ import {
   type RefObject,
 } from 'react';
 
-interface CellProps {
+export interface CellProps {
   ref: RefObject<HTMLDivElement | null>;
   style: { top: number; width: number };
   onLayout(event: { nativeEvent: { layout: DOMRectReadOnly } }): void;
@@ -16,10 +16,10 @@ interface CellProps {
 }
 
 /** Cheaper than a view, which walks its ancestors to find its size and is painted again whenever it moves. */
-function Cell({ ref, style: { top, width }, onLayout, children }: CellProps): ReactElement {
+export function Cell({ ref, style: { top, width }, onLayout, children }: CellProps): ReactElement {
   const resized = useEffectEvent((layout: DOMRectReadOnly) => onLayout({ nativeEvent: { layout } }));
   useEffect(() => {
-    // The rows of a covered screen have no size, which is no reason to lay them out again.
+    // A row that has just been removed has no size, which is no reason to lay the list out again.
     const observer = new ResizeObserver(([entry]) => entry?.contentRect.width && resized(entry.contentRect));
     if (ref.current) observer.observe(ref.current);
     return () => observer.disconnect();

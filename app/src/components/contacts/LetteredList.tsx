@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { bisect } from '../../lib/bisect';
 import { sectionsOf, type BookEntry, type BookSection } from '../../lib/contacts/book-entry';
 import { space, themedStyles } from '../../theme';
-import { longList, Txt } from '../../ui';
+import { EvenList, Txt } from '../../ui';
 import { ContactRow, type RowActions } from './ContactRow';
 import { IndexRail, RAIL_WIDTH } from './IndexRail';
 
@@ -21,8 +22,6 @@ const typeOf = (item: Item): string => (isLetter(item) ? 'letter' : 'contact');
 const UNANCHORED = { disabled: true };
 /** Fewer contacts than this are quicker to scroll than to index. */
 const RAIL_FROM = 8;
-/** A phone's default; a browser's is twice that. */
-const DRAW_DISTANCE = 250;
 
 export function LetteredList({
   entries,
@@ -59,13 +58,15 @@ export function LetteredList({
     jumps.current.running = false;
   }
 
-  const onScroll = useCallback(() => {
-    const offset = list.current?.getAbsoluteLastScrollOffset() ?? 0;
-    const passed = (position: number): boolean => (list.current?.getLayout(position)?.y ?? 0) <= offset + 1;
-    const atTop = letters.filter(passed).length - 1;
-    setPinned(offset > 0 ? atTop : -1);
-    if (!jumps.current.running) setCurrent(Math.max(0, atTop));
-  }, [letters]);
+  const onOffset = useCallback(
+    (offset: number) => {
+      const topOf = (section: number): number => list.current?.getLayout(letters[section] ?? 0)?.y ?? 0;
+      const atTop = bisect(0, letters.length, (section) => topOf(section) <= offset + 1) - 1;
+      setPinned(offset > 0 ? atTop : -1);
+      if (!jumps.current.running) setCurrent(Math.max(0, atTop));
+    },
+    [letters],
+  );
 
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Item>) =>
@@ -89,16 +90,14 @@ export function LetteredList({
 
   return (
     <View style={styles.fill}>
-      <FlashList
+      <EvenList
         ref={list}
         data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        {...longList}
-        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={UNANCHORED}
-        onScroll={onScroll}
+        onOffset={onOffset}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!railed}

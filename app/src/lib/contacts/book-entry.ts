@@ -2,6 +2,7 @@ import { contactSection, contactSortKey } from '@staff-messaging/contract/contac
 import { contactSearchText } from '@staff-messaging/contract/contact-search';
 import type { SyncRow } from '@staff-messaging/contract/contact-sync';
 import type { Contact } from '@staff-messaging/contract/contacts';
+import { bisect } from '../bisect';
 
 /** A contact as the phone's book holds it: everything but the notes, ready to search and sort. */
 export interface BookEntry extends Pick<
@@ -64,13 +65,7 @@ export function sectionsOf(sorted: readonly BookEntry[]): BookSection[] {
   const sections: BookSection[] = [];
   for (let start = 0; start < sorted.length;) {
     const heading = headingAt(start);
-    let last = start;
-    let end = sorted.length;
-    while (end - last > 1) {
-      const middle = (last + end) >> 1;
-      if (headingAt(middle) === heading) last = middle;
-      else end = middle;
-    }
+    const end = bisect(start + 1, sorted.length, (position) => headingAt(position) === heading);
     sections.push({ heading, start, end });
     start = end;
   }
