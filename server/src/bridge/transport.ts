@@ -1,7 +1,7 @@
 import { bridgeAcceptance, bridgeRefusal, type OutboundMessage } from '@staff-messaging/contract/bridge';
 import { mediaLink } from '../attachments/outbound';
 import type { Outcome, Transport } from '../delivery/transport';
-import { callBridge, replyJson, type BridgeTarget } from './client';
+import { callBridge, deadline, replyJson, type BridgeTarget } from './client';
 
 const TIMEOUT_MS = 10_000;
 /** A bridge may download the file and pass it on before it answers. */
@@ -22,14 +22,13 @@ async function handOver(
   message: OutboundMessage,
   stopping: AbortSignal,
 ): Promise<Outcome> {
-  const timeout = AbortSignal.timeout(message.media ? MEDIA_TIMEOUT_MS : TIMEOUT_MS);
+  const signal = deadline(message.media ? MEDIA_TIMEOUT_MS : TIMEOUT_MS, stopping);
   try {
-    const signal = AbortSignal.any([stopping, timeout]);
     return await outcomeOf(await callBridge(bridge, '/messages', { body: message, signal }));
   } catch (error) {
     stopping.throwIfAborted();
     const { cause } = error as { cause?: NodeJS.ErrnoException };
-    return { trouble: timeout.aborted ? 'timeout' : (cause?.code ?? 'no connection') };
+    return { trouble: signal.aborted ? 'timeout' : (cause?.code ?? 'no connection') };
   }
 }
 
