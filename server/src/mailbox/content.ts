@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { InboundMedia } from '@staff-messaging/contract/bridge';
@@ -16,6 +15,7 @@ const TEXT_BYTES = 512 * 1024;
 const MOST_PARTS = 20;
 /** Larger pieces bring a big file sooner, but raise the peak of memory. */
 const CHUNK_BYTES = 256 * 1024;
+const UNREADABLE = '\ufffd';
 const ORIGINAL = { kind: 'file', mime: 'message/rfc822', fileName: 'original.eml' } as const;
 
 /** One mail in an open inbox. Its parts are streamed one by one, so its size never reaches memory. */
@@ -60,12 +60,6 @@ export function keepOriginal(ctx: Context, mail: StoredMail): Promise<KeptFile> 
   return keepPart(ctx, mail, undefined, ORIGINAL);
 }
 
-/** The library turns each character set that it knows into UTF-8. Old programs write Latin-1 and don't say so. */
-function decode(bytes: Buffer, { parameters }: Part, cutShort: boolean): string {
-  const saysUtf8 = /^utf-?8$/i.test(parameters?.charset ?? '');
-  return bytes.toString(saysUtf8 || cutShort || isUtf8(bytes) ? 'utf8' : 'latin1');
-}
-
 async function readText({ client, uid }: StoredMail, parts: Part[]): Promise<Omit<Content, 'files'>> {
   const texts: string[] = [];
   let room = TEXT_BYTES;
@@ -73,12 +67,16 @@ async function readText({ client, uid }: StoredMail, parts: Part[]): Promise<Omi
     const { content } = await client.download(uid, numberOf(part), { uid: true, maxBytes: room });
     if (!content) throw new Error('A part of the mail is missing');
     const bytes = await buffer(content);
-    const written = decode(bytes, part, bytes.length >= room);
+    // The library has turned the character set that the part names into UTF-8.
+    const written = bytes.toString();
     texts.push(part.type === 'text/html' ? await htmlAsText(written) : written);
     if ((room -= bytes.length) <= 0) break;
   }
   const text = storable(texts.join('\n\n')).replaceAll('\r\n', '\n').trim();
-  return { text, whole: room > 0 && parts.length <= MOST_PARTS };
+  return {
+    text,
+    whole: room > 0 && parts.length <= MOST_PARTS && !texts.some((part) => part.includes(UNREADABLE)),
+  };
 }
 
 export async function readContent(ctx: Context, mail: StoredMail): Promise<Content> {
