@@ -5,6 +5,7 @@ import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { useWorkspaceSession } from '../../auth/contexts';
 import type { InboxView } from '../../hooks/useInbox';
+import { useOwnerNames } from '../../hooks/useOwnerNames';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useWorkspaceList } from '../../hooks/useWorkspaceList';
 import { ageText } from '../../i18n/format';
@@ -28,8 +29,7 @@ export function InboxRows({ inbox, query, empty }: InboxRowsProps): ReactElement
   const { accent, panel } = usePalette();
   const now = useServerNow();
   const labels = useWorkspaceList('labels');
-  const teammates = useWorkspaceList('teammates');
-  const teams = useWorkspaceList('teams');
+  const ownerOf = useOwnerNames();
   const list = useRef<FlashListRef<InboxItem>>(null);
   useScrollToTop(list as Parameters<typeof useScrollToTop>[0]);
   const workspace = useWorkspaceSession();
@@ -42,13 +42,6 @@ export function InboxRows({ inbox, query, empty }: InboxRowsProps): ReactElement
       navigation.navigate('Conversation', { conversationId: id, seq: match?.seq }),
     [navigation],
   );
-
-  function ownerOf({ assigneeId, teamId }: InboxItem): string | undefined {
-    return (
-      teammates.find(({ id }) => id === assigneeId)?.displayName ??
-      teams.find(({ id }) => id === teamId)?.name
-    );
-  }
 
   return (
     <FlashList

@@ -4,7 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWorkspaceList } from '../../hooks/useWorkspaceList';
+import { useOwnerNames } from '../../hooks/useOwnerNames';
 import { Avatar, IconButton } from '../../ui';
 
 interface AssignButtonProps {
@@ -15,9 +15,7 @@ interface AssignButtonProps {
 /** Wears the initials of the person, or else the team, that has the conversation. */
 export function AssignButton({ conversation, onPress }: AssignButtonProps): ReactElement {
   const { t } = useTranslation();
-  const person = useWorkspaceList('teammates').find(({ id }) => id === conversation.assigneeId);
-  const team = useWorkspaceList('teams').find(({ id }) => id === conversation.teamId);
-  const name = person?.displayName ?? team?.name;
+  const name = useOwnerNames()(conversation);
   return (
     <View>
       <IconButton
