@@ -108,6 +108,6 @@ test('a scrolled list takes a colleague’s contact, keeps its place behind othe
   await expectUnbroken('B', names);
 
   await scroll(20, 45);
-  await page.getByRole('slider').press('ArrowUp');
-  await expectUnbroken('D', names);
+  await page.getByRole('slider').press('ArrowDown');
+  await expectUnbroken('C', names);
 });
