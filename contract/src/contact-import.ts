@@ -111,7 +111,12 @@ export type ImportColumn = z.infer<typeof importColumn>;
 export const importReport = z.object({
   /** The columns that hold anything. Empty for vCard. */
   columns: z.array(importColumn),
-  leftOut: z.object({ sheets: z.array(z.string()), pictures: z.int() }),
+  leftOut: z.object({
+    sheets: z.array(z.string()),
+    pictures: z.int(),
+    /** Rows at the top of a table that were taken for its title, or for headings that are not known. */
+    topRows: z.array(z.string()),
+  }),
   rows: z.array(importRow),
 });
 export type ImportReport = z.infer<typeof importReport>;

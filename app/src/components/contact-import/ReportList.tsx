@@ -40,7 +40,7 @@ export function ReportList({
   const count = groups.created.length;
   const firstFilled = count > 0 ? 'created' : groups.duplicate.length > 0 ? 'duplicate' : 'problems';
   const [group, setGroup] = useState<RowGroup>(firstFilled);
-  const { sheets, pictures } = report.leftOut;
+  const { sheets, pictures, topRows } = report.leftOut;
   const unrecognised = report.columns.filter(
     ({ index, recognised }) => !recognised && !choices.columns[index],
   ).length;
@@ -77,6 +77,13 @@ export function ReportList({
           inset
           icon={Info}
           title={t('contactImport.report.sheetsLeftOut', { names: sheets.join(' · ') })}
+        />
+      )}
+      {topRows.length > 0 && (
+        <Banner
+          inset
+          icon={Info}
+          title={t('contactImport.report.topRowsLeftOut', { rows: topRows.join(' · ') })}
         />
       )}
       {pictures > 0 && (

@@ -150,6 +150,17 @@ describe('tables', () => {
     },
   );
 
+  it.each([
+    ['Ann Lee,no number\nBo Lee,07700 900301', ['Ann Lee, no number']],
+    ['Ann Lee,Mobile\nBo Lee,07700 900301', ['Ann Lee, Mobile']],
+    ['Our customers\n---,---\nName,Phone\nBo Lee,07700 900301', ['Our customers']],
+    ['Name,Phone\nBo Lee,07700 900301', []],
+    ['Bo Lee,07700 900301', []],
+  ])('names the rows that it takes for a title or for unknown headings in %j', async (file, topRows) => {
+    const { entries, leftOut } = await readContactFile(Buffer.from(file), { columns: {} });
+    expect([entries.map(({ name }) => name), leftOut.topRows]).toEqual([['Bo Lee'], topRows]);
+  });
+
   it('takes no person for the headings', async () => {
     expect(await read('Name,Type\nAnn,Lead\nMarcella Ray,Customer\nBo,Lead')).toHaveLength(3);
   });

@@ -151,5 +151,5 @@ export function readCards(text: string): FileContent {
     refusePastRowLimit(entries.push(entryOf(card, entries.length + 1)));
     if (card.properties.some(({ name }) => PICTURES.has(name))) pictures += 1;
   }
-  return { entries, columns: [], leftOut: { sheets: [], pictures } };
+  return { entries, columns: [], leftOut: { sheets: [], pictures, topRows: [] } };
 }

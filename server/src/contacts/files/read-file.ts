@@ -24,10 +24,7 @@ function readText(text: string, choices: ColumnChoices): FileContent {
   const opening = text.slice(0, OPENING_CHARS);
   if (opening.split(/[\r\n]+/, 5).some((line) => CARD_START.test(line))) return readCards(text);
   if (OTHER_DOCUMENT.test(opening)) throw new RefusedFile('unknown_format');
-  return {
-    ...readTable(csvRows(stripVTControlCharacters(text)), choices),
-    leftOut: { sheets: [], pictures: 0 },
-  };
+  return readTable(csvRows(stripVTControlCharacters(text)), choices);
 }
 
 /** Goes by what is in the file, since phones often hand one over without its name or type. */

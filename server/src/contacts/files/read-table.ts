@@ -3,7 +3,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import phoneMetadata from 'libphonenumber-js/min/metadata';
 import { readTags } from './cells';
 import { addNameParts, emptyEntry, refusePastRowLimit, type Entry, type FileContent } from './entry';
-import { headsCountryCodes } from './headings';
+import { headsCountryCodes, readHeading } from './headings';
 import { columnsOf, findHeadings, type TableRow } from './table-layout';
 
 /** What programs write in place of an empty cell; the dates and "Unspecified" are Outlook's. */
@@ -12,6 +12,7 @@ const NO_VALUE =
 /** A line drawn across a table, or the fence around one that was pasted from a chat. */
 const RULE = /^(?:```\w*|[-=_:]{3,})?$/;
 const VALUE_SUFFIX = / - value$/i;
+const TOP_ROW_CHARS = 100;
 
 interface Column extends ImportColumn {
   /** Where Google says what kind of value this is: "Phone 1 - Label" for "Phone 1 - Value". */
@@ -55,8 +56,23 @@ function countryOf(code = ''): string | undefined {
   return isSupportedCountry(code) ? code : phoneMetadata.country_calling_codes[Number(code)]?.[0];
 }
 
+/** Any of them may be a person with no phone or e-mail, unless it is a row of known headings. */
+function topRowsOf(rows: readonly TableRow[], headingsAt: number): string[] {
+  const headings = rows[headingsAt]?.cells.filter(Boolean) ?? [];
+  const known = headings.filter(readHeading).length >= Math.min(2, headings.length);
+  return rows
+    .slice(0, known ? headingsAt : headingsAt + 1)
+    .map(({ cells }) =>
+      cells
+        .filter((cell) => !RULE.test(cell))
+        .join(', ')
+        .slice(0, TOP_ROW_CHARS),
+    )
+    .filter(Boolean);
+}
+
 /** Reads rows that are not blank, from a text file or a sheet. */
-export function readTable(rows: readonly TableRow[], choices: ColumnChoices): Omit<FileContent, 'leftOut'> {
+export function readTable(rows: readonly TableRow[], choices: ColumnChoices): FileContent {
   const { at } = findHeadings(rows);
   const headings = rows[at]?.cells ?? [];
   // Files that were joined end to end repeat their headings.
@@ -73,5 +89,5 @@ export function readTable(rows: readonly TableRow[], choices: ColumnChoices): Om
     ...entryOf(row, withKinds, headings.length || Infinity),
     country: codes && countryOf(row.cells[codes.index]),
   }));
-  return { columns, entries };
+  return { columns, entries, leftOut: { sheets: [], pictures: 0, topRows: topRowsOf(rows, at) } };
 }

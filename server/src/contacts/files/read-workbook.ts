@@ -76,5 +76,6 @@ export async function readWorkbook(bytes: Buffer, choices: ColumnChoices): Promi
     .map((sheet) => ({ ...sheet, score: findHeadings(sheet.rows).score }))
     .sort((a, b) => b.score - a.score);
   const sheets = others.map(({ name }) => name);
-  return { ...readTable(best?.rows ?? [], choices), leftOut: { sheets, pictures: 0 } };
+  const table = readTable(best?.rows ?? [], choices);
+  return { ...table, leftOut: { ...table.leftOut, sheets } };
 }
