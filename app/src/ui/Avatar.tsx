@@ -1,7 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { blend, dayPalette, hues, nameHash, radius, tintFor, useAppearance, usePalette } from '../theme';
+import { radius, tintFor, useAppearance, usePalette } from '../theme';
 import { Face } from './Face';
 import { Icon, IconDisc } from './Icon';
 import { Txt } from './Txt';
@@ -11,7 +11,6 @@ interface AvatarProps {
   size?: number;
 }
 
-const faceColors = hues.map((hue, place) => blend(hue, dayPalette.panel, place % 2 === 0 ? 0.75 : 0.4));
 /** Below this a face is a smudge, while initials still tell colleagues apart. */
 const SMALLEST_FACE = 28;
 
@@ -20,8 +19,7 @@ export const Avatar = memo(function Avatar({ name, size = 44 }: AvatarProps): Re
   const faces = useAppearance((appearance) => appearance.avatars === 'faces');
   if (name === '') return <IconDisc glyph={UserRound} size={size} tone="inkFaint" wash="well" />;
   if (!faces || size < SMALLEST_FACE) return <Initials name={name} size={size} corner={radius.round} />;
-  // The phones' library and the browser's hash a longer seed differently.
-  return <Face seed={String.fromCharCode(nameHash(name))} size={size} colors={faceColors} />;
+  return <Face name={name} size={size} />;
 });
 
 export function WorkspaceTile({ name, size = 48 }: AvatarProps): ReactElement {

@@ -1,10 +1,36 @@
 import Drawing from 'boring-avatars';
+import { Asset } from 'expo-asset';
 import type { ReactElement } from 'react';
+import { preload } from 'react-dom';
+import { faceColors, faceOf, faceSeed, faceSheet } from '../theme/faces';
 import type { FaceProps } from './Face';
 
-const UNSQUEEZED = { flexShrink: 0 };
+const SHEET = Asset.fromModule(require('../../dist/faces.png')).uri;
+// Fetched now rather than on first use, which may be offline.
+preload(SHEET, { as: 'image', fetchPriority: 'low' });
 
-/** The library that the phones' one was ported from. It draws the same face, without react-native-svg's layers. */
-export function Face({ seed, size, colors }: FaceProps): ReactElement {
-  return <Drawing aria-hidden variant="beam" name={seed} size={size} colors={colors} style={UNSQUEEZED} />;
+const UNSQUEEZED = { flexShrink: 0 };
+const CUT_OUT = {
+  ...UNSQUEEZED,
+  backgroundImage: `url("${SHEET}")`,
+  backgroundSize: `${faceSheet.columns * 100}%`,
+};
+
+/** A drawing is the dearest part of a list's row, so a face is cut from a picture wherever that is sharp enough. */
+export function Face({ name, size }: FaceProps): ReactElement {
+  const face = faceOf(name);
+  if (size * 2 > faceSheet.tile)
+    return (
+      <Drawing
+        aria-hidden
+        variant="beam"
+        name={faceSeed(face)}
+        size={size}
+        colors={faceColors}
+        style={UNSQUEEZED}
+      />
+    );
+  const [column, row] = [face % faceSheet.columns, Math.floor(face / faceSheet.columns)];
+  const backgroundPosition = `${-column * size}px ${-row * size}px`;
+  return <div style={{ ...CUT_OUT, width: size, height: size, backgroundPosition }} />;
 }
