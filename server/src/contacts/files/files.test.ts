@@ -157,8 +157,10 @@ describe('tables', () => {
     ['Name,Phone\nBo Lee,07700 900301', []],
     ['Bo Lee,07700 900301', []],
   ])('names the rows that it takes for a title or for unknown headings in %j', async (file, topRows) => {
-    const { entries, leftOut } = await readContactFile(Buffer.from(file), { columns: {} });
-    expect([entries.map(({ name }) => name), leftOut.topRows]).toEqual([['Bo Lee'], topRows]);
+    const { entries, leftOut } = await readContactFile(Buffer.from(`${file}\nCy Lee,07700 900302`), {
+      columns: {},
+    });
+    expect([entries.map(({ name }) => name), leftOut.topRows]).toEqual([['Bo Lee', 'Cy Lee'], topRows]);
   });
 
   it('takes no person for the headings', async () => {

@@ -58,7 +58,8 @@ function countryOf(code = ''): string | undefined {
 
 /** Any of them may be a person with no phone or e-mail, unless it is a row of known headings. */
 function topRowsOf(rows: readonly TableRow[], headingsAt: number): string[] {
-  const headings = rows[headingsAt]?.cells.filter(Boolean) ?? [];
+  const headings = rows[headingsAt]?.cells.filter(Boolean);
+  if (!headings) return [];
   const known = headings.filter(readHeading).length >= Math.min(2, headings.length);
   return rows
     .slice(0, known ? headingsAt : headingsAt + 1)
