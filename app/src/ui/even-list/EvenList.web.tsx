@@ -4,7 +4,7 @@ import type { ReactElement, RefObject } from 'react';
 import { ScrollView } from 'react-native';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from 'react-native';
 import { textScale } from '../../theme';
-import { Cell, longList, type CellProps } from '../long-list.web';
+import { Cell, type CellProps } from '../long-list.web';
 import { DRAW_DISTANCE, Glide } from './glide';
 import type { EvenListProps } from './props';
 import { RowTurns } from './row-turns';
@@ -16,12 +16,15 @@ interface Pacing {
   onOffset: (offset: number) => void;
 }
 
+const REST_MS = 200;
+
 const PacingContext = createContext<Pacing>(null!);
 
 /** While the list glides, FlashList hears of it once a stride, and the page's other listeners not at all. */
 function StridingScroller({ onScroll, ...props }: ScrollViewProps): ReactElement {
   const { glide, list, onOffset } = useContext(PacingContext);
   useEffect(() => {
+    let rest: ReturnType<typeof setTimeout> | undefined;
     function follow(event: Event): void {
       if (event.target !== list.current?.getScrollableNode()) return;
       const offset = (event.target as HTMLElement).scrollTop;
@@ -31,16 +34,25 @@ function StridingScroller({ onScroll, ...props }: ScrollViewProps): ReactElement
       onOffset(offset);
       if (pace !== 'settling') event.stopPropagation();
       if (pace === 'stride') startTransition(catchUp);
-      if (pace === 'rush') catchUp();
+      else if (pace !== 'held') catchUp();
+      clearTimeout(rest);
+      rest = setTimeout(() => {
+        glide.interrupt();
+        catchUp();
+      }, REST_MS);
     }
     const listening = new AbortController();
     const first = { capture: true, signal: listening.signal };
     window.addEventListener('scroll', follow, first);
     // A pressed row has to hear of a scroll, to let go.
     window.addEventListener('pointerdown', () => glide.interrupt(), first);
-    return () => listening.abort();
+    return () => {
+      listening.abort();
+      clearTimeout(rest);
+      glide.interrupt();
+    };
   }, [glide, list, onOffset, onScroll]);
-  return <ScrollView {...props} onScroll={onScroll} />;
+  return <ScrollView {...props} />;
 }
 
 /** Recycled in a stride, it stays behind as it was until its turn. */
@@ -65,7 +77,6 @@ export function EvenList<Item>({ ref, onOffset, ...list }: EvenListProps<Item>):
     <PacingContext value={pacing}>
       <FlashList
         {...list}
-        {...longList}
         ref={ref}
         drawDistance={DRAW_DISTANCE}
         renderScrollComponent={StridingScroller}
