@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { may, type Ability, type Role } from '@staff-messaging/contract/roles';
 import type { Context } from '../context';
-import { rows } from '../db/query';
+import { rows, statement } from '../db/query';
 import { ApiError } from '../errors';
 
 declare const checked: unique symbol;
@@ -44,18 +44,22 @@ export async function authenticate(ctx: Context, token: string): Promise<Caller>
   return loadCaller(ctx, claims);
 }
 
-/** The token only names a sign-in. What that may do is read anew each time, so a change counts at once. */
-export async function loadCaller(ctx: Context, { signInId, generation }: AccessClaims): Promise<Caller> {
-  const [found] = await rows<{ userId: string; firstUse: boolean; scopes: Scope[] | null }>(
-    ctx.db,
-    sql`select s.user_id as "userId", s.generation = ${generation} and s.generation_used_at is null as "firstUse",
+const readSignIn = statement<
+  Readonly<AccessClaims>,
+  { userId: string; firstUse: boolean; scopes: Scope[] | null }
+>(
+  sql`select s.user_id as "userId", s.generation = ${sql.placeholder('generation')} and s.generation_used_at is null as "firstUse",
           (select json_agg(json_build_object('userId', mb.user_id, 'workspaceId', w.id, 'role', mb.role,
               'teamIds', mb.team_ids, 'country', w.country, 'partnersSeeAllContacts', w.partners_see_all_contacts))
             from memberships mb join workspaces w on w.id = mb.workspace_id
             where mb.user_id = s.user_id and mb.active) as scopes
         from sign_ins s join users u on u.id = s.user_id
-        where s.id = ${signInId} and not u.disabled and u.deleted_at is null`,
-  );
+        where s.id = ${sql.placeholder('signInId')} and not u.disabled and u.deleted_at is null`,
+);
+
+/** The token only names a sign-in. What that may do is read anew each time, so a change counts at once. */
+export async function loadCaller(ctx: Context, { signInId, generation }: AccessClaims): Promise<Caller> {
+  const [found] = await readSignIn(ctx.db, { signInId, generation });
   if (!found) throw new ApiError('unauthenticated', 'This sign-in has ended.');
   if (found.firstUse) {
     await rows(

@@ -1,13 +1,13 @@
-import { sql, type SQL } from 'drizzle-orm';
-import { rows, violates, type Db } from '../db/query';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { rows, statement, violates, type Db } from '../db/query';
 import type { StoredValues } from './stored-values';
 
 /**
  * Every search reads the entries that wait to be indexed, so their list is kept short. A large write is a third
  * quicker with a long one, which the next small write or vacuum clears.
  */
-function indexBacklog(count: number): SQL {
-  return sql`set_config('gin_pending_list_limit', ${count > 100 ? '2MB' : '128kB'}, true)`;
+function indexBacklog(count: number | Placeholder): SQL {
+  return sql`set_config('gin_pending_list_limit', case when ${count} > 100 then '2MB' else '128kB' end, true)`;
 }
 
 /**
@@ -15,7 +15,7 @@ function indexBacklog(count: number): SQL {
  * the commit. So the order of `change_seq` is the order of commits, and a phone that asks for "everything
  * after n" misses nothing.
  */
-function advanced(workspaceId: string, count: number): SQL {
+function advanced(workspaceId: string | Placeholder, count: number | Placeholder): SQL {
   return sql`
     insert into contact_books (workspace_id, counter) values (${workspaceId}, ${count})
     on conflict (workspace_id) do update set counter = contact_books.counter + excluded.counter
@@ -31,16 +31,16 @@ export interface ContactWrite extends StoredValues {
   id: string;
 }
 
-function given(writes: readonly ContactWrite[]): SQL {
+function given(writesAsJson: string | Placeholder): SQL {
   return sql`
-    select * from rows from (json_to_recordset(${JSON.stringify(writes)}::json) as (
+    select * from rows from (json_to_recordset(${writesAsJson}::json) as (
       id uuid, name text, phones text[], email text, company text, tags text[], notes text,
       "searchText" text, "sortKey" text, "tagKeys" text[], "phoneKeys" text[], likeness text
     )) with ordinality`;
 }
 
 /** Calls with a number that was nobody's join the history of the contact who now holds it. */
-function adoptCalls(workspaceId: string): SQL {
+function adoptCalls(workspaceId: string | Placeholder): SQL {
   return sql`
     update calls set contact_id = held.contact_id, rev = rev + 1 from held
     where calls.workspace_id = ${workspaceId} and calls.contact_id is null and calls.match_key = held.match_key`;
@@ -52,6 +52,29 @@ function asPhoneTaken(error: Error): never {
   throw violates(error, 'contact_phones_workspace_id_match_key_pk') ? new PhoneTaken() : error;
 }
 
+const WORKSPACE = sql.placeholder('workspaceId');
+const insertUnlessTaken = statement(sql`
+    with book as (${advanced(WORKSPACE, sql.placeholder('count'))}),
+    given as (${given(sql.placeholder('writes'))}),
+    taken as (
+      select from given, unnest("phoneKeys") key
+      where (select true from contact_phones where workspace_id = ${WORKSPACE} and match_key = key)
+    ),
+    added as (
+      insert into contacts (id, workspace_id, created_by, updated_at, change_seq, name, phones, email, company,
+        tags, notes, search_text, sort_key, tag_keys, likeness)
+      select id, ${WORKSPACE}, ${sql.placeholder('createdBy')}, ${sql.placeholder('at')}, base + ordinality,
+        name, phones, email, company, tags, notes, "searchText", "sortKey", "tagKeys", likeness
+      from given, book where not exists (select from taken)
+    ),
+    held as (
+      insert into contact_phones (workspace_id, match_key, contact_id)
+      select ${WORKSPACE}, unnest("phoneKeys"), id from given, book where not exists (select from taken)
+      returning match_key, contact_id
+    ),
+    adopted as (${adoptCalls(WORKSPACE)})
+    select from taken limit 1`);
+
 /** Adds all or none, in one statement. In a race for a number, the key of `contact_phones` decides. */
 export async function insertContacts(
   db: Db,
@@ -60,29 +83,10 @@ export async function insertContacts(
   writes: readonly ContactWrite[],
   at: Date = new Date(),
 ): Promise<void> {
-  const statement = sql`
-    with book as (${advanced(workspaceId, writes.length)}),
-    given as (${given(writes)}),
-    taken as (
-      select from given, unnest("phoneKeys") key
-      where (select true from contact_phones where workspace_id = ${workspaceId} and match_key = key)
-    ),
-    added as (
-      insert into contacts (id, workspace_id, created_by, updated_at, change_seq, name, phones, email, company,
-        tags, notes, search_text, sort_key, tag_keys, likeness)
-      select id, ${workspaceId}, ${createdBy}, ${at}, base + ordinality, name, phones, email, company,
-        tags, notes, "searchText", "sortKey", "tagKeys", likeness
-      from given, book where not exists (select from taken)
-    ),
-    held as (
-      insert into contact_phones (workspace_id, match_key, contact_id)
-      select ${workspaceId}, unnest("phoneKeys"), id from given, book where not exists (select from taken)
-      returning match_key, contact_id
-    ),
-    adopted as (${adoptCalls(workspaceId)})
-    select from taken limit 1`;
+  const count = writes.length;
+  const values = { workspaceId, createdBy, at, count, writes: JSON.stringify(writes) };
   // An import can outgrow a plan that was made for a small book.
-  const taken = await rows(db, statement, { replan: writes.length > 1 }).catch(asPhoneTaken);
+  const taken = await insertUnlessTaken(db, values, { replan: count > 1 }).catch(asPhoneTaken);
   if (taken.length > 0) throw new PhoneTaken();
 }
 
@@ -100,7 +104,7 @@ export async function rewriteContacts(
   const live = standing === 'live';
   await tx.execute(sql`
     with book as (${advanced(workspaceId, writes.length)}),
-    given as (${given(writes)}),
+    given as (${given(JSON.stringify(writes))}),
     held as (select unnest("phoneKeys") as match_key, id as contact_id from given where ${live}),
     changed as (
       update contacts set rev = rev + 1, change_seq = base + ordinality, updated_at = now(),

@@ -1,4 +1,4 @@
-import { DrizzleQueryError, sql, type SQL } from 'drizzle-orm';
+import { DrizzleQueryError, fillPlaceholders, sql, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -9,9 +9,7 @@ const MAX_PREPARED = 500;
 const dialect = new PgDialect();
 const statementNames = new Map<string, string>();
 
-/** Runs SQL as a prepared statement. `replan` is for searches, whose best plan depends on the words. */
-export async function rows<Row>(db: Db, query: SQL, { replan = false } = {}): Promise<Row[]> {
-  const { sql: text, params: values } = dialect.sqlToQuery(query);
+async function run<Row>(db: Db, text: string, values: unknown[], replan: boolean): Promise<Row[]> {
   if (!replan && !statementNames.has(text) && statementNames.size < MAX_PREPARED) {
     statementNames.set(text, `s${statementNames.size}`);
   }
@@ -21,6 +19,20 @@ export async function rows<Row>(db: Db, query: SQL, { replan = false } = {}): Pr
     name: replan ? undefined : statementNames.get(text),
   });
   return result.rows as Row[];
+}
+
+/** Runs SQL as a prepared statement. `replan` is for searches, whose best plan depends on the words. */
+export function rows<Row>(db: Db, query: SQL, { replan = false } = {}): Promise<Row[]> {
+  const { sql: text, params } = dialect.sqlToQuery(query);
+  return run(db, text, params, replan);
+}
+
+/** As `rows`, for the busiest statements: written out once, with `sql.placeholder` for its values. */
+export function statement<Values extends Record<string, unknown>, Row = unknown>(
+  query: SQL,
+): (db: Db, values: Values, options?: { replan?: boolean }) => Promise<Row[]> {
+  const { sql: text, params } = dialect.sqlToQuery(query);
+  return (db, values, { replan = false } = {}) => run(db, text, fillPlaceholders(params, values), replan);
 }
 
 export const uuids = (list: readonly string[]): SQL => sql`${sql.param(list)}::uuid[]`;
