@@ -24,22 +24,27 @@ const PacingContext = createContext<Pacing>(null!);
 function StridingScroller({ onScroll, ...props }: ScrollViewProps): ReactElement {
   const { glide, list, onOffset } = useContext(PacingContext);
   useEffect(() => {
+    let offset = 0;
     let rest: ReturnType<typeof setTimeout> | undefined;
+    function catchUp(): void {
+      const scroll = { nativeEvent: { contentOffset: { x: 0, y: offset } } };
+      onScroll?.(scroll as NativeSyntheticEvent<NativeScrollEvent>);
+    }
+    function lookForRest(lastSeen: number): void {
+      rest = offset === lastSeen ? undefined : setTimeout(lookForRest, REST_MS, offset);
+      if (rest) return;
+      glide.interrupt();
+      catchUp();
+    }
     function follow(event: Event): void {
       if (event.target !== list.current?.getScrollableNode()) return;
-      const offset = (event.target as HTMLElement).scrollTop;
-      const pace = glide.follow(offset, event.timeStamp);
-      const scroll = { nativeEvent: { contentOffset: { x: 0, y: offset } } };
-      const catchUp = (): void => onScroll?.(scroll as NativeSyntheticEvent<NativeScrollEvent>);
+      offset = (event.target as HTMLElement).scrollTop;
+      rest ??= setTimeout(lookForRest, REST_MS, offset);
       onOffset(offset);
+      const pace = glide.follow(offset, event.timeStamp);
       if (pace !== 'settling') event.stopPropagation();
       if (pace === 'stride') startTransition(catchUp);
       else if (pace !== 'held') catchUp();
-      clearTimeout(rest);
-      rest = setTimeout(() => {
-        glide.interrupt();
-        catchUp();
-      }, REST_MS);
     }
     const listening = new AbortController();
     const first = { capture: true, signal: listening.signal };
